@@ -1,0 +1,50 @@
+"""Routes for the dev panel and the end-to-end tests."""
+
+from datetime import datetime, timedelta
+from ipaddress import ip_address
+
+from fastapi import APIRouter, Depends
+from pydantic import Field
+
+from dev.environment import DevEnvironment
+from dev.fakes import SentMessage
+from porchlight.auth.router import ClientAddress
+from porchlight.core.context import RequestContext
+from porchlight.core.errors import NotFoundError
+from porchlight.core.schemas import Schema
+from porchlight.realtime.events import StateChangedEvent
+from porchlight.users.sessions import create_session
+
+
+class ClockAdvance(Schema):
+    advance_seconds: int = Field(ge=0)
+
+
+class SessionRequest(Schema):
+    identifier: str
+
+
+async def require_loopback(client_address: ClientAddress) -> None:
+    if not ip_address(client_address).is_loopback:
+        raise NotFoundError("/dev routes answer loopback clients only")
+
+
+def create_dev_router(environment: DevEnvironment) -> APIRouter:
+    router = APIRouter(prefix="/dev", dependencies=[Depends(require_loopback)])
+
+    @router.get("/messages")
+    async def list_messages(recipient: str | None = None) -> list[SentMessage]:
+        return environment.message_log.list_messages(recipient)
+
+    @router.post("/clock")
+    async def advance_clock(body: ClockAdvance) -> dict[str, datetime]:
+        await environment.advance_clock(timedelta(seconds=body.advance_seconds))
+        # Open apps refetch, and so learn the new server time.
+        await environment.runtime.adapters.socket_server.emit(StateChangedEvent.event_name, {})
+        return {"now": environment.clock.now()}
+
+    @router.post("/sessions")
+    async def create_test_session(body: SessionRequest, context: RequestContext) -> dict[str, str]:
+        return {"token": create_session(context, body.identifier)}
+
+    return router

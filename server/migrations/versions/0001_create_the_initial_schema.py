@@ -1,0 +1,364 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_expires_at"), "auth_sessions", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_identifier"), "auth_sessions", ["identifier"], unique=False
+    )
+    op.create_table(
+        "identifier_bans",
+        sa.Column("identifier_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum("underage", "suspended", name="banreason", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("identifier_hash", name=op.f("pk_identifier_bans")),
+    )
+    op.create_table(
+        "rate_limit_hits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_limit_hits")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_hits_expires_at"), "rate_limit_hits", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_rate_limit_hits_key_hash_expires_at"),
+        "rate_limit_hits",
+        ["key_hash", "expires_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sign_in_challenges",
+        sa.Column("identifier_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("identifier_hash", name=op.f("pk_sign_in_challenges")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_challenges_expires_at"), "sign_in_challenges", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("identifier", sa.Text(), nullable=False),
+        sa.Column("alias", sa.Text(), nullable=False),
+        sa.Column("alias_key", sa.Text(), nullable=False),
+        sa.Column("birth_date", sa.Date(), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("interests", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("public_interests", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column(
+            "call_mode",
+            sa.Enum(
+                "anytime", "scheduled", "machine", name="callmode", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "suspended",
+                "deletionPending",
+                name="userstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("warning_reason", sa.Text(), nullable=True),
+        sa.Column("suspension_reason", sa.Text(), nullable=True),
+        sa.Column("purge_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("alias_key", name=op.f("uq_users_alias_key")),
+        sa.UniqueConstraint("identifier", name=op.f("uq_users_identifier")),
+    )
+    op.create_index(op.f("ix_users_purge_at"), "users", ["purge_at"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_a_id", sa.Uuid(), nullable=False),
+        sa.Column("user_b_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "wave",
+                "listing",
+                "gathering",
+                name="connectionsource",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("user_a_id < user_b_id", name=op.f("ck_connections_ordered_pair")),
+        sa.ForeignKeyConstraint(
+            ["user_a_id"], ["users.id"], name=op.f("fk_connections_user_a_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_b_id"], ["users.id"], name=op.f("fk_connections_user_b_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_connections")),
+        sa.UniqueConstraint(
+            "user_a_id", "user_b_id", name=op.f("uq_connections_user_a_id_user_b_id")
+        ),
+    )
+    op.create_index(op.f("ix_connections_user_b_id"), "connections", ["user_b_id"], unique=False)
+    op.create_table(
+        "gatherings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("host_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "dinner",
+                "coffee",
+                "walk",
+                "games",
+                "books",
+                "music",
+                "craft",
+                "sport",
+                "talk",
+                "other",
+                name="gatheringtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("locality_id", sa.Integer(), nullable=False),
+        sa.Column("neighbourhood", sa.Text(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("search_lat", sa.Double(), nullable=False),
+        sa.Column("search_lng", sa.Double(), nullable=False),
+        sa.Column("feed_cell", sa.Text(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("taken_seat_count", sa.Integer(), nullable=False),
+        sa.Column("rules", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("rules_version", sa.Integer(), nullable=False),
+        sa.Column("phones_away_suggested", sa.Boolean(), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum("public", "invite", name="gatheringvisibility", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("start_at < end_at", name=op.f("ck_gatherings_start_before_end")),
+        sa.CheckConstraint(
+            "taken_seat_count BETWEEN 0 AND capacity",
+            name=op.f("ck_gatherings_seats_within_capacity"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["host_id"], ["users.id"], name=op.f("fk_gatherings_host_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gatherings")),
+    )
+    op.create_index(
+        op.f("ix_gatherings_feed_cell_start_at_id"),
+        "gatherings",
+        ["feed_cell", "start_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("visibility = 'public' AND cancelled_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_gatherings_host_id_start_at"), "gatherings", ["host_id", "start_at"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column(
+            "target",
+            sa.Enum(
+                "gathering",
+                "guestList",
+                "connection",
+                "listingResponses",
+                "signal",
+                "voicemail",
+                "agenda",
+                "safetyKit",
+                name="notificationtarget",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_notifications_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "outbox_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_outbox_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_next_attempt_at"),
+        "outbox_messages",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_sent_at"), "outbox_messages", ["sent_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outbox_messages_user_id"), "outbox_messages", ["user_id"], unique=False
+    )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("gathering_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "requested",
+                "approved",
+                "declined",
+                "withdrawn",
+                "checkedIn",
+                name="invitestate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("accepted_rules_version", sa.Integer(), nullable=False),
+        sa.Column("rules_accepted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("requested_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gathering_id"],
+            ["gatherings.id"],
+            name=op.f("fk_invites_gathering_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_invites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint(
+            "gathering_id", "user_id", name=op.f("uq_invites_gathering_id_user_id")
+        ),
+    )
+    op.create_index(op.f("ix_invites_user_id"), "invites", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_invites_user_id"), table_name="invites")
+    op.drop_table("invites")
+    op.drop_index(op.f("ix_outbox_messages_user_id"), table_name="outbox_messages")
+    op.drop_index(op.f("ix_outbox_messages_sent_at"), table_name="outbox_messages")
+    op.drop_index(
+        op.f("ix_outbox_messages_next_attempt_at"),
+        table_name="outbox_messages",
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.drop_table("outbox_messages")
+    op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_gatherings_host_id_start_at"), table_name="gatherings")
+    op.drop_index(
+        op.f("ix_gatherings_feed_cell_start_at_id"),
+        table_name="gatherings",
+        postgresql_where=sa.text("visibility = 'public' AND cancelled_at IS NULL"),
+    )
+    op.drop_table("gatherings")
+    op.drop_index(op.f("ix_connections_user_b_id"), table_name="connections")
+    op.drop_table("connections")
+    op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
+    op.drop_table("blocks")
+    op.drop_index(op.f("ix_users_purge_at"), table_name="users")
+    op.drop_table("users")
+    op.drop_index(op.f("ix_sign_in_challenges_expires_at"), table_name="sign_in_challenges")
+    op.drop_table("sign_in_challenges")
+    op.drop_index(op.f("ix_rate_limit_hits_key_hash_expires_at"), table_name="rate_limit_hits")
+    op.drop_index(op.f("ix_rate_limit_hits_expires_at"), table_name="rate_limit_hits")
+    op.drop_table("rate_limit_hits")
+    op.drop_table("identifier_bans")
+    op.drop_index(op.f("ix_auth_sessions_identifier"), table_name="auth_sessions")
+    op.drop_index(op.f("ix_auth_sessions_expires_at"), table_name="auth_sessions")
+    op.drop_table("auth_sessions")

@@ -1,0 +1,54 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import socketio
+from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
+
+from porchlight.adapters.interfaces import Adapters
+from porchlight.core.body_limit import BodyLimitMiddleware
+from porchlight.core.context import Runtime
+from porchlight.core.error_handlers import ErrorResponse, register_error_handlers
+from porchlight.core.jobs import create_scheduler
+from porchlight.core.settings import Settings
+from porchlight.features import JOBS, ROUTERS, SOCKET_REGISTRATIONS, UPLOAD_LIMITS
+from porchlight.localities.catalogue import load_localities
+from porchlight.web.templating import STATIC_DIRECTORY
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    runtime: Runtime = app.state.runtime
+    load_localities()
+    scheduler = create_scheduler(runtime, JOBS)
+    scheduler.start()
+    yield
+    scheduler.shutdown()
+    await runtime.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Build the HTTP routes alone, which is all that the OpenAPI file needs."""
+    api = FastAPI(
+        title="Porchlight",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        openapi_url=None,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    api.add_middleware(BodyLimitMiddleware, upload_limits=UPLOAD_LIMITS)
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    api.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
+    return api
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    app = create_api()
+    app.state.runtime = runtime = Runtime(settings, adapters)
+    for register_handlers in SOCKET_REGISTRATIONS:
+        register_handlers(runtime)
+    app.mount("/socket.io", socketio.ASGIApp(adapters.socket_server))
+    return app

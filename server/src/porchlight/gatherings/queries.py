@@ -1,0 +1,150 @@
+"""Reads: the feed, the agenda, one gathering, and its guest list."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ColumnElement, Text, and_, exists, func, literal, select, true, union
+from sqlalchemy.orm import aliased
+
+from porchlight.core.context import Context
+from porchlight.core.geohash import SearchArea
+from porchlight.core.pagination import Page, PageRequest
+from porchlight.gatherings.access import (
+    GatheringView,
+    check_is_host,
+    get_gathering_view,
+    select_gatherings,
+)
+from porchlight.gatherings.models import (
+    FEED_CELL_LENGTH,
+    IS_LISTED,
+    LIVE_STATES,
+    SEATED_STATES,
+    Gathering,
+    Invite,
+    InviteState,
+)
+from porchlight.gatherings.schemas import AgendaSection, GatheringDetail, Guest, PublicGathering
+from porchlight.gatherings.serializers import (
+    count_pending_requests,
+    get_sort_key,
+    serialize_detail,
+    serialize_public,
+)
+from porchlight.users.models import User
+from porchlight.users.schemas import FullProfile
+from porchlight.users.visibility import has_block_between, is_visible_to
+
+
+async def list_feed(
+    context: Context, viewer: User, area: SearchArea, page: PageRequest
+) -> Page[PublicGathering]:
+    """Read at most one page from each covering cell's index range, then merge those pages.
+
+    The cost therefore depends on the number of cells, not on the number of gatherings.
+    """
+    cell_list = literal(area.list_covering_cells(FEED_CELL_LENGTH), ARRAY(Text))
+    cells = func.unnest(cell_list).table_valued("cell").render_derived()
+    in_cell = (
+        select(Gathering.id, Gathering.start_at)
+        .join(User, User.id == Gathering.host_id)
+        .where(
+            Gathering.feed_cell == cells.c.cell,
+            IS_LISTED,
+            Gathering.start_at > context.now,
+            area.contains(Gathering.search_lat, Gathering.search_lng),
+            is_visible_to(viewer.id),
+        )
+        .correlate(cells)
+    )
+    cell_page = page.apply(in_cell, Gathering.start_at, Gathering.id).lateral()
+    candidate_ids = select(cell_page.c.id).select_from(cells).join(cell_page, true())
+    page_ids = page.apply(candidate_ids, cell_page.c.start_at, cell_page.c.id)
+
+    rows = await context.session.execute(
+        select_gatherings(viewer.id)
+        .where(Gathering.id.in_(page_ids))
+        .order_by(Gathering.start_at, Gathering.id)
+    )
+    views = [GatheringView(*row) for row in rows]
+    return page.create_page(
+        views, get_sort_key, lambda view: serialize_public(context, viewer, view)
+    )
+
+
+def is_in_agenda_section(
+    viewer_id: UUID, section: AgendaSection, now: datetime
+) -> ColumnElement[bool]:
+    hosted_ids = select(Gathering.id).where(Gathering.host_id == viewer_id)
+    invited_ids = select(Invite.gathering_id).where(Invite.user_id == viewer_id)
+    match section:
+        case AgendaSection.GOING:
+            return and_(Invite.state.in_(LIVE_STATES), Gathering.end_at > now)
+        case AgendaSection.HOSTING:
+            return and_(Gathering.host_id == viewer_id, Gathering.end_at > now)
+        case AgendaSection.PAST:
+            seated_ids = invited_ids.where(Invite.state.in_(SEATED_STATES))
+            return and_(Gathering.id.in_(union(hosted_ids, seated_ids)), Gathering.end_at <= now)
+
+
+async def list_agenda(
+    context: Context, viewer: User, section: AgendaSection, page: PageRequest
+) -> Page[GatheringDetail]:
+    statement = select_gatherings(viewer.id).where(
+        is_in_agenda_section(viewer.id, section, context.now)
+    )
+    rows = await context.session.execute(
+        page.apply(
+            statement, Gathering.start_at, Gathering.id, descending=section == AgendaSection.PAST
+        )
+    )
+    views = [GatheringView(*row) for row in rows]
+    request_counts = await count_pending_requests(context, viewer, views)
+    return page.create_page(
+        views, get_sort_key, lambda view: serialize_detail(context, viewer, view, request_counts)
+    )
+
+
+async def get_gathering_detail(
+    context: Context, viewer: User, gathering_id: UUID
+) -> GatheringDetail:
+    view = await get_gathering_view(context, viewer, gathering_id)
+    request_counts = await count_pending_requests(context, viewer, [view])
+    return serialize_detail(context, viewer, view, request_counts)
+
+
+async def list_guests(
+    context: Context, host: User, gathering_id: UUID, page: PageRequest, *, is_seated: bool
+) -> Page[Guest]:
+    """List the seated guests or the pending requests, oldest request first."""
+    view = await get_gathering_view(context, host, gathering_id)
+    check_is_host(view.gathering, host)
+
+    seated_invite = aliased(Invite)
+    has_block_with_guest = exists().where(
+        Invite.state == InviteState.REQUESTED,
+        seated_invite.gathering_id == gathering_id,
+        seated_invite.state.in_(SEATED_STATES),
+        has_block_between(Invite.user_id, seated_invite.user_id),
+    )
+    statement = (
+        select(Invite, User, has_block_with_guest.label("has_block_with_guest"))
+        .join(User, User.id == Invite.user_id)
+        .where(
+            Invite.gathering_id == gathering_id,
+            Invite.state.in_(SEATED_STATES if is_seated else [InviteState.REQUESTED]),
+            is_visible_to(host.id),
+        )
+    )
+    rows = await context.session.execute(page.apply(statement, Invite.requested_at, Invite.id))
+    return page.create_page(
+        rows.all(),
+        lambda row: (row.Invite.requested_at, row.Invite.id),
+        lambda row: Guest(
+            invite_id=row.Invite.id,
+            profile=FullProfile.model_validate(row.User),
+            state=row.Invite.state,
+            note=row.Invite.note,
+            has_block_with_guest=row.has_block_with_guest,
+        ),
+    )

@@ -1,0 +1,107 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from porchlight.core.context import RequestContext
+from porchlight.core.geohash import RequestedArea
+from porchlight.core.pagination import Page, Pagination
+from porchlight.gatherings import invites, queries, service
+from porchlight.gatherings.access import lock_hosted_gathering
+from porchlight.gatherings.schemas import (
+    AgendaSection,
+    GatheringDetail,
+    GatheringInput,
+    Guest,
+    InviteRequest,
+    PublicGathering,
+)
+from porchlight.users.dependencies import CurrentUser, IdempotentRowId
+
+router = APIRouter(tags=["gatherings"])
+
+
+@router.get("/feed")
+async def list_feed(
+    context: RequestContext, user: CurrentUser, area: RequestedArea, page: Pagination
+) -> Page[PublicGathering]:
+    return await queries.list_feed(context, user, area, page)
+
+
+@router.get("/agenda")
+async def list_agenda(
+    section: AgendaSection, context: RequestContext, user: CurrentUser, page: Pagination
+) -> Page[GatheringDetail]:
+    return await queries.list_agenda(context, user, section, page)
+
+
+@router.post("/gatherings", status_code=201)
+async def create_gathering(
+    body: GatheringInput, context: RequestContext, user: CurrentUser, row_id: IdempotentRowId
+) -> GatheringDetail:
+    await service.create_gathering(context, user, row_id, body)
+    return await queries.get_gathering_detail(context, user, row_id)
+
+
+@router.get("/gatherings/{gathering_id}")
+async def get_gathering(
+    gathering_id: UUID, context: RequestContext, user: CurrentUser
+) -> GatheringDetail:
+    return await queries.get_gathering_detail(context, user, gathering_id)
+
+
+@router.put("/gatherings/{gathering_id}")
+async def update_gathering(
+    gathering_id: UUID, body: GatheringInput, context: RequestContext, user: CurrentUser
+) -> GatheringDetail:
+    await service.update_gathering(context, user, gathering_id, body)
+    return await queries.get_gathering_detail(context, user, gathering_id)
+
+
+@router.post("/gatherings/{gathering_id}/cancel", status_code=204)
+async def cancel_gathering(gathering_id: UUID, context: RequestContext, user: CurrentUser) -> None:
+    await service.cancel_gathering(
+        context, await lock_hosted_gathering(context, user, gathering_id)
+    )
+
+
+@router.put("/gatherings/{gathering_id}/invite", status_code=204)
+async def request_invite(
+    gathering_id: UUID, body: InviteRequest, context: RequestContext, user: CurrentUser
+) -> None:
+    await invites.request_invite(context, user, gathering_id, body)
+
+
+@router.delete("/gatherings/{gathering_id}/invite", status_code=204)
+async def withdraw_invite(gathering_id: UUID, context: RequestContext, user: CurrentUser) -> None:
+    await invites.withdraw_invite(context, user, gathering_id)
+
+
+@router.post("/gatherings/{gathering_id}/check-in", status_code=204)
+async def check_in(gathering_id: UUID, context: RequestContext, user: CurrentUser) -> None:
+    await invites.check_in(context, user, gathering_id)
+
+
+@router.get("/gatherings/{gathering_id}/guests")
+async def list_guests(
+    gathering_id: UUID,
+    is_seated: Annotated[bool, Query(alias="isSeated")],
+    context: RequestContext,
+    user: CurrentUser,
+    page: Pagination,
+) -> Page[Guest]:
+    return await queries.list_guests(context, user, gathering_id, page, is_seated=is_seated)
+
+
+@router.post("/gatherings/{gathering_id}/guests/{invite_id}/approve", status_code=204)
+async def approve_invite(
+    gathering_id: UUID, invite_id: UUID, context: RequestContext, user: CurrentUser
+) -> None:
+    await invites.approve_invite(context, user, gathering_id, invite_id)
+
+
+@router.post("/gatherings/{gathering_id}/guests/{invite_id}/decline", status_code=204)
+async def decline_invite(
+    gathering_id: UUID, invite_id: UUID, context: RequestContext, user: CurrentUser
+) -> None:
+    await invites.decline_invite(context, user, gathering_id, invite_id)

@@ -1,0 +1,54 @@
+"""Typed socket events. Each subclass of ServerEvent or ClientEvent is published in OpenAPI."""
+
+from functools import partial
+from typing import ClassVar
+from uuid import UUID
+
+from porchlight.core.context import Context
+from porchlight.core.schemas import Schema
+
+
+class ServerEvent(Schema):
+    event_name: ClassVar[str]
+
+
+class ClientEvent(Schema):
+    event_name: ClassVar[str]
+
+
+class StateChangedEvent(ServerEvent):
+    """Tells the app to refetch what it shows. It gives no reason, so it cannot reveal a block."""
+
+    event_name = "state:changed"
+
+
+class SessionEndedEvent(ServerEvent):
+    event_name = "session:ended"
+
+
+class PushEvent(ServerEvent):
+    event_name = "notification:new"
+
+    title: str
+    body: str
+    data: dict[str, str | None]
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_session_room(session_id: UUID) -> str:
+    return f"session:{session_id}"
+
+
+def emit_to_room(context: Context, room: str, event: ServerEvent) -> None:
+    """Emit `event` once the transaction has committed. `room` can also be a socket id."""
+    payload = event.model_dump(mode="json")
+    context.run_after_commit(
+        partial(context.adapters.socket_server.emit, event.event_name, payload, to=room)
+    )
+
+
+def emit_to_user(context: Context, user_id: UUID, event: ServerEvent) -> None:
+    emit_to_room(context, get_user_room(user_id), event)

@@ -1,0 +1,3 @@
+from porchlight.core.jobs import Job
+
+JOBS: list[Job] = []

@@ -1,0 +1,16 @@
+import uvicorn
+from starlette.types import ASGIApp
+
+
+def create_server_config(app: ASGIApp, host: str, port: int) -> uvicorn.Config:
+    return uvicorn.Config(
+        app,
+        host=host,
+        port=port,
+        # URLs hold geohashes and link tokens, so they are never logged.
+        access_log=False,
+        # Call audio does not compress, and each deflate context costs memory.
+        ws_per_message_deflate=False,
+        server_header=False,
+        timeout_graceful_shutdown=5,
+    )

@@ -1,0 +1,63 @@
+"""Session tokens. A token only names a row, so deleting the row revokes it at once."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import select
+
+from porchlight.core.context import Context
+from porchlight.core.errors import UnauthenticatedError
+from porchlight.users.models import AuthSession, User
+
+IDLE_TIMEOUT = timedelta(days=90)
+RENEWAL_INTERVAL = timedelta(days=1)
+ALGORITHM = "HS256"
+AUDIENCE = "porchlight-app"
+
+
+@dataclass(frozen=True)
+class Principal:
+    session: AuthSession
+    user: User | None
+    """None until the profile is set up."""
+
+
+def load_signing_key(context: Context) -> jwt.Key:
+    return jwt.Key.load(context.settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+def create_session(context: Context, identifier: str) -> str:
+    """Store a session and return its token."""
+    session = AuthSession(
+        id=uuid4(),
+        identifier=identifier,
+        created_at=context.now,
+        expires_at=context.now + IDLE_TIMEOUT,
+    )
+    context.session.add(session)
+    key = load_signing_key(context)
+    return jwt.encode({"sid": str(session.id), "aud": AUDIENCE}, key, ALGORITHM)
+
+
+async def authenticate_token(context: Context, token: str) -> Principal:
+    key = load_signing_key(context)
+    try:
+        claims = jwt.decode(token, key, algorithms=[ALGORITHM], audience=AUDIENCE)
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("token is malformed or has a wrong signature") from error
+
+    result = await context.session.execute(
+        select(AuthSession, User)
+        .outerjoin(User, User.identifier == AuthSession.identifier)
+        .where(AuthSession.id == UUID(claims["sid"]), AuthSession.expires_at > context.now)
+    )
+    row = result.one_or_none()
+    if row is None:
+        raise UnauthenticatedError("session is revoked or expired")
+
+    session, user = row
+    if session.expires_at < context.now + IDLE_TIMEOUT - RENEWAL_INTERVAL:
+        session.expires_at = context.now + IDLE_TIMEOUT
+    return Principal(session, user)

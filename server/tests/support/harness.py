@@ -1,0 +1,125 @@
+"""Arranges members, time and rows for a test."""
+
+from contextlib import AsyncExitStack, contextmanager
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import httpx
+from sqlalchemy import event, select, update
+
+from porchlight.connections.models import ConnectionSource
+from porchlight.connections.service import connect_users
+from porchlight.users.models import Block, User
+from porchlight.users.sessions import create_session
+from tests.support.sockets import RecordingSocket
+
+# A Thursday, 13:00 in Berlin.
+START_TIME = datetime(2027, 1, 14, 12, 0, tzinfo=UTC)
+
+PROFILE = {
+    "bio": "Reads on trams.",
+    "interests": ["books", "hiking", "film"],
+    "publicInterests": ["books", "hiking"],
+}
+SIGN_UP = {**PROFILE, "birthDate": "1990-05-17", "timeZone": "Europe/Berlin", "termsAccepted": True}
+
+
+class ApiClient(httpx.AsyncClient):
+    """An HTTP client with the `token`, `identifier`, `id` and `alias` of its member, if any."""
+
+    async def get_json(self, path, **params):
+        return (await self.get(path, params=params)).raise_for_status().json()
+
+    async def get_items(self, path, **params):
+        return (await self.get_json(path, **params))["items"]
+
+
+class Harness:
+    def __init__(self, environment):
+        self.environment = environment
+        self.runtime = environment.runtime
+        self.exit_stack = AsyncExitStack()
+        self.anonymous = self.create_client()
+
+    @property
+    def now(self):
+        return self.environment.clock.now()
+
+    def create_client(self, token=None):
+        client = ApiClient(
+            base_url=self.runtime.settings.public_url,
+            headers={"Authorization": f"Bearer {token}"} if token else {},
+            # The server is plain HTTP on loopback, and loading certificates is slow.
+            verify=False,
+            trust_env=False,
+            timeout=30,
+        )
+        client.token = token
+        self.exit_stack.push_async_callback(client.aclose)
+        return client
+
+    async def sign_in(self, identifier):
+        async with self.runtime.open_context() as context:
+            client = self.create_client(create_session(context, identifier))
+        client.identifier = identifier
+        return client
+
+    async def create_member(self, alias, identifier=None, **overrides):
+        member = await self.sign_in(identifier or f"{alias}@example.com")
+        response = await member.post("/me/profile", json={**SIGN_UP, "alias": alias, **overrides})
+        member.id = response.raise_for_status().json()["id"]
+        member.alias = alias
+        return member
+
+    async def open_socket(self, member):
+        socket = RecordingSocket(self.runtime)
+        self.exit_stack.push_async_callback(socket.client.disconnect)
+        await socket.connect(member.token)
+        return socket
+
+    async def advance_clock(self, **duration):
+        """Take `timedelta` arguments, and run every job. With none, only run the jobs."""
+        await self.environment.advance_clock(timedelta(**duration))
+
+    def list_messages(self, recipient):
+        """Return bodies, newest first. `recipient` is an identifier, or a user id for pushes."""
+        return [message.body for message in self.environment.message_log.list_messages(recipient)]
+
+    async def list_rows(self, model):
+        async with self.runtime.open_context() as context:
+            return (await context.session.scalars(select(model))).all()
+
+    async def update_user(self, member, **values):
+        async with self.runtime.open_context() as context:
+            await context.session.execute(update(User).where(User.id == member.id).values(**values))
+
+    async def insert_block(self, blocker, blocked):
+        """Store the row alone, without the consequences that the block route adds."""
+        async with self.runtime.open_context() as context:
+            context.session.add(
+                Block(blocker_id=blocker.id, blocked_id=blocked.id, created_at=self.now)
+            )
+
+    async def create_connection(self, first, second):
+        async with self.runtime.open_context() as context:
+            user = await context.session.get(User, first.id)
+            connection = await connect_users(context, user, UUID(second.id), ConnectionSource.WAVE)
+        return str(connection.id)
+
+    @contextmanager
+    def record_statements(self):
+        statements = []
+
+        def record_statement(_connection, _cursor, statement, *_details):
+            statements.append(statement)
+
+        engine = self.runtime.engine.sync_engine
+        event.listen(engine, "before_cursor_execute", record_statement)
+        try:
+            yield statements
+        finally:
+            event.remove(engine, "before_cursor_execute", record_statement)
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
