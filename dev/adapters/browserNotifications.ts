@@ -1,0 +1,61 @@
+import type {
+  LocalNotification,
+  NotificationAdapter,
+  NotificationData,
+} from "@/adapters/notifications";
+
+import { usePreviewState } from "../previewState";
+
+const POLL_INTERVAL_MS = 500;
+
+async function cancelNotification(id: string): Promise<void> {
+  usePreviewState.setState((state) => ({
+    shownNotifications: state.shownNotifications.filter((other) => other.id !== id),
+    scheduledNotifications: state.scheduledNotifications.filter((other) => other.id !== id),
+  }));
+}
+
+async function showNotification(notification: LocalNotification): Promise<void> {
+  await cancelNotification(notification.id);
+  usePreviewState.setState((state) => ({
+    shownNotifications: [notification, ...state.shownNotifications],
+  }));
+}
+
+function showDueNotifications(): void {
+  for (const notification of usePreviewState.getState().scheduledNotifications) {
+    if (notification.time <= Date.now()) void showNotification(notification);
+  }
+}
+
+/** Notifications appear in the dev panel, which posts a message when one is pressed. */
+export function createBrowserNotifications(): NotificationAdapter {
+  setInterval(showDueNotifications, POLL_INTERVAL_MS);
+  return {
+    getPermission: async () => "granted",
+    requestPermission: async () => "granted",
+    show: showNotification,
+    async schedule(notification, time) {
+      await cancelNotification(notification.id);
+      usePreviewState.setState((state) => ({
+        scheduledNotifications: [
+          ...state.scheduledNotifications,
+          { ...notification, time: time.getTime() },
+        ],
+      }));
+    },
+    listScheduledIds: async () =>
+      usePreviewState.getState().scheduledNotifications.map(({ id }) => id),
+    cancel: cancelNotification,
+    async cancelAll() {
+      usePreviewState.setState({ shownNotifications: [], scheduledNotifications: [] });
+    },
+    addPressListener(listener) {
+      function handleMessage({ data }: MessageEvent<{ pressedNotification?: NotificationData }>) {
+        if (data.pressedNotification) listener(data.pressedNotification);
+      }
+      window.addEventListener("message", handleMessage);
+      return () => window.removeEventListener("message", handleMessage);
+    },
+  };
+}

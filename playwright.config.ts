@@ -1,0 +1,16 @@
+import { defineConfig } from "@playwright/test";
+
+import { chromiumOptions } from "./scripts/chromium";
+
+export default defineConfig({
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: "list",
+  use: { launchOptions: chromiumOptions, actionTimeout: 30_000 },
+  projects: [
+    { name: "journeys", testDir: "e2e/journeys" },
+    { name: "screenshots", testDir: "e2e/screenshots", timeout: 300_000 },
+  ],
+});

@@ -1,0 +1,16 @@
+export interface UploadSource {
+  uri: string;
+  name: string;
+  type: string;
+}
+
+/** The signed-in member's downloads, addressed by file name. */
+export interface FileAdapter {
+  /** Replaces any earlier file of that name, and returns the local URI. */
+  download: (url: string, headers: Record<string, string>, fileName: string) => Promise<string>;
+  findDownload: (fileName: string) => Promise<string | null>;
+  removeDownload: (fileName: string) => Promise<void>;
+  removeAllDownloads: () => Promise<void>;
+  share: (fileName: string, mimeType: string) => Promise<void>;
+  appendUpload: (form: FormData, field: string, source: UploadSource) => Promise<void>;
+}

@@ -1,0 +1,3 @@
+export function ConnectionAppointments(_props: { connectionId: string }) {
+  return null;
+}

@@ -1,0 +1,7 @@
+export function CallButton(_props: {
+  connectionId: string;
+  alias: string;
+  variant: "icon" | "call" | "callBack";
+}) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ListingResponsesPage() {
+  return null;
+}

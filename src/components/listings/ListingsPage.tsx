@@ -1,0 +1,3 @@
+export function ListingsPage(_props: { kind: "date" | "friend" }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SafetyActivityBar() {
+  return null;
+}

@@ -1,0 +1,112 @@
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Modal, Pressable, ScrollView, View } from "react-native";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+
+import { radius, spacing, springs } from "@/theme/tokens";
+
+import { Text } from "./Text";
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+const ENTRY_OFFSET = 320;
+const DISMISS_DISTANCE = 100;
+const ROOT_STYLE = { flex: 1, justifyContent: "flex-end" } as const;
+const SHRINK = { flexShrink: 1 };
+
+/** A bottom sheet, open for as long as it is rendered. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(ENTRY_OFFSET);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(0, offset.get()) }],
+  }));
+
+  useEffect(() => offset.set(withSpring(0, springs.sheet)), [offset]);
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => offset.set(translationY))
+    .onEnd(({ translationY }) =>
+      translationY > DISMISS_DISTANCE ? onClose() : offset.set(withSpring(0, springs.sheet)),
+    );
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={ROOT_STYLE}>
+        <Pressable
+          role="button"
+          aria-label={t("common.close")}
+          onPress={onClose}
+          style={styles.scrim}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{ ...SHRINK, marginTop: insets.top + spacing.xl }}
+        >
+          <Animated.View style={[SHRINK, slideStyle]}>
+            <View style={styles.panel} onAccessibilityEscape={onClose}>
+              <GestureDetector gesture={drag}>
+                <View style={styles.header} collapsable={false}>
+                  <View style={styles.handle} />
+                  <Text variant="title" role="heading">
+                    {title}
+                  </Text>
+                </View>
+              </GestureDetector>
+              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+                <View style={styles.content(insets.bottom)}>{children}</View>
+              </ScrollView>
+            </View>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  scrim: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: theme.colors.scrim,
+  },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: theme.colors.background,
+  },
+  header: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    borderRadius: radius.round,
+    backgroundColor: theme.colors.outlineStrong,
+  },
+  content: (bottomInset: number) => ({
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.lg + bottomInset,
+  }),
+}));

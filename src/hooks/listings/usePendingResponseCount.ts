@@ -1,0 +1,3 @@
+export function usePendingResponseCount(): number {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function useIsSignalActive(): boolean {
+  return false;
+}

@@ -1,0 +1,31 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { showDialog } from "@/stores/dialog.store";
+
+/** Asks before the member leaves a form with unsaved changes. Submitting may navigate freely. */
+export function useDiscardGuard({
+  isDirty,
+  isSubmitting,
+}: {
+  isDirty: boolean;
+  isSubmitting: boolean;
+}): void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) =>
+    showDialog({
+      title: t("common.discard.title"),
+      message: t("common.discard.message"),
+      actions: [
+        {
+          label: t("common.discard.confirm"),
+          tone: "danger",
+          onPress: () => navigation.dispatch(data.action),
+        },
+      ],
+      dismissLabel: t("common.discard.keep"),
+    }),
+  );
+}

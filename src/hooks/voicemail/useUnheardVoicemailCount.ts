@@ -1,0 +1,3 @@
+export function useUnheardVoicemailCount(): number {
+  return 0;
+}

@@ -1,0 +1,1 @@
+export const listings = { errors: {} } as const;

@@ -1,0 +1,1 @@
+export const phoneAway = { errors: {} } as const;

@@ -1,0 +1,1 @@
+export type AccountParams = { Settings: undefined; RestrictedAccount: undefined };

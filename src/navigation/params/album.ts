@@ -1,0 +1,5 @@
+export type AlbumParams = {
+  Album: { gatheringId: string };
+  AttendeeSelection: { gatheringId: string };
+  AgendaMap: undefined;
+};

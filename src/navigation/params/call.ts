@@ -1,0 +1,1 @@
+export type CallParams = { Call: undefined };

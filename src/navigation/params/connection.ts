@@ -1,0 +1,1 @@
+export type ConnectionParams = { Connection: { connectionId: string } };

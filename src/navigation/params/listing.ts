@@ -1,0 +1,1 @@
+export type ListingParams = { MyListings: undefined; Inbox: undefined };

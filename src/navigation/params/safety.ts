@@ -1,0 +1,5 @@
+export type SafetyParams = {
+  SafetyKit: undefined;
+  SafetyPlanEditor: { who: string; where: string; startAt: string; endAt?: string } | undefined;
+  PhoneAwayOffer: { gatheringId: string };
+};

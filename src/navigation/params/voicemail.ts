@@ -1,0 +1,5 @@
+export type VoicemailParams = {
+  LeaveMessage: { callId: string; alias: string };
+  CallSchedule: undefined;
+  AppointmentEditor: { connectionId: string; kind: "call" | "meeting" };
+};

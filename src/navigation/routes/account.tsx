@@ -1,0 +1,3 @@
+import { Stack } from "../stack";
+
+export const accountRoutes = <Stack.Group>{null}</Stack.Group>;

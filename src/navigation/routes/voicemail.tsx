@@ -1,0 +1,3 @@
+import { Stack } from "../stack";
+
+export const voicemailRoutes = <Stack.Group>{null}</Stack.Group>;

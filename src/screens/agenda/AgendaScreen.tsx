@@ -1,0 +1,88 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import { UpcomingAppointments } from "@/components/appointments/UpcomingAppointments";
+import { GatheringRow } from "@/components/gatherings/GatheringRow";
+import { getGatheringStatus } from "@/components/gatherings/gatheringStatus";
+import { StatusTag } from "@/components/gatherings/StatusTag";
+import { TabLayout } from "@/components/shell/TabLayout";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { FloatingButton } from "@/components/ui/FloatingButton";
+import { PagedList } from "@/components/ui/PagedList";
+import { Tag } from "@/components/ui/Tag";
+import { UnderlineTabs } from "@/components/ui/UnderlineTabs";
+import { useAgenda } from "@/hooks/gatherings/useGatherings";
+import type { TabParams } from "@/navigation/params";
+import { agendaSectionValues, type GatheringDetail } from "@/services/generated/api";
+
+const EMPTY_SCENES = { going: "calendar", hosting: "chairs", past: "photos" } as const;
+
+function AgendaRow({ gathering }: { gathering: GatheringDetail }) {
+  const { t } = useTranslation();
+  const status = getGatheringStatus(gathering);
+  const count = gathering.pendingRequestCount;
+  return (
+    <GatheringRow gathering={gathering}>
+      {status === "hosting" && count > 0 ? (
+        <Tag label={t("gatherings.status.asking", { count })} tone="accent" />
+      ) : (
+        <StatusTag status={status} />
+      )}
+    </GatheringRow>
+  );
+}
+
+export function AgendaScreen({
+  route,
+  navigation: tabNavigation,
+}: BottomTabScreenProps<TabParams, "Agenda">) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const section = route.params?.section ?? "going";
+  const agenda = useAgenda(section);
+  const openEditor = () => navigation.navigate("GatheringEditor");
+
+  const empty = (
+    <EmptyState
+      scene={EMPTY_SCENES[section]}
+      title={t(`agenda.empty.${section}.title`)}
+      message={t(`agenda.empty.${section}.message`)}
+    >
+      {section === "hosting" ? (
+        <Button label={t("feed.host")} onPress={openEditor} />
+      ) : (
+        <Button label={t("agenda.browse")} onPress={() => tabNavigation.navigate("Feed")} />
+      )}
+    </EmptyState>
+  );
+
+  return (
+    <TabLayout
+      title={t("common.tabs.Agenda")}
+      tabs={
+        <UnderlineTabs
+          tabs={agendaSectionValues.map((value) => ({
+            value,
+            label: t(`agenda.sections.${value}`),
+          }))}
+          value={section}
+          onChange={(value) => tabNavigation.setParams({ section: value })}
+        />
+      }
+    >
+      <PagedList
+        key={section}
+        query={agenda}
+        getKey={({ id }) => id}
+        renderItem={(gathering) => <AgendaRow gathering={gathering} />}
+        header={section === "going" && <UpcomingAppointments />}
+        empty={empty}
+      />
+      {section === "hosting" && agenda.data?.length !== 0 && (
+        <FloatingButton icon="plus" label={t("feed.host")} onPress={openEditor} />
+      )}
+    </TabLayout>
+  );
+}

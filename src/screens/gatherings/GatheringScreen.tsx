@@ -1,0 +1,120 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { StyleSheet } from "react-native-unistyles";
+
+import { Cover } from "@/components/art/Cover";
+import { GatheringFacts } from "@/components/gatherings/GatheringFacts";
+import { GatheringFooter } from "@/components/gatherings/GatheringFooter";
+import { getGatheringStatus, getGatheringTitle } from "@/components/gatherings/gatheringStatus";
+import { HouseRules } from "@/components/gatherings/HouseRules";
+import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
+import { Avatar } from "@/components/ui/Avatar";
+import { IconButton } from "@/components/ui/IconButton";
+import { OfflineBanner } from "@/components/ui/OfflineBanner";
+import { QueryView } from "@/components/ui/QueryView";
+import { BackButton, Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { Section } from "@/components/ui/Section";
+import { Column, Row } from "@/components/ui/Stack";
+import { Tag } from "@/components/ui/Tag";
+import { Text } from "@/components/ui/Text";
+import { useGathering } from "@/hooks/gatherings/useGatherings";
+import type { ScreenProps } from "@/navigation/params";
+import { isAccessError } from "@/services/errors";
+import type { GatheringDetail } from "@/services/generated/api";
+import { spacing } from "@/theme/tokens";
+
+const COVER_HEIGHT = 156;
+
+function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { id: gatheringId, host } = gathering;
+  const cover = (
+    <>
+      <Cover gathering={gathering} height={COVER_HEIGHT + insets.top} />
+      <OfflineBanner />
+    </>
+  );
+
+  return (
+    <Column gap="none" isFlexible>
+      <ScrollBody cover={cover} footer={<GatheringFooter gathering={gathering} />}>
+        <Row gap="sm" isWrapping>
+          <Tag label={t(`gatherings.types.${gathering.type}`)} tone="secondary" />
+          {gathering.phonesAwaySuggested && (
+            <Tag label={t("gatherings.phonesAway")} icon="moon" tone="warning" />
+          )}
+          {gathering.visibility === "invite" && (
+            <Tag label={t("gatherings.inviteOnly")} icon="lock" />
+          )}
+        </Row>
+        <Text variant="display" role="heading">
+          {getGatheringTitle(gathering)}
+        </Text>
+        {host && (
+          <Row gap="sm">
+            <Avatar alias={host.alias} size={28} />
+            <Text variant="caption" color="textMuted">
+              {t("gatherings.detail.hostedBy")} <Text variant="captionStrong">{host.alias}</Text>
+            </Text>
+          </Row>
+        )}
+        {gathering.description !== "" && <Text variant="prose">{gathering.description}</Text>}
+        <GatheringFacts gathering={gathering} />
+        {host && (
+          <Section title={t("gatherings.detail.rules")}>
+            <HouseRules rules={gathering.rules} />
+          </Section>
+        )}
+      </ScrollBody>
+      <View style={styles.leadingControls(insets.top)}>
+        <BackButton />
+      </View>
+      <Row gap="sm" style={styles.trailingControls(insets.top)}>
+        {getGatheringStatus(gathering) === "hosting" && (
+          <IconButton
+            icon="edit-2"
+            label={t("gatherings.detail.edit")}
+            onPress={() => navigation.navigate("GatheringEditor", { gatheringId })}
+          />
+        )}
+        {host && !gathering.isHost && (
+          <ReportMenuButton
+            targetType="gathering"
+            targetId={gatheringId}
+            alias={host.alias}
+            tone="surface"
+          />
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+export function GatheringScreen({ route }: ScreenProps<"Gathering">) {
+  const { t } = useTranslation();
+  const query = useGathering(route.params.gatheringId);
+  if (query.data && !isAccessError(query.error)) return <GatheringContent gathering={query.data} />;
+  return (
+    <Screen title={t("gatherings.title")}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  leadingControls: (topInset: number) => ({
+    position: "absolute",
+    top: topInset + spacing.sm,
+    left: spacing.lg,
+  }),
+  trailingControls: (topInset: number) => ({
+    position: "absolute",
+    top: topInset + spacing.sm,
+    right: spacing.lg,
+  }),
+});

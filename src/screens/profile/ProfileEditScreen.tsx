@@ -1,0 +1,45 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { FormProvider, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ProfileFields } from "@/components/profile/ProfileFields";
+import { profileFormSchema } from "@/components/profile/profileForm";
+import { Button } from "@/components/ui/Button";
+import { FormError } from "@/components/ui/FormFields";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { useProfile, useUpdateProfile } from "@/hooks/profile/useAccount";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import type { ScreenProps } from "@/navigation/params";
+import { showToast } from "@/stores/toast.store";
+
+export function ProfileEditScreen({ navigation }: ScreenProps<"ProfileEdit">) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const updateProfile = useUpdateProfile();
+  const form = useForm({ resolver: zodResolver(profileFormSchema), defaultValues: profile });
+  const submit = useFormSubmit(form, async (values) => {
+    await updateProfile.mutateAsync(values);
+    showToast(t("profile.edit.saved"));
+    navigation.goBack();
+  });
+  useDiscardGuard(form.formState);
+
+  const footer = (
+    <>
+      <FormError control={form.control} isLongForm />
+      <Button label={t("common.save")} isBusy={updateProfile.isPending} onPress={submit} />
+    </>
+  );
+
+  return (
+    <Screen title={t("profile.edit.title")}>
+      <ScrollBody footer={footer}>
+        <FormProvider {...form}>
+          <ProfileFields />
+        </FormProvider>
+      </ScrollBody>
+    </Screen>
+  );
+}

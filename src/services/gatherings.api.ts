@@ -1,0 +1,33 @@
+import type { AgendaSection, GatheringInput, InviteRequest, RadiusKm } from "./generated/api";
+import { request } from "./http";
+
+export const gatheringsApi = {
+  listFeed: (geohash: string, radiusKm: RadiusKm, cursor?: string) =>
+    request("get", "/feed", { query: { geohash, radiusKm, cursor } }),
+  listAgenda: (section: AgendaSection, cursor?: string) =>
+    request("get", "/agenda", { query: { section, cursor, limit: 50 } }),
+  get: (id: string) => request("get", "/gatherings/{gathering_id}", { path: { gathering_id: id } }),
+  create: (body: GatheringInput, idempotencyKey: string) =>
+    request("post", "/gatherings", { body, header: { "idempotency-key": idempotencyKey } }),
+  update: (id: string, body: GatheringInput) =>
+    request("put", "/gatherings/{gathering_id}", { path: { gathering_id: id }, body }),
+  cancel: (id: string) =>
+    request("post", "/gatherings/{gathering_id}/cancel", { path: { gathering_id: id } }),
+  requestInvite: (id: string, body: InviteRequest) =>
+    request("put", "/gatherings/{gathering_id}/invite", { path: { gathering_id: id }, body }),
+  withdrawInvite: (id: string) =>
+    request("delete", "/gatherings/{gathering_id}/invite", { path: { gathering_id: id } }),
+  listGuests: (id: string, isSeated: boolean, cursor?: string) =>
+    request("get", "/gatherings/{gathering_id}/guests", {
+      path: { gathering_id: id },
+      query: { isSeated, cursor, limit: 50 },
+    }),
+  approveInvite: (id: string, inviteId: string) =>
+    request("post", "/gatherings/{gathering_id}/guests/{invite_id}/approve", {
+      path: { gathering_id: id, invite_id: inviteId },
+    }),
+  declineInvite: (id: string, inviteId: string) =>
+    request("post", "/gatherings/{gathering_id}/guests/{invite_id}/decline", {
+      path: { gathering_id: id, invite_id: inviteId },
+    }),
+};

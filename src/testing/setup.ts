@@ -1,0 +1,68 @@
+import "@/theme/unistyles";
+
+import { notifyManager, timeoutManager } from "@tanstack/react-query";
+import { act, configure } from "@testing-library/react-native";
+import { setUpTests } from "react-native-reanimated";
+
+import { installAdapters } from "@/adapters/adapters";
+import { initializeTranslations } from "@/i18n/i18n";
+import { queryClient } from "@/services/queryClient";
+import { useConnectivityStore } from "@/stores/connectivity.store";
+import { useDialogStore } from "@/stores/dialog.store";
+import { resetPersistedStores } from "@/stores/persistence";
+import { useSessionStore } from "@/stores/session.store";
+import { useToastStore } from "@/stores/toast.store";
+
+import { createFakeAdapters } from "./fakeAdapters";
+import { fakeServer } from "./fakeServer";
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
+}));
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ regionCode: "DE" }],
+  getCalendars: () => [{ timeZone: "Europe/Berlin" }],
+}));
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
+
+setUpTests();
+initializeTranslations();
+configure({ asyncUtilTimeout: 10_000 });
+notifyManager.setNotifyFunction((notify) => void act(notify));
+// The cache's long garbage-collection timers must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+queryClient.setDefaultOptions({
+  ...queryClient.getDefaultOptions(),
+  queries: { ...queryClient.getDefaultOptions().queries, retryDelay: 0 },
+});
+
+beforeEach(() => {
+  installAdapters(createFakeAdapters());
+  fakeServer.reset();
+  queryClient.clear();
+  resetPersistedStores();
+  useSessionStore.setState({ token: "test-token", endReason: null });
+  useConnectivityStore.setState({
+    hasNetwork: true,
+    isServerUnreachable: false,
+    isSocketConnected: true,
+  });
+  useDialogStore.setState({ dialog: null });
+  useToastStore.setState({ toast: null });
+});
