@@ -287,6 +287,63 @@ def upgrade() -> None:
         op.f("ix_outbox_messages_user_id"), "outbox_messages", ["user_id"], unique=False
     )
     op.create_table(
+        "album_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("gathering_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("image_key", sa.Text(), nullable=False),
+        sa.Column("thumbnail_key", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gathering_id"],
+            ["gatherings.id"],
+            name=op.f("fk_album_photos_gathering_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["uploader_id"],
+            ["users.id"],
+            name=op.f("fk_album_photos_uploader_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_album_photos")),
+    )
+    op.create_index(
+        op.f("ix_album_photos_gathering_id_created_at_id"),
+        "album_photos",
+        ["gathering_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_album_photos_uploader_id_gathering_id"),
+        "album_photos",
+        ["uploader_id", "gathering_id"],
+        unique=False,
+    )
+    op.create_table(
+        "attendee_opt_ins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("gathering_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gathering_id"],
+            ["gatherings.id"],
+            name=op.f("fk_attendee_opt_ins_gathering_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_attendee_opt_ins_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendee_opt_ins")),
+        sa.UniqueConstraint(
+            "gathering_id", "user_id", name=op.f("uq_attendee_opt_ins_gathering_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_attendee_opt_ins_user_id"), "attendee_opt_ins", ["user_id"], unique=False
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("gathering_id", sa.Uuid(), nullable=False),
@@ -324,11 +381,59 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_invites_user_id"), "invites", ["user_id"], unique=False)
+    op.create_table(
+        "attendee_selections",
+        sa.Column("gathering_id", sa.Uuid(), nullable=False),
+        sa.Column("selector_id", sa.Uuid(), nullable=False),
+        sa.Column("selected_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gathering_id", "selector_id"],
+            ["attendee_opt_ins.gathering_id", "attendee_opt_ins.user_id"],
+            name=op.f("fk_attendee_selections_gathering_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["selected_id"],
+            ["users.id"],
+            name=op.f("fk_attendee_selections_selected_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["selector_id"],
+            ["users.id"],
+            name=op.f("fk_attendee_selections_selector_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint(
+            "gathering_id", "selector_id", "selected_id", name=op.f("pk_attendee_selections")
+        ),
+    )
+    op.create_index(
+        op.f("ix_attendee_selections_selected_id"),
+        "attendee_selections",
+        ["selected_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attendee_selections_selector_id"),
+        "attendee_selections",
+        ["selector_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_attendee_selections_selector_id"), table_name="attendee_selections")
+    op.drop_index(op.f("ix_attendee_selections_selected_id"), table_name="attendee_selections")
+    op.drop_table("attendee_selections")
     op.drop_index(op.f("ix_invites_user_id"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_attendee_opt_ins_user_id"), table_name="attendee_opt_ins")
+    op.drop_table("attendee_opt_ins")
+    op.drop_index(op.f("ix_album_photos_uploader_id_gathering_id"), table_name="album_photos")
+    op.drop_index(op.f("ix_album_photos_gathering_id_created_at_id"), table_name="album_photos")
+    op.drop_table("album_photos")
     op.drop_index(op.f("ix_outbox_messages_user_id"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_sent_at"), table_name="outbox_messages")
     op.drop_index(

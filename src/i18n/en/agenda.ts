@@ -1,6 +1,7 @@
 export const agenda = {
   sections: { going: "going", hosting: "hosting", past: "past" },
   browse: "Read the paper",
+  enterInviteCode: "Enter an invite code",
   empty: {
     going: {
       title: "Nothing in the diary",

@@ -10,6 +10,7 @@ import { TabLayout } from "@/components/shell/TabLayout";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { FloatingButton } from "@/components/ui/FloatingButton";
+import { IconButton } from "@/components/ui/IconButton";
 import { PagedList } from "@/components/ui/PagedList";
 import { Tag } from "@/components/ui/Tag";
 import { UnderlineTabs } from "@/components/ui/UnderlineTabs";
@@ -61,6 +62,13 @@ export function AgendaScreen({
   return (
     <TabLayout
       title={t("common.tabs.Agenda")}
+      actions={
+        <IconButton
+          icon="key"
+          label={t("agenda.enterInviteCode")}
+          onPress={() => navigation.navigate("InviteCode")}
+        />
+      }
       tabs={
         <UnderlineTabs
           tabs={agendaSectionValues.map((value) => ({
