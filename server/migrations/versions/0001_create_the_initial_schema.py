@@ -216,6 +216,57 @@ def upgrade() -> None:
         op.f("ix_gatherings_host_id_start_at"), "gatherings", ["host_id", "start_at"], unique=False
     )
     op.create_table(
+        "listings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("date", "friend", name="listingkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_group", sa.Boolean(), nullable=False),
+        sa.Column("headline", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("interests", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("geohash5", sa.Text(), nullable=False),
+        sa.Column("search_lat", sa.Double(), nullable=False),
+        sa.Column("search_lng", sa.Double(), nullable=False),
+        sa.Column("feed_cell", sa.Text(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "kind = 'friend' OR NOT is_group", name=op.f("ck_listings_group_is_friend_kind")
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_listings_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
+    )
+    op.create_index(
+        op.f("ix_listings_expires_at"),
+        "listings",
+        ["expires_at"],
+        unique=False,
+        postgresql_where=sa.text("active"),
+    )
+    op.create_index(
+        op.f("ix_listings_kind_feed_cell_published_at_id"),
+        "listings",
+        ["kind", "feed_cell", "published_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("active"),
+    )
+    op.create_index(
+        op.f("ix_listings_owner_id_created_at"),
+        "listings",
+        ["owner_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_listings_updated_at"), "listings", ["updated_at"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -382,6 +433,42 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_invites_user_id"), "invites", ["user_id"], unique=False)
     op.create_table(
+        "listing_responses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("listing_id", sa.Uuid(), nullable=False),
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending",
+                "accepted",
+                "ignored",
+                name="listingresponsestate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_id"], ["users.id"], name=op.f("fk_listing_responses_from_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["listing_id"],
+            ["listings.id"],
+            name=op.f("fk_listing_responses_listing_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_listing_responses")),
+        sa.UniqueConstraint(
+            "listing_id", "from_id", name=op.f("uq_listing_responses_listing_id_from_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_listing_responses_from_id"), "listing_responses", ["from_id"], unique=False
+    )
+    op.create_table(
         "attendee_selections",
         sa.Column("gathering_id", sa.Uuid(), nullable=False),
         sa.Column("selector_id", sa.Uuid(), nullable=False),
@@ -427,6 +514,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attendee_selections_selector_id"), table_name="attendee_selections")
     op.drop_index(op.f("ix_attendee_selections_selected_id"), table_name="attendee_selections")
     op.drop_table("attendee_selections")
+    op.drop_index(op.f("ix_listing_responses_from_id"), table_name="listing_responses")
+    op.drop_table("listing_responses")
     op.drop_index(op.f("ix_invites_user_id"), table_name="invites")
     op.drop_table("invites")
     op.drop_index(op.f("ix_attendee_opt_ins_user_id"), table_name="attendee_opt_ins")
@@ -445,6 +534,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_listings_updated_at"), table_name="listings")
+    op.drop_index(op.f("ix_listings_owner_id_created_at"), table_name="listings")
+    op.drop_index(
+        op.f("ix_listings_kind_feed_cell_published_at_id"),
+        table_name="listings",
+        postgresql_where=sa.text("active"),
+    )
+    op.drop_index(
+        op.f("ix_listings_expires_at"), table_name="listings", postgresql_where=sa.text("active")
+    )
+    op.drop_table("listings")
     op.drop_index(op.f("ix_gatherings_host_id_start_at"), table_name="gatherings")
     op.drop_index(
         op.f("ix_gatherings_feed_cell_start_at_id"),

@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
+from porchlight.listings import service  # noqa: F401
+
 router = APIRouter(tags=["listings"])
