@@ -17,6 +17,8 @@ export const gatheringsApi = {
     request("put", "/gatherings/{gathering_id}/invite", { path: { gathering_id: id }, body }),
   withdrawInvite: (id: string) =>
     request("delete", "/gatherings/{gathering_id}/invite", { path: { gathering_id: id } }),
+  checkIn: (id: string) =>
+    request("post", "/gatherings/{gathering_id}/check-in", { path: { gathering_id: id } }),
   listGuests: (id: string, isSeated: boolean, cursor?: string) =>
     request("get", "/gatherings/{gathering_id}/guests", {
       path: { gathering_id: id },

@@ -2,11 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useWithdrawInvite } from "@/hooks/gatherings/useGatheringActions";
+import { useCheckIn, useWithdrawInvite } from "@/hooks/gatherings/useGatheringActions";
+import { useServerNow } from "@/hooks/useServerNow";
 import type { GatheringDetail } from "@/services/generated/api";
 import { useIsOffline } from "@/stores/connectivity.store";
 import { showDialog } from "@/stores/dialog.store";
 
+import { getAttendancePhase } from "./attendance";
 import { getGatheringStatus } from "./gatheringStatus";
 import { InviteRequestSheet } from "./InviteRequestSheet";
 import { Button } from "../ui/Button";
@@ -53,6 +55,40 @@ function WithdrawAction({ gatheringId, label }: { gatheringId: string; label: st
   );
 }
 
+function SeatedActions({ gathering }: { gathering: GatheringDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const phase = getAttendancePhase(gathering, useServerNow());
+  const gatheringId = gathering.id;
+  const checkIn = useCheckIn(gatheringId);
+
+  function submitCheckIn() {
+    checkIn.mutate(undefined, {
+      onSuccess: () => navigation.navigate("PhoneAwayOffer", { gatheringId }),
+    });
+  }
+
+  if (gathering.inviteState === "checkedIn") {
+    return <Callout icon="check" tone="secondary" message={t("gatherings.attendance.checkedIn")} />;
+  }
+  return (
+    <>
+      {phase === "checkInOpen" ? (
+        <Button
+          label={t("gatherings.attendance.checkIn")}
+          isDisabled={isOffline}
+          isBusy={checkIn.isPending}
+          onPress={submitCheckIn}
+        />
+      ) : (
+        <Callout icon="check" tone="secondary" message={t("gatherings.detail.approved")} />
+      )}
+      <WithdrawAction gatheringId={gatheringId} label={t("gatherings.detail.giveUpSeat")} />
+    </>
+  );
+}
+
 /** The viewer's standing at a gathering, and the next step. */
 export function GatheringFooter({ gathering }: { gathering: GatheringDetail }) {
   const { t } = useTranslation();
@@ -88,12 +124,7 @@ export function GatheringFooter({ gathering }: { gathering: GatheringDetail }) {
       );
     case "approved":
     case "checkedIn":
-      return (
-        <>
-          <Callout icon="check" tone="secondary" message={t("gatherings.detail.approved")} />
-          <WithdrawAction gatheringId={gatheringId} label={t("gatherings.detail.giveUpSeat")} />
-        </>
-      );
+      return <SeatedActions gathering={gathering} />;
     default:
       return <Callout message={t(`gatherings.detail.${status}`)} />;
   }

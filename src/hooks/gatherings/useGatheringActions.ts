@@ -30,6 +30,10 @@ export function useWithdrawInvite(id: string) {
   return useMutation({ mutationFn: () => gatheringsApi.withdrawInvite(id) });
 }
 
+export function useCheckIn(id: string) {
+  return useMutation({ mutationFn: () => gatheringsApi.checkIn(id) });
+}
+
 export function useApproveInvite(id: string, inviteId: string) {
   return useMutation({ mutationFn: () => gatheringsApi.approveInvite(id, inviteId) });
 }

@@ -51,6 +51,15 @@ export const gatherings = {
     withdrawTitle: "Not coming after all?",
     withdrawMessage: "You can ask again while there’s a free seat.",
   },
+  attendance: {
+    checkIn: "Check in",
+    checkedIn: "You’re checked in.",
+    phoneAway: "Phone-away mode",
+    album: "Album",
+    attendeeSelection: "Stay in touch",
+    safetyPlan: "Make a safety plan",
+    safetyPlanWho: "{{alias}} and guests",
+  },
   request: {
     title: "{{alias}}’s house rules",
     note: "A note for the host (optional)",

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Cover } from "@/components/art/Cover";
+import { AttendanceSection } from "@/components/gatherings/AttendanceSection";
 import { GatheringFacts } from "@/components/gatherings/GatheringFacts";
 import { GatheringFooter } from "@/components/gatherings/GatheringFooter";
 import { getGatheringStatus, getGatheringTitle } from "@/components/gatherings/gatheringStatus";
@@ -65,6 +66,7 @@ function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
         )}
         {gathering.description !== "" && <Text variant="prose">{gathering.description}</Text>}
         <GatheringFacts gathering={gathering} />
+        <AttendanceSection gathering={gathering} />
         {host && (
           <Section title={t("gatherings.detail.rules")}>
             <HouseRules rules={gathering.rules} />
