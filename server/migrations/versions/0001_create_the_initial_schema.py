@@ -395,6 +395,69 @@ def upgrade() -> None:
         op.f("ix_attendee_opt_ins_user_id"), "attendee_opt_ins", ["user_id"], unique=False
     )
     op.create_table(
+        "calls",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=True),
+        sa.Column("caller_id", sa.Uuid(), nullable=False),
+        sa.Column("callee_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "ringing",
+                "active",
+                "ended",
+                "missed",
+                "declined",
+                name="callstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("caller_socket_id", sa.Text(), nullable=True),
+        sa.Column("callee_socket_id", sa.Text(), nullable=True),
+        sa.Column("caller_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("callee_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["callee_id"], ["users.id"], name=op.f("fk_calls_callee_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["caller_id"], ["users.id"], name=op.f("fk_calls_caller_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["connections.id"],
+            name=op.f("fk_calls_connection_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calls")),
+    )
+    op.create_index(
+        op.f("ix_calls_callee_id_started_at_id"),
+        "calls",
+        ["callee_id", "started_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calls_callee_socket_id"),
+        "calls",
+        ["callee_socket_id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('ringing', 'active')"),
+    )
+    op.create_index(op.f("ix_calls_caller_id"), "calls", ["caller_id"], unique=False)
+    op.create_index(
+        op.f("ix_calls_caller_socket_id"),
+        "calls",
+        ["caller_socket_id"],
+        unique=False,
+        postgresql_where=sa.text("state IN ('ringing', 'active')"),
+    )
+    op.create_index(op.f("ix_calls_connection_id"), "calls", ["connection_id"], unique=False)
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("gathering_id", sa.Uuid(), nullable=False),
@@ -469,6 +532,39 @@ def upgrade() -> None:
         op.f("ix_listing_responses_from_id"), "listing_responses", ["from_id"], unique=False
     )
     op.create_table(
+        "schedule_slots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("weekday", sa.Integer(), nullable=True),
+        sa.Column("start_min", sa.Integer(), nullable=True),
+        sa.Column("end_min", sa.Integer(), nullable=True),
+        sa.Column("connection_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(num_nonnulls(weekday, start_min, end_min), num_nonnulls(connection_id, starts_at)) IN ((3, 0), (0, 2))",
+            name=op.f("ck_schedule_slots_weekly_or_one_off"),
+        ),
+        sa.CheckConstraint(
+            "start_min BETWEEN 0 AND 1439 AND end_min BETWEEN 0 AND 1440",
+            name=op.f("ck_schedule_slots_minute_range"),
+        ),
+        sa.CheckConstraint("weekday BETWEEN 0 AND 6", name=op.f("ck_schedule_slots_weekday_range")),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["connections.id"],
+            name=op.f("fk_schedule_slots_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_schedule_slots_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_schedule_slots")),
+    )
+    op.create_index(
+        op.f("ix_schedule_slots_connection_id"), "schedule_slots", ["connection_id"], unique=False
+    )
+    op.create_index(op.f("ix_schedule_slots_user_id"), "schedule_slots", ["user_id"], unique=False)
+    op.create_table(
         "attendee_selections",
         sa.Column("gathering_id", sa.Uuid(), nullable=False),
         sa.Column("selector_id", sa.Uuid(), nullable=False),
@@ -514,10 +610,27 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attendee_selections_selector_id"), table_name="attendee_selections")
     op.drop_index(op.f("ix_attendee_selections_selected_id"), table_name="attendee_selections")
     op.drop_table("attendee_selections")
+    op.drop_index(op.f("ix_schedule_slots_user_id"), table_name="schedule_slots")
+    op.drop_index(op.f("ix_schedule_slots_connection_id"), table_name="schedule_slots")
+    op.drop_table("schedule_slots")
     op.drop_index(op.f("ix_listing_responses_from_id"), table_name="listing_responses")
     op.drop_table("listing_responses")
     op.drop_index(op.f("ix_invites_user_id"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_calls_connection_id"), table_name="calls")
+    op.drop_index(
+        op.f("ix_calls_caller_socket_id"),
+        table_name="calls",
+        postgresql_where=sa.text("state IN ('ringing', 'active')"),
+    )
+    op.drop_index(op.f("ix_calls_caller_id"), table_name="calls")
+    op.drop_index(
+        op.f("ix_calls_callee_socket_id"),
+        table_name="calls",
+        postgresql_where=sa.text("state IN ('ringing', 'active')"),
+    )
+    op.drop_index(op.f("ix_calls_callee_id_started_at_id"), table_name="calls")
+    op.drop_table("calls")
     op.drop_index(op.f("ix_attendee_opt_ins_user_id"), table_name="attendee_opt_ins")
     op.drop_table("attendee_opt_ins")
     op.drop_index(op.f("ix_album_photos_uploader_id_gathering_id"), table_name="album_photos")
