@@ -117,6 +117,22 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "cell_subscriptions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("cell_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_cell_subscriptions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_cell_subscriptions")),
+    )
+    op.create_index(
+        op.f("ix_cell_subscriptions_cell_hash"), "cell_subscriptions", ["cell_hash"], unique=False
+    )
+    op.create_table(
         "connections",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_a_id", sa.Uuid(), nullable=False),
@@ -337,6 +353,73 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_outbox_messages_user_id"), "outbox_messages", ["user_id"], unique=False
     )
+    op.create_table(
+        "signals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("geohash6", sa.Text(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "active = (geohash6 IS NOT NULL)", name=op.f("ck_signals_cell_only_while_active")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_signals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_signals")),
+        sa.UniqueConstraint("user_id", name=op.f("uq_signals_user_id")),
+    )
+    op.create_index(op.f("ix_signals_expires_at"), "signals", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_signals_geohash6"), "signals", ["geohash6"], unique=False)
+    op.create_table(
+        "waves",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("to_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "line",
+            sa.Enum(
+                "hello",
+                "coffee",
+                "walk",
+                "interests",
+                name="waveline",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "distance_band",
+            sa.Enum("sameCell", "adjacentCell", name="distanceband", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum("sent", "returned", "expired", name="wavestate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["from_id"], ["users.id"], name=op.f("fk_waves_from_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_id"], ["users.id"], name=op.f("fk_waves_to_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waves")),
+    )
+    op.create_index(op.f("ix_waves_expires_at"), "waves", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_waves_from_id"), "waves", ["from_id"], unique=False)
+    op.create_index(
+        op.f("ix_waves_from_id_to_id"),
+        "waves",
+        ["from_id", "to_id"],
+        unique=True,
+        postgresql_where=sa.text("state = 'sent'"),
+    )
+    op.create_index(op.f("ix_waves_to_id"), "waves", ["to_id"], unique=False)
     op.create_table(
         "album_photos",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -636,6 +719,18 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_album_photos_uploader_id_gathering_id"), table_name="album_photos")
     op.drop_index(op.f("ix_album_photos_gathering_id_created_at_id"), table_name="album_photos")
     op.drop_table("album_photos")
+    op.drop_index(op.f("ix_waves_to_id"), table_name="waves")
+    op.drop_index(
+        op.f("ix_waves_from_id_to_id"),
+        table_name="waves",
+        postgresql_where=sa.text("state = 'sent'"),
+    )
+    op.drop_index(op.f("ix_waves_from_id"), table_name="waves")
+    op.drop_index(op.f("ix_waves_expires_at"), table_name="waves")
+    op.drop_table("waves")
+    op.drop_index(op.f("ix_signals_geohash6"), table_name="signals")
+    op.drop_index(op.f("ix_signals_expires_at"), table_name="signals")
+    op.drop_table("signals")
     op.drop_index(op.f("ix_outbox_messages_user_id"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_sent_at"), table_name="outbox_messages")
     op.drop_index(
@@ -667,6 +762,8 @@ def downgrade() -> None:
     op.drop_table("gatherings")
     op.drop_index(op.f("ix_connections_user_b_id"), table_name="connections")
     op.drop_table("connections")
+    op.drop_index(op.f("ix_cell_subscriptions_cell_hash"), table_name="cell_subscriptions")
+    op.drop_table("cell_subscriptions")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_users_purge_at"), table_name="users")

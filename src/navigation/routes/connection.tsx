@@ -1,3 +1,9 @@
+import { ConnectionScreen } from "@/screens/connections/ConnectionScreen";
+
 import { Stack } from "../stack";
 
-export const connectionRoutes = <Stack.Group>{null}</Stack.Group>;
+export const connectionRoutes = (
+  <Stack.Group>
+    <Stack.Screen name="Connection" component={ConnectionScreen} />
+  </Stack.Group>
+);
