@@ -615,6 +615,72 @@ def upgrade() -> None:
         op.f("ix_listing_responses_from_id"), "listing_responses", ["from_id"], unique=False
     )
     op.create_table(
+        "safety_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("check_in_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("emergency_number", sa.Text(), nullable=False),
+        sa.Column("member_name", sa.Text(), nullable=False),
+        sa.Column("contact_name", sa.Text(), nullable=False),
+        sa.Column("contact_phone", sa.Text(), nullable=False),
+        sa.Column("link_token", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "armed",
+                "checkedIn",
+                "alerted",
+                "cancelled",
+                name="safetyplanstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("alerted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_manual_alert", sa.Boolean(), nullable=False),
+        sa.Column("alert_message_id", sa.Uuid(), nullable=True),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(closed_at IS NULL) = (state IN ('armed', 'alerted'))",
+            name=op.f("ck_safety_plans_closed_at_matches_state"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["alert_message_id"],
+            ["outbox_messages.id"],
+            name=op.f("fk_safety_plans_alert_message_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_safety_plans_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_safety_plans")),
+        sa.UniqueConstraint("link_token", name=op.f("uq_safety_plans_link_token")),
+    )
+    op.create_index(
+        op.f("ix_safety_plans_alert_message_id"), "safety_plans", ["alert_message_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_safety_plans_check_in_at"),
+        "safety_plans",
+        ["check_in_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'armed'"),
+    )
+    op.create_index(op.f("ix_safety_plans_user_id"), "safety_plans", ["user_id"], unique=False)
+    op.create_index(
+        "uq_safety_plans_open",
+        "safety_plans",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_table(
         "schedule_slots",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -696,6 +762,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_schedule_slots_user_id"), table_name="schedule_slots")
     op.drop_index(op.f("ix_schedule_slots_connection_id"), table_name="schedule_slots")
     op.drop_table("schedule_slots")
+    op.drop_index(
+        "uq_safety_plans_open",
+        table_name="safety_plans",
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_safety_plans_user_id"), table_name="safety_plans")
+    op.drop_index(
+        op.f("ix_safety_plans_check_in_at"),
+        table_name="safety_plans",
+        postgresql_where=sa.text("state = 'armed'"),
+    )
+    op.drop_index(op.f("ix_safety_plans_alert_message_id"), table_name="safety_plans")
+    op.drop_table("safety_plans")
     op.drop_index(op.f("ix_listing_responses_from_id"), table_name="listing_responses")
     op.drop_table("listing_responses")
     op.drop_index(op.f("ix_invites_user_id"), table_name="invites")

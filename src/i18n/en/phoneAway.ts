@@ -1,1 +1,26 @@
-export const phoneAway = { errors: {} } as const;
+export const phoneAway = {
+  offer: {
+    title: "phone-away mode",
+    heading: "Put your phone away?",
+    suggested: "Your host suggests phones away. It’s entirely up to you.",
+    optional: "Be in the room for a while. It’s entirely up to you.",
+    quiet: "Porchlight keeps quiet",
+    quietHint: "Until {{time}}. Calls go to your answering machine.",
+    safety: "Help stays one tap away",
+    safetyHint: "Emergency calls, your check-in reminder and the rescue call all still work.",
+    doNotDisturb: "Quieten other apps too",
+    doNotDisturbHint: "Open Do Not Disturb. Let Porchlight through, so a rescue call can ring.",
+    focusHint:
+      "Open Control Centre, tap Focus, then Do Not Disturb. Allow Porchlight there, so a rescue call can ring.",
+    settingsFailed: "Swipe down from the top of the screen to find Do Not Disturb.",
+    start: "Turn on phone-away mode",
+    endedTitle: "This gathering is over",
+    endedMessage: "Phone-away mode is for while it’s on.",
+  },
+  heading: "You’re here.",
+  message: "We’ll keep quiet until {{title}} ends at {{time}}.",
+  exit: "Exit mode",
+  leave: "Leave gathering",
+  left: "Get home safe. We haven’t told anyone.",
+  errors: {},
+} as const;
