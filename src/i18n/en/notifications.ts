@@ -1,1 +1,23 @@
-export const notifications = { errors: {} } as const;
+export const notifications = {
+  title: "notices",
+  markAllRead: "Mark all as read",
+  unread: "New",
+  retention: "Notices are kept for 30 days.",
+  empty: {
+    title: "All quiet",
+    message: "Replies, seats and changes of plan land here. Nothing else does.",
+    action: "Read the paper",
+  },
+  permission: {
+    request: "Turn on notifications",
+    undetermined: {
+      title: "Hear about it in time",
+      message: "For replies, changes of plan and your safety reminders. Never to lure you back.",
+    },
+    denied: {
+      title: "Notifications are off",
+      message: "Reminders and the rescue call can’t reach you until you allow them in settings.",
+    },
+  },
+  errors: {},
+} as const;
