@@ -73,6 +73,8 @@ export async function request(
         pathTemplate.replace(/{(\w+)}/g, (_match, name) => encodeURIComponent(path?.[name] ?? "")),
       ),
       params: query,
+      // FastAPI reads a list as a repeated key, without the brackets that axios adds by default.
+      paramsSerializer: { indexes: null },
       data: body,
       headers: { ...getAuthHeaders(), ...header },
       timeout: TIMEOUT_MS,
