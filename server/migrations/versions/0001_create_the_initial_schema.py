@@ -455,6 +455,59 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "appointments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("proposer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("call", "meeting", name="appointmentkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "proposed",
+                "accepted",
+                "declined",
+                "cancelled",
+                name="appointmentstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("location", sa.Text(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(kind = 'meeting') = (location IS NOT NULL)",
+            name=op.f("ck_appointments_meeting_has_location"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["connections.id"],
+            name=op.f("fk_appointments_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["proposer_id"],
+            ["users.id"],
+            name=op.f("fk_appointments_proposer_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+    )
+    op.create_index(
+        op.f("ix_appointments_connection_id"), "appointments", ["connection_id"], unique=False
+    )
+    op.create_index(op.f("ix_appointments_end_at"), "appointments", ["end_at"], unique=False)
+    op.create_index(
+        op.f("ix_appointments_proposer_id"), "appointments", ["proposer_id"], unique=False
+    )
+    op.create_table(
         "attendee_opt_ins",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("gathering_id", sa.Uuid(), nullable=False),
@@ -753,9 +806,47 @@ def upgrade() -> None:
         ["selector_id"],
         unique=False,
     )
+    op.create_table(
+        "call_dismissals",
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("had_voicemail", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_call_dismissals_call_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("call_id", name=op.f("pk_call_dismissals")),
+    )
+    op.create_table(
+        "voicemails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("call_id", sa.Uuid(), nullable=False),
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("to_id", sa.Uuid(), nullable=False),
+        sa.Column("audio_key", sa.Text(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("waveform", sa.ARRAY(sa.SmallInteger()), nullable=False),
+        sa.Column("heard", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["call_id"], ["calls.id"], name=op.f("fk_voicemails_call_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["from_id"], ["users.id"], name=op.f("fk_voicemails_from_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["to_id"], ["users.id"], name=op.f("fk_voicemails_to_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_voicemails")),
+        sa.UniqueConstraint("call_id", name=op.f("uq_voicemails_call_id")),
+    )
+    op.create_index(op.f("ix_voicemails_from_id"), "voicemails", ["from_id"], unique=False)
+    op.create_index(op.f("ix_voicemails_to_id"), "voicemails", ["to_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_voicemails_to_id"), table_name="voicemails")
+    op.drop_index(op.f("ix_voicemails_from_id"), table_name="voicemails")
+    op.drop_table("voicemails")
+    op.drop_table("call_dismissals")
     op.drop_index(op.f("ix_attendee_selections_selector_id"), table_name="attendee_selections")
     op.drop_index(op.f("ix_attendee_selections_selected_id"), table_name="attendee_selections")
     op.drop_table("attendee_selections")
@@ -795,6 +886,10 @@ def downgrade() -> None:
     op.drop_table("calls")
     op.drop_index(op.f("ix_attendee_opt_ins_user_id"), table_name="attendee_opt_ins")
     op.drop_table("attendee_opt_ins")
+    op.drop_index(op.f("ix_appointments_proposer_id"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_end_at"), table_name="appointments")
+    op.drop_index(op.f("ix_appointments_connection_id"), table_name="appointments")
+    op.drop_table("appointments")
     op.drop_index(op.f("ix_album_photos_uploader_id_gathering_id"), table_name="album_photos")
     op.drop_index(op.f("ix_album_photos_gathering_id_created_at_id"), table_name="album_photos")
     op.drop_table("album_photos")

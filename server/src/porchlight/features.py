@@ -9,6 +9,7 @@ from porchlight.appointments import jobs as appointments_jobs
 from porchlight.appointments import router as appointments_router
 from porchlight.auth import jobs as auth_jobs
 from porchlight.auth import router as auth_router
+from porchlight.calls import availability_router
 from porchlight.calls import handlers as calls_handlers
 from porchlight.calls import jobs as calls_jobs
 from porchlight.calls import router as calls_router
@@ -41,6 +42,7 @@ ROUTERS = [
     albums_router.router,
     appointments_router.router,
     auth_router.router,
+    availability_router.router,
     calls_router.router,
     connections_router.router,
     gatherings_router.router,
