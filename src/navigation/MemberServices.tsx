@@ -1,9 +1,9 @@
+import { WarningSheet } from "@/components/account/WarningSheet";
 import { AppointmentReminders } from "@/components/appointments/AppointmentReminders";
 import { CallHost } from "@/components/calls/CallHost";
 import { GatheringHost } from "@/components/gatherings/GatheringHost";
 import { NotificationHost } from "@/components/notifications/NotificationHost";
 import { PhoneAwayHost } from "@/components/phoneAway/PhoneAwayHost";
-import { SafetyHost } from "@/components/safety/SafetyHost";
 import { useAgenda } from "@/hooks/gatherings/useGatherings";
 import { useTimeZoneSync } from "@/hooks/profile/useAccount";
 
@@ -20,7 +20,7 @@ export function MemberServices() {
       <GatheringHost />
       <NotificationHost />
       <PhoneAwayHost />
-      <SafetyHost />
+      <WarningSheet />
     </>
   );
 }

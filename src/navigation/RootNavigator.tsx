@@ -1,9 +1,12 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useUnistyles } from "react-native-unistyles";
 
+import { SafetyHost } from "@/components/safety/SafetyHost";
 import { DialogHost } from "@/components/ui/DialogHost";
+import { useThemeSync } from "@/hooks/account/useThemeSync";
 import { useAccount } from "@/hooks/profile/useAccount";
 import { useRealtimeConnection } from "@/hooks/useRealtimeConnection";
+import { RestrictedAccountScreen } from "@/screens/account/RestrictedAccountScreen";
 import { AccountLoadingScreen } from "@/screens/auth/AccountLoadingScreen";
 import { UnderageScreen } from "@/screens/auth/UnderageScreen";
 import { AreaScreen } from "@/screens/feed/AreaScreen";
@@ -41,19 +44,28 @@ const memberRoutes = (
   </Stack.Group>
 );
 
+const restrictedRoutes = (
+  <Stack.Group navigationKey="restricted">
+    <Stack.Screen name="RestrictedAccount" component={RestrictedAccountScreen} />
+    {safetyRoutes}
+  </Stack.Group>
+);
+
 export function RootNavigator() {
   const { theme } = useUnistyles();
   const { token, endReason } = useSessionStore();
   const account = useAccount().data;
   const profile = token ? account?.profile : null;
   useRealtimeConnection(Boolean(profile));
+  useThemeSync();
 
   function selectRoutes() {
     if (endReason === "underage")
       return <Stack.Screen name="Underage" component={UnderageScreen} />;
     if (!token) return signInRoutes;
     if (!account) return <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />;
-    return profile ? memberRoutes : signUpRoutes;
+    if (!profile) return signUpRoutes;
+    return profile.status === "active" ? memberRoutes : restrictedRoutes;
   }
 
   const colors = { ...DefaultTheme.colors, background: theme.colors.background };
@@ -65,6 +77,7 @@ export function RootNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>{selectRoutes()}</Stack.Navigator>
       {profile?.status === "active" && <MemberServices />}
+      {profile && <SafetyHost />}
       <DialogHost />
     </NavigationContainer>
   );

@@ -17,8 +17,11 @@ from porchlight.core.settings import DeliverySettings
 
 def create_settings(**overrides):
     defaults = {
-        "smtp_host": "127.0.0.1", "smtp_start_tls": False, "smtp_sender": "Porchlight <hello@example.com>",
-        "sms_gateway_url": "http://127.0.0.1", "sms_gateway_token": "gateway-token",
+        "smtp_host": "127.0.0.1",
+        "smtp_start_tls": False,
+        "smtp_sender": "Porchlight <hello@example.com>",
+        "sms_gateway_url": "http://127.0.0.1",
+        "sms_gateway_token": "gateway-token",
     }
     return DeliverySettings(**{**defaults, **overrides})
 
@@ -37,8 +40,12 @@ class Mailbox:
 async def mailbox():
     mailbox = Mailbox()
     loop = asyncio.get_running_loop()
-    async with await loop.create_server(lambda: SMTP(mailbox, hostname="test"), "127.0.0.1", 0) as server:
-        mailbox.sender = SmtpEmailSender(create_settings(smtp_port=server.sockets[0].getsockname()[1]))
+    async with await loop.create_server(
+        lambda: SMTP(mailbox, hostname="test"), "127.0.0.1", 0
+    ) as server:
+        mailbox.sender = SmtpEmailSender(
+            create_settings(smtp_port=server.sockets[0].getsockname()[1])
+        )
         yield mailbox
 
 
@@ -48,7 +55,13 @@ class Gateway:
         self.status = 202
 
     async def handle_request(self, request):
-        self.requests.append((request.headers["Authorization"], request.headers["Idempotency-Key"], await request.json()))
+        self.requests.append(
+            (
+                request.headers["Authorization"],
+                request.headers["Idempotency-Key"],
+                await request.json(),
+            )
+        )
         return web.Response(status=self.status)
 
 
@@ -58,7 +71,9 @@ async def gateway():
     app = web.Application()
     app.router.add_post("/", gateway.handle_request)
     async with GatewayServer(app) as server:
-        gateway.sender = GatewaySmsSender(create_settings(sms_gateway_url=str(server.make_url("/"))))
+        gateway.sender = GatewaySmsSender(
+            create_settings(sms_gateway_url=str(server.make_url("/")))
+        )
         yield gateway
 
 
@@ -88,7 +103,9 @@ async def test_smtp_refusal_does_not_quote_the_recipient(mailbox):
 async def test_sms_is_posted_with_its_token_and_idempotency_key(gateway):
     await gateway.sender.send("+447400123456", "Hello", "key-1")
 
-    assert gateway.requests == [("Bearer gateway-token", "key-1", {"to": "+447400123456", "body": "Hello"})]
+    assert gateway.requests == [
+        ("Bearer gateway-token", "key-1", {"to": "+447400123456", "body": "Hello"})
+    ]
 
 
 async def test_gateway_failure_raises(gateway):

@@ -14,6 +14,8 @@ async def test_chunked_oversized_body_is_refused(harness):
         for _ in range(3):
             yield b" " * 32_768
 
-    response = await harness.anonymous.post("/auth/code", content=generate_chunks(), headers=JSON_HEADERS)
+    response = await harness.anonymous.post(
+        "/auth/code", content=generate_chunks(), headers=JSON_HEADERS
+    )
 
     assert get_error(response) == (413, "payload_too_large")

@@ -84,7 +84,9 @@ async def test_pages_cover_equal_start_times_once(wren, otto):
 
     listed_ids, cursor = [], ""
     while cursor is not None:
-        page = await wren.get_json("/feed", geohash=KREUZBERG_CELL, radiusKm=5, limit=2, cursor=cursor)
+        page = await wren.get_json(
+            "/feed", geohash=KREUZBERG_CELL, radiusKm=5, limit=2, cursor=cursor
+        )
         listed_ids += [item["id"] for item in page["items"]]
         cursor = page["nextCursor"]
 

@@ -32,10 +32,16 @@ async def test_locality_carries_its_emergency_number(wren):
 
 
 async def test_nearest_locality_is_the_neighbourhood(wren):
-    assert (await wren.get_json("/localities/nearest", geohash=KREUZBERG_CELL))["name"] == "Kreuzberg"
+    assert (await wren.get_json("/localities/nearest", geohash=KREUZBERG_CELL))[
+        "name"
+    ] == "Kreuzberg"
 
 
 def test_every_listed_number_is_an_emergency_number_in_its_country():
-    unconfirmed = {country: number for country, number in NUMBERS_BY_COUNTRY_CODE.items() if not is_emergency_number(number, country)}
+    unconfirmed = {
+        country: number
+        for country, number in NUMBERS_BY_COUNTRY_CODE.items()
+        if not is_emergency_number(number, country)
+    }
 
     assert unconfirmed == {}

@@ -14,7 +14,9 @@ async def post_sign_up(harness, identifier="lark@example.com", **overrides):
 async def verify_new_code(harness, identifier):
     await harness.anonymous.post("/auth/code", json={"identifier": identifier})
     code = harness.list_messages(identifier)[0][:6]
-    return await harness.anonymous.post("/auth/verify", json={"identifier": identifier, "code": code})
+    return await harness.anonymous.post(
+        "/auth/verify", json={"identifier": identifier, "code": code}
+    )
 
 
 async def test_member_may_join_on_the_eighteenth_birthday(harness):
@@ -42,7 +44,10 @@ async def test_underage_ban_ends_after_180_days(harness):
 
 
 async def test_future_birth_date_is_a_slip_and_not_a_ban(harness):
-    assert get_error(await post_sign_up(harness, birthDate="2090-05-17")) == (422, "invalid_birth_date")
+    assert get_error(await post_sign_up(harness, birthDate="2090-05-17")) == (
+        422,
+        "invalid_birth_date",
+    )
 
 
 @pytest.mark.parametrize(

@@ -1,3 +1,5 @@
+import { SettingsScreen } from "@/screens/account/SettingsScreen";
+
 import { Stack } from "../stack";
 
-export const accountRoutes = <Stack.Group>{null}</Stack.Group>;
+export const accountRoutes = <Stack.Screen name="Settings" component={SettingsScreen} />;
