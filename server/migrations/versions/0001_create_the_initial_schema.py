@@ -743,7 +743,11 @@ def upgrade() -> None:
         sa.Column("connection_id", sa.Uuid(), nullable=True),
         sa.Column("starts_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
-            "(num_nonnulls(weekday, start_min, end_min), num_nonnulls(connection_id, starts_at)) IN ((3, 0), (0, 2))",
+            "(connection_id IS NULL) = (starts_at IS NULL)",
+            name=op.f("ck_schedule_slots_one_off_complete"),
+        ),
+        sa.CheckConstraint(
+            "num_nonnulls(weekday, start_min, end_min) = 3 * num_nulls(starts_at)",
             name=op.f("ck_schedule_slots_weekly_or_one_off"),
         ),
         sa.CheckConstraint(

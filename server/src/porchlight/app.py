@@ -1,11 +1,11 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
-import socketio
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
 from porchlight.adapters.interfaces import Adapters
+from porchlight.calls.relay import AudioRelay
 from porchlight.core.body_limit import BodyLimitMiddleware
 from porchlight.core.context import Runtime
 from porchlight.core.error_handlers import ErrorResponse, register_error_handlers
@@ -50,5 +50,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.runtime = runtime = Runtime(settings, adapters)
     for register_handlers in SOCKET_REGISTRATIONS:
         register_handlers(runtime)
-    app.mount("/socket.io", socketio.ASGIApp(adapters.socket_server))
+    app.mount("/socket.io", AudioRelay(adapters.socket_server))
     return app

@@ -1,6 +1,8 @@
 import uvicorn
 from starlette.types import ASGIApp
 
+from porchlight.realtime.server import MAX_MESSAGE_BYTES
+
 
 def create_server_config(app: ASGIApp, host: str, port: int) -> uvicorn.Config:
     return uvicorn.Config(
@@ -11,6 +13,7 @@ def create_server_config(app: ASGIApp, host: str, port: int) -> uvicorn.Config:
         access_log=False,
         # Call audio does not compress, and each deflate context costs memory.
         ws_per_message_deflate=False,
+        ws_max_size=MAX_MESSAGE_BYTES,
         server_header=False,
         timeout_graceful_shutdown=5,
     )

@@ -1,1 +1,56 @@
-export const calls = { errors: {} } as const;
+export const calls = {
+  call: "Call",
+  callAlias: "Call {{alias}}",
+  callBack: "Call back",
+  offline: "Calls need a connection. You’re offline right now.",
+  privacy: "Your numbers stay private",
+  minimize: "Hide call",
+  blockOrReport: "Block or report",
+  controls: {
+    mute: "Mute",
+    speaker: "Speaker",
+    hangUp: "Hang up",
+    accept: "Answer",
+    decline: "Decline",
+    leaveMessage: "Leave message",
+    close: "Close",
+    openSettings: "Open settings",
+    tryAgain: "Try again",
+  },
+  status: {
+    outgoing: "Calling…",
+    incoming: "is calling you",
+    connecting: "Connecting…",
+    reconnecting: "Reconnecting…",
+    interrupted: "On hold",
+    missed: "No answer",
+    ended: "Call ended",
+    failed: "The call didn’t go through",
+    microphoneRefused: "The microphone is off",
+  },
+  hints: {
+    outgoing: "It rings only while they have Porchlight open. If not, you can leave a message.",
+    reconnecting: "The line dropped. We’ll keep trying for 15 seconds.",
+    interrupted: "Your phone is using the microphone for something else.",
+    missed: "They can’t pick up right now. Your message will wait on their answering machine.",
+    microphoneRefused:
+      "Porchlight needs the microphone so that {{alias}} can hear you. Calls are never recorded.",
+    audioFailed: "We couldn’t use the microphone. Another app may be using it.",
+  },
+  microphonePrompt: {
+    title: "Let {{alias}} hear you",
+    message: "Porchlight uses the microphone only while you talk. Calls are never recorded.",
+    confirm: "Continue",
+  },
+  activity: {
+    outgoing: "Calling {{alias}}",
+    incoming: "{{alias}} is calling",
+    active: "On a call with {{alias}}",
+  },
+  incomingNotification: "Open Porchlight to answer.",
+  ongoingNotification: { title: "On a call", body: "Tap to return to Porchlight." },
+  errors: {
+    already_in_call: "You’re already on a call.",
+    call_attempt_limit: "That’s six calls to them within an hour. Try again a little later.",
+  },
+} as const;

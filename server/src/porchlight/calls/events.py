@@ -49,7 +49,6 @@ class CallRingEvent(ServerEvent):
     connection_id: UUID
     caller_id: UUID
     caller_alias: str
-    timeout_ms: int
 
 
 class CallAcceptedEvent(ServerEvent):
@@ -84,3 +83,13 @@ class CallMissedEvent(ServerEvent):
     event_name = "call:missed"
 
     call_id: UUID
+
+
+class CallAudioEvent(ClientEvent, ServerEvent):
+    """One chunk of audio. `relay.py` forwards it without parsing it."""
+
+    event_name = "call:audio"
+
+    sequence: int
+    data: str
+    """40 ms of 16 kHz G.711 mu-law, in base64."""

@@ -74,10 +74,10 @@ class ScheduleSlot(Base):
     __tablename__ = "schedule_slots"
     __table_args__ = (
         CheckConstraint(
-            "(num_nonnulls(weekday, start_min, end_min), num_nonnulls(connection_id, starts_at))"
-            " IN ((3, 0), (0, 2))",
+            "num_nonnulls(weekday, start_min, end_min) = 3 * num_nulls(starts_at)",
             name="weekly_or_one_off",
         ),
+        CheckConstraint("(connection_id IS NULL) = (starts_at IS NULL)", name="one_off_complete"),
         CheckConstraint("weekday BETWEEN 0 AND 6", name="weekday_range"),
         CheckConstraint(
             "start_min BETWEEN 0 AND 1439 AND end_min BETWEEN 0 AND 1440", name="minute_range"
