@@ -29,7 +29,6 @@ from porchlight.realtime.handlers import register_handshake
 from porchlight.relationships import router as relationships_router
 from porchlight.safety import jobs as safety_jobs
 from porchlight.safety import router as safety_router
-from porchlight.signals import handlers as signals_handlers
 from porchlight.signals import jobs as signals_jobs
 from porchlight.signals import router as signals_router
 from porchlight.voicemails import jobs as voicemails_jobs
@@ -78,7 +77,6 @@ JOBS = [
 SOCKET_REGISTRATIONS = [
     register_handshake,
     calls_handlers.register_handlers,
-    signals_handlers.register_handlers,
 ]
 
 UPLOAD_LIMITS = {"/photos": MAX_PHOTO_BYTES, "/voicemails": MAX_VOICEMAIL_BYTES}

@@ -1,0 +1,155 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+
+from porchlight.connections.models import Connection
+from porchlight.signals.models import Wave
+from tests.support.harness import get_error
+from tests.support.signals import (
+    DISTANT_CELL,
+    create_wave,
+    list_nearby_signals,
+    send_wave,
+    start_signal,
+)
+
+
+async def test_the_recipient_sees_the_line_and_the_senders_signal(wren, otto):
+    signal_id = await start_signal(wren)
+
+    await send_wave(wren, await start_signal(otto), "coffee")
+
+    [wave] = await otto.get_items("/me/waves")
+    assert (wave["line"], wave["signal"]["id"]) == ("coffee", signal_id)
+
+
+async def test_both_lists_show_a_pending_wave(wren, otto):
+    await create_wave(wren, otto)
+
+    [sender_view] = await list_nearby_signals(wren)
+    [recipient_view] = await list_nearby_signals(otto)
+
+    assert (sender_view["relation"], recipient_view["relation"]) == ("waveSent", "waveReceived")
+
+
+async def test_one_wave_forms_no_connection(wren, otto):
+    await create_wave(wren, otto)
+
+    assert await wren.get_items("/connections") == []
+
+
+async def test_waving_back_forms_a_connection(wren, otto):
+    signal_id = await create_wave(wren, otto)
+
+    response = await send_wave(otto, signal_id)
+
+    [connection] = await wren.get_items("/connections")
+    assert (connection["id"], connection["source"]) == (response.json()["connectionId"], "wave")
+
+
+async def test_crossing_waves_form_one_connection(harness, wren, otto):
+    wren_signal_id, otto_signal_id = await start_signal(wren), await start_signal(otto)
+
+    await asyncio.gather(send_wave(wren, otto_signal_id), send_wave(otto, wren_signal_id))
+
+    assert len(await harness.list_rows(Connection)) == 1
+
+
+async def test_a_repeated_wave_notifies_once(harness, wren, otto):
+    await create_wave(wren, otto)
+
+    await create_wave(wren, otto)
+
+    assert harness.list_messages(otto.id) == ["Someone said hello: wren waved at you."]
+
+
+async def test_waving_needs_the_senders_signal(wren, otto):
+    response = await send_wave(wren, await start_signal(otto))
+
+    assert get_error(response) == (409, "signal_inactive")
+
+
+async def test_a_distant_signal_cannot_be_waved_at(wren, otto):
+    await start_signal(wren)
+
+    response = await send_wave(wren, await start_signal(otto, DISTANT_CELL))
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_a_member_cannot_wave_at_their_own_signal(wren):
+    response = await send_wave(wren, await start_signal(wren))
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_free_text_is_refused(wren, otto):
+    await start_signal(wren)
+
+    response = await send_wave(wren, await start_signal(otto), "Call me")
+
+    assert get_error(response) == (422, "invalid_input")
+
+
+async def test_the_eleventh_wave_in_an_hour_is_refused(wren, otto):
+    for _ in range(10):
+        await create_wave(wren, otto)
+        await wren.delete("/me/signal")
+    await start_signal(wren)
+
+    response = await send_wave(wren, await start_signal(otto))
+
+    assert get_error(response) == (429, "wave_limit")
+
+
+async def test_a_wave_expires_when_the_senders_signal_ends(harness, wren, otto):
+    await create_wave(wren, otto)
+
+    await wren.delete("/me/signal")
+
+    assert [wave.state for wave in await harness.list_rows(Wave)] == ["expired"]
+    assert await otto.get_items("/me/waves") == []
+
+
+async def test_a_wave_from_an_earlier_activation_cannot_be_returned(harness, wren, otto):
+    await create_wave(wren, otto)
+    harness.environment.clock.offset += timedelta(minutes=60)
+
+    await create_wave(otto, wren)
+
+    assert await harness.list_rows(Connection) == []
+
+
+async def test_a_wave_outlasts_the_recipients_signal(wren, otto):
+    await create_wave(wren, otto)
+
+    await otto.delete("/me/signal")
+
+    assert len(await otto.get_items("/me/waves")) == 1
+
+
+async def test_a_wave_is_hidden_once_the_pair_is_connected(harness, wren, otto):
+    await create_wave(wren, otto)
+
+    await harness.create_connection(wren, otto)
+
+    assert await otto.get_items("/me/waves") == []
+
+
+async def test_a_blocked_members_wave_is_hidden_and_cannot_be_returned(harness, wren, otto):
+    signal_id = await create_wave(wren, otto)
+
+    await harness.insert_block(wren, otto)
+
+    assert await otto.get_items("/me/waves") == []
+    assert get_error(await send_wave(otto, signal_id)) == (404, "not_found")
+
+
+@pytest.mark.parametrize("status", ["suspended", "deletionPending"])
+async def test_a_restricted_members_wave_is_hidden(harness, wren, otto, status):
+    await create_wave(wren, otto)
+
+    await harness.update_user(wren, status=status)
+
+    assert await otto.get_items("/me/waves") == []
