@@ -1,1 +1,6 @@
-export type ModerationParams = { BlockedMembers: undefined };
+import type { TargetReference } from "@/services/generated/api";
+
+export type ModerationParams = {
+  BlockedMembers: undefined;
+  Report: TargetReference & { alias: string; isBlocked?: boolean };
+};

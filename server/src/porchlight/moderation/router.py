@@ -1,3 +1,15 @@
 from fastapi import APIRouter
 
+from porchlight.core.context import RequestContext
+from porchlight.moderation import reports
+from porchlight.moderation.schemas import ReportInput
+from porchlight.users.dependencies import CurrentUser, IdempotentRowId
+
 router = APIRouter(tags=["moderation"])
+
+
+@router.post("/reports", status_code=204)
+async def create_report(
+    body: ReportInput, context: RequestContext, user: CurrentUser, report_id: IdempotentRowId
+) -> None:
+    await reports.create_report(context, user, report_id, body)

@@ -1,0 +1,5 @@
+from porchlight.core.errors import RateLimitError
+
+
+class ReportLimitError(RateLimitError):
+    code = "report_limit"

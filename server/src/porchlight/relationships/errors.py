@@ -1,0 +1,5 @@
+from porchlight.core.errors import InvalidInputError
+
+
+class OwnTargetError(InvalidInputError):
+    code = "own_target"

@@ -1,0 +1,104 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useController, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import type { ReportSubject } from "@/hooks/moderation/useReportMenu";
+import { useSendReport } from "@/hooks/moderation/useSendReport";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import { type ReportReason, reportReasonValues } from "@/services/generated/api";
+import { limits } from "@/services/generated/limits";
+import { useIsOffline } from "@/stores/connectivity.store";
+import { createTextSchema } from "@/utils/validation";
+
+import { ReasonPicker } from "./ReasonPicker";
+import { Button } from "../ui/Button";
+import { Callout } from "../ui/Callout";
+import { Checkbox } from "../ui/Checkbox";
+import { FormError, FormTextField } from "../ui/FormFields";
+import { ScrollBody } from "../ui/ScrollBody";
+import { Section } from "../ui/Section";
+import { Text } from "../ui/Text";
+
+const URGENT_REASONS: ReportReason[] = ["threat", "childSafety"];
+
+const formSchema = z.object({
+  reason: z.enum(reportReasonValues),
+  details: createTextSchema(limits.ReportInput.details),
+  shouldBlock: z.boolean(),
+});
+
+interface ReportFormProps {
+  subject: ReportSubject;
+  canBlock: boolean;
+  onSent: (result: { hasBlocked: boolean }) => void;
+}
+
+export function ReportForm({ subject, canBlock, onSent }: ReportFormProps) {
+  const { t } = useTranslation();
+  const { targetType, targetId, alias } = subject;
+  const isOffline = useIsOffline();
+  const sendReport = useSendReport();
+  const form = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { details: "", shouldBlock: false },
+  });
+  const { control } = form;
+  const { dirtyFields, isSubmitting } = form.formState;
+  const reason = useController({ control, name: "reason" }).field;
+  const shouldBlock = useController({ control, name: "shouldBlock" }).field;
+  useDiscardGuard({ isDirty: Boolean(dirtyFields.details), isSubmitting });
+
+  const submit = useFormSubmit(form, async (values) => {
+    await sendReport.mutateAsync({ targetType, targetId, ...values });
+    onSent({ hasBlocked: values.shouldBlock });
+  });
+
+  const isDisabled = isOffline || !reason.value;
+  const footer = (
+    <>
+      <FormError control={control} isLongForm />
+      <Button
+        label={t("moderation.report.send")}
+        isDisabled={isDisabled}
+        isBusy={isSubmitting}
+        onPress={submit}
+      />
+      {isDisabled && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t(isOffline ? "common.offline.actionDisabled" : "moderation.report.chooseReason")}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <ScrollBody footer={footer}>
+      <Text variant="title" role="heading">
+        {t(`moderation.report.heading.${targetType}`, { alias })}
+      </Text>
+      <Text color="textMuted">{t("moderation.report.intro", { alias })}</Text>
+      <Section title={t("moderation.report.reason")}>
+        <ReasonPicker value={reason.value} onChange={reason.onChange} />
+      </Section>
+      {URGENT_REASONS.includes(reason.value) && (
+        <Callout tone="danger" icon="phone" message={t("moderation.report.emergency")} />
+      )}
+      <FormTextField
+        control={control}
+        name="details"
+        label={t("moderation.report.details")}
+        limit={limits.ReportInput.details.maxLength}
+        variant="prose"
+      />
+      {canBlock && (
+        <Checkbox
+          label={t("moderation.report.alsoBlock", { alias })}
+          isChecked={shouldBlock.value}
+          onChange={shouldBlock.onChange}
+        />
+      )}
+    </ScrollBody>
+  );
+}

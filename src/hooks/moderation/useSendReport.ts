@@ -1,0 +1,14 @@
+import { useMutation } from "@tanstack/react-query";
+
+import type { ReportInput } from "@/services/generated/api";
+import { moderationApi } from "@/services/moderation.api";
+
+import { useIdempotencyKey } from "../useIdempotencyKey";
+
+export function useSendReport() {
+  const idempotencyKey = useIdempotencyKey();
+  return useMutation({
+    mutationFn: (input: ReportInput) => moderationApi.report(input, idempotencyKey),
+    meta: { showsErrorInline: true },
+  });
+}
