@@ -62,6 +62,14 @@ def upgrade() -> None:
         op.f("ix_sign_in_challenges_expires_at"), "sign_in_challenges", ["expires_at"], unique=False
     )
     op.create_table(
+        "staff_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_members")),
+        sa.UniqueConstraint("email", name=op.f("uq_staff_members_email")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("identifier", sa.Text(), nullable=False),
@@ -354,6 +362,83 @@ def upgrade() -> None:
         op.f("ix_outbox_messages_user_id"), "outbox_messages", ["user_id"], unique=False
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=True),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "user",
+                "listing",
+                "listingResponse",
+                "gathering",
+                "photo",
+                "voicemail",
+                "signal",
+                name="targettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "threat",
+                "childSafety",
+                "harassment",
+                "hate",
+                "sexualContent",
+                "scam",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("severity", sa.Integer(), nullable=False),
+        sa.Column("details", sa.Text(), nullable=False),
+        sa.Column("evidence_alias", sa.Text(), nullable=False),
+        sa.Column("evidence_text", sa.Text(), nullable=False),
+        sa.Column("evidence_key", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "dismissed", "actioned", name="reportstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"],
+            ["users.id"],
+            name=op.f("fk_reports_reported_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("number", name=op.f("uq_reports_number")),
+    )
+    op.create_index(
+        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_reports_resolved_at"), "reports", ["resolved_at"], unique=False)
+    op.create_index(op.f("ix_reports_state"), "reports", ["state"], unique=False)
+    op.create_index(
+        op.f("ix_reports_target_id_target_type"),
+        "reports",
+        ["target_id", "target_type"],
+        unique=False,
+    )
+    op.create_table(
         "signals",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -372,6 +457,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_signals_expires_at"), "signals", ["expires_at"], unique=False)
     op.create_index(op.f("ix_signals_geohash6"), "signals", ["geohash6"], unique=False)
+    op.create_table(
+        "staff_sessions",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_members.id"], name=op.f("fk_staff_sessions_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_staff_sessions")),
+    )
+    op.create_index(
+        op.f("ix_staff_sessions_staff_id"), "staff_sessions", ["staff_id"], unique=False
+    )
     op.create_table(
         "waves",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -530,6 +628,53 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_attendee_opt_ins_user_id"), "attendee_opt_ins", ["user_id"], unique=False
     )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "dismiss",
+                "warn",
+                "suspend",
+                "removeContent",
+                "reinstate",
+                "signIn",
+                "grantAccess",
+                "revokeAccess",
+                name="auditaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["reports.id"],
+            name=op.f("fk_audit_entries_report_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_members.id"], name=op.f("fk_audit_entries_staff_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_audit_entries_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_created_at"), "audit_entries", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_report_id"), "audit_entries", ["report_id"], unique=False
+    )
+    op.create_index(op.f("ix_audit_entries_staff_id"), "audit_entries", ["staff_id"], unique=False)
+    op.create_index(op.f("ix_audit_entries_user_id"), "audit_entries", ["user_id"], unique=False)
     op.create_table(
         "calls",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -888,6 +1033,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_calls_callee_id_started_at_id"), table_name="calls")
     op.drop_table("calls")
+    op.drop_index(op.f("ix_audit_entries_user_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_staff_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_report_id"), table_name="audit_entries")
+    op.drop_index(op.f("ix_audit_entries_created_at"), table_name="audit_entries")
+    op.drop_table("audit_entries")
     op.drop_index(op.f("ix_attendee_opt_ins_user_id"), table_name="attendee_opt_ins")
     op.drop_table("attendee_opt_ins")
     op.drop_index(op.f("ix_appointments_proposer_id"), table_name="appointments")
@@ -906,9 +1056,17 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_waves_from_id"), table_name="waves")
     op.drop_index(op.f("ix_waves_expires_at"), table_name="waves")
     op.drop_table("waves")
+    op.drop_index(op.f("ix_staff_sessions_staff_id"), table_name="staff_sessions")
+    op.drop_table("staff_sessions")
     op.drop_index(op.f("ix_signals_geohash6"), table_name="signals")
     op.drop_index(op.f("ix_signals_expires_at"), table_name="signals")
     op.drop_table("signals")
+    op.drop_index(op.f("ix_reports_target_id_target_type"), table_name="reports")
+    op.drop_index(op.f("ix_reports_state"), table_name="reports")
+    op.drop_index(op.f("ix_reports_resolved_at"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reported_user_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(op.f("ix_outbox_messages_user_id"), table_name="outbox_messages")
     op.drop_index(op.f("ix_outbox_messages_sent_at"), table_name="outbox_messages")
     op.drop_index(
@@ -946,6 +1104,7 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_index(op.f("ix_users_purge_at"), table_name="users")
     op.drop_table("users")
+    op.drop_table("staff_members")
     op.drop_index(op.f("ix_sign_in_challenges_expires_at"), table_name="sign_in_challenges")
     op.drop_table("sign_in_challenges")
     op.drop_index(op.f("ix_rate_limit_hits_key_hash_expires_at"), table_name="rate_limit_hits")

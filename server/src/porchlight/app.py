@@ -13,6 +13,7 @@ from porchlight.core.jobs import create_scheduler
 from porchlight.core.settings import Settings
 from porchlight.features import JOBS, ROUTERS, SOCKET_REGISTRATIONS, UPLOAD_LIMITS
 from porchlight.localities.catalogue import load_localities
+from porchlight.moderation.console.pages import register_console_error_handler
 from porchlight.web.templating import STATIC_DIRECTORY
 
 
@@ -39,6 +40,7 @@ def create_api() -> FastAPI:
     )
     api.add_middleware(BodyLimitMiddleware, upload_limits=UPLOAD_LIMITS)
     register_error_handlers(api)
+    register_console_error_handler(api)
     for router in ROUTERS:
         api.include_router(router)
     api.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))

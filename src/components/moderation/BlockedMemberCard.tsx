@@ -47,7 +47,9 @@ export function BlockedMemberCard({ member }: { member: BlockedMember }) {
     <Card>
       <MemberRow
         alias={alias}
-        detail={t("moderation.blocked.since", { date: formatDate(member.blockedAt, "d MMMM yyyy") })}
+        detail={t("moderation.blocked.since", {
+          date: formatDate(member.blockedAt, "d MMMM yyyy"),
+        })}
       />
       <Row gap="sm">
         <Button

@@ -34,7 +34,8 @@ export const moderation = {
       photo: "Report {{alias}}’s photo",
       voicemail: "Report {{alias}}’s message",
     },
-    intro: "A moderator will see a copy of what you’re reporting. {{alias}} won’t learn who sent it.",
+    intro:
+      "A moderator will see a copy of what you’re reporting. {{alias}} won’t learn who sent it.",
     reason: "What’s wrong?",
     reasons: {
       threat: { label: "Threats or danger", hint: "Violence, stalking or self-harm" },

@@ -3,15 +3,16 @@ from enum import IntEnum, StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Identity, Index, Integer
+from sqlalchemy import ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.core.database import Base, PrimaryKey
 from porchlight.relationships.schemas import TargetType
+from porchlight.users.models import User
 
 # Moderation records outlive the purge of the members whom they name.
 RetainedUserReference = Annotated[
-    UUID | None, mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
+    UUID | None, mapped_column(ForeignKey(User.id, ondelete="SET NULL"), index=True)
 ]
 
 
@@ -50,7 +51,7 @@ class Report(Base):
     target_id: Mapped[UUID]
     reason: Mapped[ReportReason | None]
     """None for a report that the sweep filed."""
-    severity: Mapped[int] = mapped_column(Integer)
+    severity: Mapped[int]
     """A `Severity`, stored as a number so that it sorts."""
     details: Mapped[str]
     evidence_alias: Mapped[str]
