@@ -78,7 +78,9 @@ async def test_the_event_has_the_subscribers_own_relation(harness, wren, otto, s
 
     await start_signal(wren)
 
-    relations = [(await socket.receive("signal:nearby"))["signal"]["relation"] for socket in sockets]
+    relations = [
+        (await socket.receive("signal:nearby"))["signal"]["relation"] for socket in sockets
+    ]
     assert relations == ["connected", "none"]
 
 

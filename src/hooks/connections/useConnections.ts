@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { connectionsApi } from "@/services/connections.api";
 
@@ -14,4 +14,8 @@ export function useConnections() {
 
 export function useConnection(id: string) {
   return useQuery({ queryKey: ["connection", id], queryFn: () => connectionsApi.get(id) });
+}
+
+export function useRemoveConnection(id: string) {
+  return useMutation({ mutationFn: () => connectionsApi.remove(id) });
 }

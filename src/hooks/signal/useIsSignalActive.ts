@@ -1,3 +1,5 @@
+import { useOwnSignal } from "./useOwnSignal";
+
 export function useIsSignalActive(): boolean {
-  return false;
+  return Boolean(useOwnSignal().data);
 }

@@ -1,8 +1,7 @@
 export const signal = {
   title: "signal",
   switchLabel: "Your light",
-  timeLeft_one: "Turns off in {{count}} minute",
-  timeLeft_other: "Turns off in {{count}} minutes",
+  endsAt: "Turns off at {{time}}",
   switchOn: "Switch on",
   on: {
     title: "Your light is on",
@@ -16,7 +15,8 @@ export const signal = {
   },
   disconnected:
     "The signal and waves need a live connection. They’ll be back as soon as you’re online.",
-  disconnectedWhileOn: "Your light still turns itself off when the hour is up.",
+  disconnectedWhileOn:
+    "The signal and waves need a live connection. Your light still turns itself off when the hour is up.",
   permission: {
     undetermined: {
       title: "Who’s nearby?",
@@ -35,9 +35,9 @@ export const signal = {
     },
     allow: "Allow location",
   },
+  noPositionTitle: "Where are you?",
   noPosition: "We can’t tell where you are. Check that location services are on, then try again.",
   nearby: {
-    title: "Nearby",
     count: "{{count}} nearby",
     countAtLeast: "{{count}}+ nearby",
     emptyTitle: "No other lights just now",
@@ -48,9 +48,10 @@ export const signal = {
   },
   bands: { sameCell: "<100 m", adjacentCell: "<500 m" },
   wave: {
+    received: "Waving at you",
     send: "Say hello",
     sendTo: "Say hello to {{alias}}",
-    sheetMessage: "Pick a line. If they wave back, you’re connected and can call each other.",
+    linePrompt: "Pick a line. If they wave back, you’re connected and can call each other.",
     return: "Wave back",
     returnTo: "Wave back to {{alias}}",
     sent: "Sent",

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { ConnectionAppointments } from "@/components/appointments/ConnectionAppointments";
 import { CallButton } from "@/components/calls/CallButton";
+import { RemoveConnectionButton } from "@/components/connections/RemoveConnectionButton";
 import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 import { ProfileCard } from "@/components/profile/ProfileCard";
 import { Card } from "@/components/ui/Card";
@@ -52,6 +53,7 @@ export function ConnectionScreen({ route }: ScreenProps<"Connection">) {
                 subtitle={t("connections.since", { date: formatDate(createdAt, "d MMMM yyyy") })}
               />
             </Card>
+            <RemoveConnectionButton connectionId={connectionId} alias={profile.alias} />
           </ScrollBody>
         )}
       </QueryView>

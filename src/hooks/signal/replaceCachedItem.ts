@@ -1,0 +1,24 @@
+import type { InfiniteData, QueryKey } from "@tanstack/react-query";
+
+import { queryClient } from "@/services/queryClient";
+
+import type { Page } from "../usePagedQuery";
+
+/** Removes the cached item with `id` and, unless `item` is null, puts `item` first. */
+export function replaceCachedItem<Item extends { id: string }>(
+  queryKey: QueryKey,
+  id: string,
+  item: Item | null,
+): void {
+  queryClient.setQueryData<InfiniteData<Page<Item>>>(
+    queryKey,
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, pageIndex) => {
+          const otherItems = page.items.filter((cachedItem) => cachedItem.id !== id);
+          return { ...page, items: item && pageIndex === 0 ? [item, ...otherItems] : otherItems };
+        }),
+      },
+  );
+}
