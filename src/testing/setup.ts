@@ -33,6 +33,7 @@ jest.mock("expo-localization", () => ({
   getLocales: () => [{ regionCode: "DE" }],
   getCalendars: () => [{ timeZone: "Europe/Berlin" }],
 }));
+jest.mock("expo-audio", () => jest.requireActual("./fakeExpoAudio").fakeExpoAudio);
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
 

@@ -2,7 +2,7 @@ export const appointments = {
   sectionTitle: "Calls and meetings",
   propose: { call: "Schedule call", meeting: "Suggest a meeting" },
   title: { call: "Call with {{alias}}", meeting: "Meeting {{alias}}" },
-  status: { accepted: "agreed", sent: "waiting for a reply", received: "your turn" },
+  status: { accepted: "agreed", sent: "waiting for a reply" },
   accept: "Accept",
   decline: "Decline",
   planSafely: "Make a safety plan",
@@ -41,8 +41,10 @@ export const appointments = {
   },
   reminder: {
     title: { call: "Your call is coming up", meeting: "Your meeting is coming up" },
-    body: "With {{alias}} at {{time}}.",
-    callBody: "With {{alias}} at {{time}}. Open Porchlight so that it can ring.",
+    body: {
+      call: "With {{alias}} at {{time}}. Open Porchlight so that it can ring.",
+      meeting: "With {{alias}} at {{time}}.",
+    },
   },
   errors: {
     appointment_in_past: "That time has already passed.",

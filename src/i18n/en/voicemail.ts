@@ -28,7 +28,7 @@ export const voicemail = {
     start: "Start recording",
     stop: "Stop recording",
     review: "Have a listen",
-    reviewHint: "Only {{alias}} will hear it.",
+    reviewHint: "It goes to {{alias}}’s answering machine.",
     play: "Play your message",
     pause: "Pause your message",
     send: "Send message",

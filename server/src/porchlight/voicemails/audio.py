@@ -38,9 +38,7 @@ class EncodedAudio:
 
 def iterate_mono_frames(content: bytes) -> Iterator[av.AudioFrame]:
     resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
-    with av.open(
-        BytesIO(content), "r", container_options=INPUT_OPTIONS, metadata_errors="ignore"
-    ) as container:
+    with av.open(BytesIO(content), "r", container_options=INPUT_OPTIONS) as container:
         if not container.streams.audio:
             raise UnreadableAudioError("upload has no audio stream")
         for frame in container.decode(audio=0):

@@ -5,12 +5,12 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, exists, select, update
 
 from porchlight.calls.models import UNANSWERED_STATES, Call
 from porchlight.connections.service import get_connection
 from porchlight.core.context import Context
-from porchlight.core.errors import NotFoundError
+from porchlight.core.errors import ConflictError, NotFoundError
 from porchlight.notifications.models import NotificationTarget
 from porchlight.notifications.service import NotificationContent, notify_user
 from porchlight.realtime.events import StateChangedEvent, emit_to_user
@@ -35,8 +35,11 @@ async def lock_placed_call(context: Context, caller: User, call_id: UUID) -> Cal
     return call
 
 
-async def find_voicemail_id(context: Context, call: Call) -> UUID | None:
-    return await context.session.scalar(select(Voicemail.id).where(Voicemail.call_id == call.id))
+async def is_repeated_upload(context: Context, call: Call, voicemail_id: UUID) -> bool:
+    existing = await context.session.get(Voicemail, voicemail_id)
+    if existing and existing.call_id != call.id:
+        raise ConflictError(f"Idempotency-Key was already used for call_id={existing.call_id}")
+    return existing is not None
 
 
 async def check_accepts_voicemail(context: Context, call: Call) -> None:
@@ -47,7 +50,10 @@ async def check_accepts_voicemail(context: Context, call: Call) -> None:
     had_voicemail = await context.session.scalar(
         select(CallDismissal.had_voicemail).where(CallDismissal.call_id == call.id)
     )
-    if had_voicemail or await find_voicemail_id(context, call):
+    has_voicemail = await context.session.scalar(
+        select(exists().where(Voicemail.call_id == call.id))
+    )
+    if had_voicemail or has_voicemail:
         raise VoicemailExistsError(f"call_id={call.id} already has a voicemail")
 
 
@@ -75,7 +81,7 @@ async def create_voicemail(
     context: Context, caller: User, voicemail_id: UUID, call_id: UUID, content: bytes
 ) -> None:
     call = await lock_placed_call(context, caller, call_id)
-    if await find_voicemail_id(context, call) == voicemail_id:
+    if await is_repeated_upload(context, call, voicemail_id):
         return
     await check_accepts_voicemail(context, call)
 
@@ -83,7 +89,7 @@ async def create_voicemail(
     await context.commit()
     audio = await asyncio.to_thread(transcode_voicemail, content)
     call = await lock_placed_call(context, caller, call_id)
-    if await find_voicemail_id(context, call) == voicemail_id:
+    if await is_repeated_upload(context, call, voicemail_id):
         return
     await check_accepts_voicemail(context, call)
 

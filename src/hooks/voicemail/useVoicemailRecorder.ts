@@ -1,0 +1,111 @@
+import { useIsFocused } from "@react-navigation/native";
+import {
+  RecordingPresets,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  useAudioRecorder,
+} from "expo-audio";
+import { randomUUID } from "expo-crypto";
+import { useEffect, useEffectEvent, useState } from "react";
+
+import { limits } from "@/services/generated/limits";
+
+export const MAX_RECORDING_MS = limits.VoicemailDetail.durationSec.maximum * 1000;
+const MIN_RECORDING_MS = limits.VoicemailDetail.durationSec.minimum * 1000;
+const METERING_INTERVAL_MS = 100;
+const SILENCE_DBFS = -55;
+// Android's low-quality preset is AMR, so this starts from the AAC preset.
+const RECORDING_OPTIONS = {
+  ...RecordingPresets.HIGH_QUALITY,
+  numberOfChannels: 1,
+  bitRate: 64_000,
+  isMeteringEnabled: true,
+};
+
+interface RecordingProgress {
+  durationMs: number;
+  /** One level from 0 to 100 per metering interval. */
+  levels: number[];
+}
+
+export interface Recording extends RecordingProgress {
+  /** The upload's idempotency key. */
+  id: string;
+  uri: string;
+}
+
+export type RecorderState =
+  | { phase: "idle"; failure?: "denied" | "tooShort" | "failed" }
+  | { phase: "starting" }
+  | ({ phase: "recording" | "stopping" } & RecordingProgress)
+  | { phase: "recorded"; recording: Recording };
+
+function convertToLevel(dbfs = SILENCE_DBFS): number {
+  return Math.max(0, Math.min(100, 100 * (1 - dbfs / SILENCE_DBFS)));
+}
+
+/** Records one message. It stops at the duration limit, and when another screen opens. */
+export function useVoicemailRecorder() {
+  const isFocused = useIsFocused();
+  const recorder = useAudioRecorder(RECORDING_OPTIONS);
+  const [state, setState] = useState<RecorderState>({ phase: "idle" });
+
+  async function startRecording() {
+    setState({ phase: "starting" });
+    try {
+      const { granted } = await requestRecordingPermissionsAsync();
+      if (!granted) return setState({ phase: "idle", failure: "denied" });
+      await setAudioModeAsync({
+        allowsRecording: true,
+        playsInSilentMode: true,
+        interruptionMode: "doNotMix",
+      });
+      await recorder.prepareToRecordAsync();
+      recorder.record();
+      setState({ phase: "recording", durationMs: 0, levels: [] });
+    } catch {
+      setState({ phase: "idle", failure: "failed" });
+    }
+  }
+
+  async function stopRecording() {
+    if (state.phase !== "recording") return;
+    setState({ ...state, phase: "stopping" });
+    try {
+      await recorder.stop();
+    } catch {
+      return setState({ phase: "idle", failure: "failed" });
+    }
+    const { durationMs, levels } = state;
+    const { uri } = recorder;
+    if (durationMs < MIN_RECORDING_MS) setState({ phase: "idle", failure: "tooShort" });
+    else if (!uri) setState({ phase: "idle", failure: "failed" });
+    else setState({ phase: "recorded", recording: { id: randomUUID(), uri, durationMs, levels } });
+  }
+
+  const readMeter = useEffectEvent(() => {
+    if (state.phase !== "recording") return;
+    if (state.durationMs >= MAX_RECORDING_MS || !isFocused) return void stopRecording();
+    const { durationMillis, metering } = recorder.getStatus();
+    setState((current) =>
+      current.phase === "recording"
+        ? {
+            ...current,
+            // The native duration returns to 0 if the system stops the recorder.
+            durationMs: Math.min(Math.max(durationMillis, current.durationMs), MAX_RECORDING_MS),
+            levels: [...current.levels, convertToLevel(metering)],
+          }
+        : current,
+    );
+  });
+
+  const isRecording = state.phase === "recording";
+  useEffect(() => {
+    if (!isRecording) return;
+    const timer = setInterval(readMeter, METERING_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isRecording]);
+
+  const discardRecording = () => setState({ phase: "idle" });
+  return { state, startRecording, stopRecording, discardRecording };
+}

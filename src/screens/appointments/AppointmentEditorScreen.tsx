@@ -1,0 +1,121 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import {
+  createAppointmentSchema,
+  EMPTY_APPOINTMENT_FORM,
+} from "@/components/appointments/appointmentForm";
+import { Avatar } from "@/components/ui/Avatar";
+import { Button } from "@/components/ui/Button";
+import { Callout } from "@/components/ui/Callout";
+import { FormDateTimeField, FormError, FormTextField } from "@/components/ui/FormFields";
+import { QueryView } from "@/components/ui/QueryView";
+import { Screen } from "@/components/ui/Screen";
+import { ScrollBody } from "@/components/ui/ScrollBody";
+import { Row } from "@/components/ui/Stack";
+import { Text } from "@/components/ui/Text";
+import { useProposeAppointment } from "@/hooks/appointments/useAppointments";
+import { useCallModeNote } from "@/hooks/appointments/useCallModeNote";
+import { useConnection } from "@/hooks/connections/useConnections";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
+import { useFormSubmit } from "@/hooks/useFormSubmit";
+import type { ScreenProps } from "@/navigation/params";
+import type { AppointmentKind } from "@/services/generated/api";
+import { limits } from "@/services/generated/limits";
+import { useIsOffline } from "@/stores/connectivity.store";
+import { showToast } from "@/stores/toast.store";
+
+interface AppointmentFormProps {
+  connectionId: string;
+  alias: string;
+  kind: AppointmentKind;
+}
+
+function AppointmentForm({ connectionId, alias, kind }: AppointmentFormProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const modeNote = useCallModeNote(kind, alias);
+  const propose = useProposeAppointment();
+  const form = useForm({
+    resolver: zodResolver(createAppointmentSchema(kind)),
+    defaultValues: EMPTY_APPOINTMENT_FORM,
+  });
+  const { control } = form;
+  useDiscardGuard(form.formState);
+
+  const submit = useFormSubmit(form, async (values) => {
+    await propose.mutateAsync({ ...values, connectionId });
+    showToast(t("appointments.editor.sent", { alias }));
+    navigation.goBack();
+  });
+
+  const footer = (
+    <>
+      <FormError control={control} />
+      {isOffline && <Callout icon="wifi-off" message={t("common.offline.actionDisabled")} />}
+      <Button
+        label={t("appointments.editor.send")}
+        isBusy={propose.isPending}
+        isDisabled={isOffline}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <ScrollBody footer={footer}>
+      <Row>
+        <Avatar alias={alias} />
+        <Text color="textMuted">{t(`appointments.editor.intro.${kind}`, { alias })}</Text>
+      </Row>
+      {modeNote && <Callout icon="phone" tone="warning" message={modeNote} />}
+      <FormDateTimeField
+        control={control}
+        name="date"
+        mode="date"
+        label={t("appointments.editor.date")}
+      />
+      <FormDateTimeField
+        control={control}
+        name="time"
+        mode="time"
+        label={t("appointments.editor.time")}
+      />
+      {kind === "meeting" && (
+        <FormTextField
+          control={control}
+          name="location"
+          label={t("appointments.editor.location")}
+          hint={t("appointments.editor.locationHint")}
+          limit={limits.AppointmentInput.location.maxLength}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="note"
+        label={t("appointments.editor.note")}
+        limit={limits.AppointmentInput.note.maxLength}
+        variant="prose"
+        multiline
+      />
+    </ScrollBody>
+  );
+}
+
+export function AppointmentEditorScreen({ route }: ScreenProps<"AppointmentEditor">) {
+  const { t } = useTranslation();
+  const { connectionId, kind } = route.params;
+  const connection = useConnection(connectionId);
+  return (
+    <Screen title={t(`appointments.editor.title.${kind}`)}>
+      <QueryView query={connection}>
+        {({ profile }) => (
+          <AppointmentForm connectionId={connectionId} alias={profile.alias} kind={kind} />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

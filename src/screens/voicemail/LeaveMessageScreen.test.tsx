@@ -1,0 +1,102 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { getAdapters } from "@/adapters/adapters";
+import { queryClient } from "@/services/queryClient";
+import { useConnectivityStore } from "@/stores/connectivity.store";
+import { fakeExpoAudio, fakePlayer, fakeRecorder } from "@/testing/fakeExpoAudio";
+import { fakeServer } from "@/testing/fakeServer";
+import { pressButton, renderScreen } from "@/testing/renderScreen";
+
+import { LeaveMessageScreen } from "./LeaveMessageScreen";
+
+beforeAll(() => {
+  const defaults = queryClient.getDefaultOptions();
+  queryClient.setDefaultOptions({
+    ...defaults,
+    mutations: { ...defaults.mutations, retryDelay: 0 },
+  });
+});
+
+async function startRecording(durationMillis: number) {
+  fakeRecorder.getStatus.mockReturnValue({ durationMillis, metering: -20 });
+  renderScreen(LeaveMessageScreen, { callId: "call-id", alias: "juniper" });
+  await pressButton("Start recording");
+}
+
+async function recordMessage() {
+  await startRecording(20_000);
+  await screen.findByText("0:20");
+  await pressButton("Stop recording");
+  await screen.findByText("Have a listen");
+}
+
+test("a recording can be played before it is sent", async () => {
+  await recordMessage();
+
+  await pressButton("Play your message");
+
+  expect(fakePlayer.replace).toHaveBeenCalledWith({ uri: fakeRecorder.uri });
+  expect(await screen.findByRole("button", { name: "Pause your message" })).toBeOnTheScreen();
+});
+
+test("sending confirms that the message was left", async () => {
+  fakeServer.reply("POST /voicemails");
+  await recordMessage();
+
+  await pressButton("Send message");
+
+  expect(await screen.findByText("Message left for juniper")).toBeOnTheScreen();
+});
+
+test("recording stops by itself at 60 seconds", async () => {
+  await startRecording(60_050);
+
+  expect(await screen.findByText("Have a listen")).toBeOnTheScreen();
+  expect(fakeRecorder.stop).toHaveBeenCalledTimes(1);
+});
+
+test("a recording under a second is not offered for sending", async () => {
+  await startRecording(300);
+
+  await pressButton("Stop recording");
+
+  expect(await screen.findByText(/say a little more/)).toBeOnTheScreen();
+});
+
+test("a failed upload is retried three times and keeps the recording", async () => {
+  await recordMessage();
+
+  await pressButton("Send message");
+
+  expect(await screen.findByText(/^Couldn't upload/)).toBeOnTheScreen();
+  expect(fakeServer.listRequests("POST /voicemails")).toHaveLength(4);
+  expect(screen.getByRole("button", { name: "Play your message" })).toBeOnTheScreen();
+});
+
+test("a refused upload gives the reason and is not retried", async () => {
+  fakeServer.refuse("POST /voicemails", { code: "voicemail_exists" });
+  await recordMessage();
+
+  await pressButton("Send message");
+
+  expect(await screen.findByText(/already left a message/)).toBeOnTheScreen();
+  expect(fakeServer.listRequests("POST /voicemails")).toHaveLength(1);
+});
+
+test("sending is disabled offline", async () => {
+  await recordMessage();
+
+  act(() => useConnectivityStore.setState({ hasNetwork: false }));
+
+  expect(screen.getByRole("button", { name: "Send message" })).toBeDisabled();
+});
+
+test("a refused microphone leads to the system settings", async () => {
+  fakeExpoAudio.requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await startRecording(0);
+
+  await pressButton("Open settings");
+
+  expect(getAdapters().system.openAppSettings).toHaveBeenCalled();
+  expect(fakeRecorder.record).not.toHaveBeenCalled();
+});
