@@ -94,6 +94,7 @@ const config: ExpoConfig = {
         ios: hasFirebase ? { useFrameworks: "static" } : {},
       },
     ],
+    "./plugins/withNotificationResources",
     ...(hasFirebase ? firebasePlugins : []),
   ],
   extra: { apiUrl, hasFirebase, hasAndroidMapsKey: Boolean(ANDROID_MAPS_API_KEY) },

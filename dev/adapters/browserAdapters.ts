@@ -29,6 +29,7 @@ const browserSystem: SystemAdapter = {
   openSmsComposer: (phoneNumber, body) => recordSystemAction(`SMS to ${phoneNumber}: ${body}`),
   openDirections: (address) => recordSystemAction(`Directions: ${address}`),
   openAppSettings: () => recordSystemAction("App settings"),
+  openDoNotDisturbSettings: () => recordSystemAction("Do Not Disturb settings"),
   shareText: (text) => recordSystemAction(`Share: ${text}`),
   async openUrl(url) {
     window.open(url, "_blank", "noopener");

@@ -4,7 +4,7 @@ import type {
   NotificationData,
 } from "@/adapters/notifications";
 
-import { usePreviewState } from "../previewState";
+import { recordSystemAction, usePreviewState } from "../previewState";
 
 const POLL_INTERVAL_MS = 500;
 
@@ -44,11 +44,17 @@ export function createBrowserNotifications(): NotificationAdapter {
         ],
       }));
     },
+    canScheduleExactly: async () => true,
+    openAlarmSettings: () => recordSystemAction("Alarm settings"),
     listScheduledIds: async () =>
       usePreviewState.getState().scheduledNotifications.map(({ id }) => id),
     cancel: cancelNotification,
     async cancelAll() {
       usePreviewState.setState({ shownNotifications: [], scheduledNotifications: [] });
+    },
+    startRinging() {
+      void recordSystemAction("Ringtone started");
+      return () => void recordSystemAction("Ringtone stopped");
     },
     addPressListener(listener) {
       function handleMessage({ data }: MessageEvent<{ pressedNotification?: NotificationData }>) {

@@ -7,5 +7,7 @@ export interface SystemAdapter {
   openDirections: (address: string, pin: Coordinates | null) => Promise<void>;
   openUrl: (url: string) => Promise<void>;
   openAppSettings: () => Promise<void>;
+  /** Android only: iOS has no public link to Focus. */
+  openDoNotDisturbSettings: () => Promise<void>;
   shareText: (text: string) => Promise<void>;
 }

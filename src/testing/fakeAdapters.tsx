@@ -30,9 +30,12 @@ export function createFakeAdapters(): Adapters {
       requestPermission: mockAsync("granted"),
       show: mockAsync(),
       schedule: mockAsync(),
+      canScheduleExactly: mockAsync(true),
+      openAlarmSettings: mockAsync(),
       listScheduledIds: mockAsync([]),
       cancel: mockAsync(),
       cancelAll: mockAsync(),
+      startRinging: jest.fn(() => jest.fn()),
       addPressListener: jest.fn(() => () => {}),
     },
     system: {
@@ -41,6 +44,7 @@ export function createFakeAdapters(): Adapters {
       openDirections: mockAsync(),
       openUrl: mockAsync(),
       openAppSettings: mockAsync(),
+      openDoNotDisturbSettings: mockAsync(),
       shareText: mockAsync(),
     },
     files: {

@@ -8,6 +8,7 @@ const fixedColors = {
   onNightMuted: "#C9C0AC",
   nightDangerContainer: "#3C211A",
   nightDanger: "#F0A08C",
+  answer: "#2B7A4B",
   hangUp: "#B93F28",
   scrim: "rgba(18, 17, 13, 0.55)",
   transparent: "transparent",

@@ -1,7 +1,9 @@
 import notifee, {
   AlarmType,
+  AndroidCategory,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidVisibility,
   AuthorizationStatus,
   type Event,
   EventType,
@@ -10,23 +12,37 @@ import notifee, {
   TriggerType,
 } from "@notifee/react-native";
 import { t } from "i18next";
+import { Platform } from "react-native";
 
-import type {
-  LocalNotification,
-  NotificationAdapter,
-  NotificationData,
-  NotificationPermission,
+import { startRinging } from "./ringtone";
+import {
+  type LocalNotification,
+  type NotificationAdapter,
+  type NotificationData,
+  type NotificationPermission,
+  RING_TIMEOUT_MS,
 } from "../notifications";
 
-let pressListener: ((data: NotificationData) => void) | undefined;
+/** The names under which plugins/withNotificationResources.js bundles these files. */
+const ANDROID_SMALL_ICON = "notification_icon";
+const ANDROID_RINGTONE = "ringtone";
+const IOS_RINGTONE = "ringtone.wav";
+
+const pressListeners = new Set<(data: NotificationData) => void>();
 let unreportedPress: NotificationData | undefined;
+
+function flushUnreportedPress(): void {
+  const data = unreportedPress;
+  if (!data || pressListeners.size === 0) return;
+  unreportedPress = undefined;
+  pressListeners.forEach((listener) => listener(data));
+}
 
 function reportPress(notification: Notification | undefined): void {
   const { target, targetId } = notification?.data ?? {};
   if (typeof target !== "string") return;
-  const data = { target, targetId: typeof targetId === "string" ? targetId : null };
-  if (pressListener) pressListener(data);
-  else unreportedPress = data;
+  unreportedPress = { target, targetId: typeof targetId === "string" ? targetId : null };
+  flushUnreportedPress();
 }
 
 async function handleEvent({ type, detail }: Event): Promise<void> {
@@ -37,11 +53,29 @@ async function handleEvent({ type, detail }: Event): Promise<void> {
 export function registerNotificationHandlers(): void {
   notifee.onBackgroundEvent(handleEvent);
   notifee.onForegroundEvent(handleEvent);
+  // iOS reports the press that launched the app as a foreground event.
+  if (Platform.OS === "android") {
+    void notifee.getInitialNotification().then((initial) => reportPress(initial?.notification));
+  }
 }
 
 function convertPermission({ authorizationStatus }: NotificationSettings): NotificationPermission {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return "undetermined";
   return authorizationStatus === AuthorizationStatus.DENIED ? "denied" : "granted";
+}
+
+function createChannel(channel: LocalNotification["channel"]): Promise<string> {
+  return notifee.createChannel({
+    id: channel,
+    name: t(`common.notificationChannels.${channel}`),
+    importance: AndroidImportance.HIGH,
+    sound: "default",
+    // Notifee takes an even number of positive durations, starting with a pause.
+    ...(channel === "ringing" && {
+      sound: ANDROID_RINGTONE,
+      vibrationPattern: [300, 900, 900, 900],
+    }),
+  });
 }
 
 async function buildNotification({
@@ -50,21 +84,36 @@ async function buildNotification({
   body,
   channel,
   data,
+  isUrgent,
 }: LocalNotification): Promise<Notification> {
-  const channelId = await notifee.createChannel({
-    id: channel,
-    name: t(`common.notificationChannels.${channel}`),
-    importance: AndroidImportance.HIGH,
-    sound: "default",
-  });
+  const isRinging = channel === "ringing";
   return {
     id,
     title,
     body,
     data: { target: data.target, ...(data.targetId && { targetId: data.targetId }) },
-    android: { channelId, pressAction: { id: "default" } },
-    ios: { sound: "default" },
+    android: {
+      channelId: await createChannel(channel),
+      smallIcon: ANDROID_SMALL_ICON,
+      pressAction: { id: "default" },
+      ...(isRinging && {
+        category: AndroidCategory.CALL,
+        visibility: AndroidVisibility.PUBLIC,
+        lightUpScreen: true,
+        loopSound: true,
+        timeoutAfter: RING_TIMEOUT_MS,
+      }),
+    },
+    ios: {
+      sound: isRinging ? IOS_RINGTONE : "default",
+      interruptionLevel: isRinging || isUrgent ? "timeSensitive" : "active",
+    },
   };
+}
+
+async function canScheduleExactly(): Promise<boolean> {
+  const { android } = await notifee.getNotificationSettings();
+  return android.alarm !== AndroidNotificationSetting.DISABLED;
 }
 
 export const notifications: NotificationAdapter = {
@@ -74,26 +123,25 @@ export const notifications: NotificationAdapter = {
     await notifee.displayNotification(await buildNotification(notification));
   },
   async schedule(notification, time) {
-    const { android } = await notifee.getNotificationSettings();
-    const alarmType =
-      android.alarm === AndroidNotificationSetting.ENABLED
-        ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
-        : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+    const alarmType = (await canScheduleExactly())
+      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+      : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
     await notifee.createTriggerNotification(await buildNotification(notification), {
       type: TriggerType.TIMESTAMP,
       timestamp: time.getTime(),
       alarmManager: { type: alarmType },
     });
   },
+  canScheduleExactly,
+  openAlarmSettings: () => notifee.openAlarmPermissionSettings(),
   listScheduledIds: () => notifee.getTriggerNotificationIds(),
   cancel: (id) => notifee.cancelNotification(id),
   cancelAll: () => notifee.cancelAllNotifications(),
+  startRinging,
   addPressListener(listener) {
-    pressListener = listener;
-    if (unreportedPress) listener(unreportedPress);
-    unreportedPress = undefined;
-    return () => {
-      pressListener = undefined;
-    };
+    pressListeners.add(listener);
+    // Deferred, so that every component that mounts in this commit has subscribed.
+    if (unreportedPress) setTimeout(flushUnreportedPress, 0);
+    return () => void pressListeners.delete(listener);
   },
 };

@@ -1,3 +1,4 @@
+import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import * as Linking from "expo-linking";
 import { Platform, Share } from "react-native";
 
@@ -21,6 +22,9 @@ export const system: SystemAdapter = {
     );
   },
   openAppSettings: () => Linking.openSettings(),
+  async openDoNotDisturbSettings() {
+    await startActivityAsync(ActivityAction.ZEN_MODE_SETTINGS);
+  },
   async shareText(text) {
     await Share.share({ message: text });
   },

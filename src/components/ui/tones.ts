@@ -15,6 +15,7 @@ export const tones = {
   nightDanger: { background: "nightDangerContainer", foreground: "nightDanger" },
   nightPlain: { background: "transparent", foreground: "onNightMuted" },
   nightSelected: { background: "onNight", foreground: "night" },
+  answer: { background: "answer", foreground: "onNight" },
   hangUp: { background: "hangUp", foreground: "onNight" },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 

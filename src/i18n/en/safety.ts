@@ -3,6 +3,7 @@ export const safety = {
   emergencyCall: "Emergency call",
   emergencyHint: "Opens your dialler with {{number}}",
   dialerFailed: "The dialler didn’t open. Dial {{number}} yourself.",
+  timeOnDay: "{{time}} on {{day}}",
   intro: {
     title: "Meeting someone new?",
     message:
@@ -18,10 +19,10 @@ export const safety = {
     explanation: "If you haven’t checked in by {{time}}, we text your plan to {{contactName}}.",
     checkIn: "I’m safe",
     checkedIn: "Glad you’re safe.",
-    allClear: "Glad you’re safe. We’re telling {{contactName}}.",
     extend: "+30 min",
     extended: "Check-in moved to {{time}}.",
-    offline: "Offline, you can still check in. Everything else needs a connection.",
+    offline:
+      "You can still check in, or ask for help by text. Adding time and cancelling need a connection.",
     queued:
       "Your check-in is saved, and goes as soon as you’re connected. Until then {{contactName}} may still be alerted.",
     textContact: "Text {{contactName}} yourself",
@@ -37,15 +38,14 @@ export const safety = {
     failing: "The text hasn’t gone through. We’ll keep trying, but please call or text them too.",
     tag: "alerted",
     callContact: "Call {{contactName}}",
-    helpMessage: "I need your help. This is where I am: {{url}}",
-    action: "Alert {{contactName}} now",
+    helpMessage: "I need your help. My plan: {{description}}, at {{location}}. {{url}}",
+    action: "Alert now",
     confirmTitle: "Alert {{contactName}} now?",
     confirmMessage: "We’ll text them your plan and say you’re asking for help.",
     confirm: "Send the alert",
   },
   plan: {
     contact: "{{contactName}} is your contact",
-    contactHint: "Gets a link to this plan",
     share: "Share plan",
     shareMessage:
       "Hi {{contactName}}, you’re my safety contact. Here’s my plan. You’ll get a text if I don’t check in by {{time}}: {{url}}",
@@ -69,7 +69,9 @@ export const safety = {
   },
   editor: {
     title: "your plan",
-    fromAgenda: "Fill in from your plans",
+    fromAgenda: "Fill in from a gathering",
+    pickerTitle: "Which gathering?",
+    showPlan: "Show that plan",
     meeting: "The meeting",
     description: "Who you’re meeting",
     descriptionPlaceholder: "Coffee with juniper",
@@ -80,7 +82,6 @@ export const safety = {
     startTime: "Starts",
     checkInTime: "Check in at",
     nextDay: "The next day",
-    timeZone: "Times are in your phone’s time zone.",
     contact: "Your trusted contact",
     contactName: "Their name",
     contactPhone: "Their mobile number",
@@ -91,11 +92,14 @@ export const safety = {
     armed: "Timer started. Now share the plan with {{contactName}}.",
   },
   permissions: {
-    notificationsOff:
-      "Notifications are off, so your phone can’t remind you or ring once it’s locked.",
-    allowNotifications: "Allow notifications",
-    inexactAlarms: "Android may ring and remind you late unless you allow alarms and reminders.",
-    allowAlarms: "Allow alarms",
+    notificationsOff: {
+      message: "Notifications are off, so your phone can’t remind you or ring once it’s locked.",
+      action: "Allow notifications",
+    },
+    inexactAlarms: {
+      message: "Android may ring and remind you late unless you allow alarms and reminders.",
+      action: "Allow alarms",
+    },
   },
   simulatedCall: {
     title: "Rescue call",
@@ -109,13 +113,12 @@ export const safety = {
     callerRowHint: "Change the name or rehearse",
     settingsTitle: "Who’s calling?",
     settingsHint: "It works offline. Nobody is really called, and the line is silent.",
-    rehearse: "Rehearse it",
+    rehearse: "Rehearse in 10 seconds",
     scheduled: "{{callerName}} rings in",
     soundHint: "Silent mode and Do Not Disturb can stop the ring. You can lock your phone now.",
     cancel: "Cancel call",
     incoming: "Incoming call",
     announcement: "Incoming call from {{callerName}}",
-    line: "mobile",
     answer: "Answer",
     decline: "Decline",
     hangUp: "End call",
@@ -123,8 +126,8 @@ export const safety = {
     speaker: "Speaker",
   },
   errors: {
-    check_in_time_in_past: "That time has already passed.",
-    check_in_time_too_late: "Choose a time in the next 30 days.",
+    check_in_time_in_past: "That check-in time has already passed.",
+    check_in_time_too_late: "Choose a check-in time in the next 30 days.",
     safety_plan_exists: "You already have a plan running. Check in or cancel it first.",
     safety_plan_alerted: "Your contact has just been alerted. Check in to send the all-clear.",
     safety_plan_closed: "That plan has already ended.",

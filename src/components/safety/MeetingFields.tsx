@@ -1,0 +1,118 @@
+import { useState } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useUpcomingGatherings } from "@/hooks/safety/useUpcomingGatherings";
+import type { GatheringDetail } from "@/services/generated/api";
+import { limits } from "@/services/generated/limits";
+import { formatDate } from "@/utils/dates";
+
+import {
+  convertMeetingToFormValues,
+  isCheckInNextDay,
+  type SafetyPlanFormValues,
+} from "./safetyPlanForm";
+import { Card } from "../ui/Card";
+import { FormDateTimeField, FormTextField } from "../ui/FormFields";
+import { ListRow } from "../ui/ListRow";
+import { Section } from "../ui/Section";
+import { Sheet } from "../ui/Sheet";
+import { Column, Row } from "../ui/Stack";
+
+/** Fills in the meeting's fields from a gathering in the member's agenda. */
+export function GatheringPicker() {
+  const { t } = useTranslation();
+  const { getValues, reset } = useFormContext<SafetyPlanFormValues>();
+  const gatherings = useUpcomingGatherings();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function selectGathering(gathering: GatheringDetail) {
+    const { title, host, isHost, venue, neighbourhood, startAt, endAt } = gathering;
+    const who =
+      host && !isHost
+        ? t("safety.editor.gatheringDescription", { title, alias: host.alias })
+        : title;
+    const where = [venue?.address, neighbourhood].filter(Boolean).join(", ");
+    const meetingValues = convertMeetingToFormValues({ who, where, startAt, endAt });
+    reset(
+      { ...getValues(), ...meetingValues, localityId: venue?.locality.id ?? null },
+      { keepDefaultValues: true },
+    );
+    setIsSheetOpen(false);
+  }
+
+  if (gatherings.length === 0) return null;
+  return (
+    <Card padding="md">
+      <ListRow
+        icon="calendar"
+        title={t("safety.editor.fromAgenda")}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <Sheet title={t("safety.editor.pickerTitle")} onClose={() => setIsSheetOpen(false)}>
+          <Card padding="md">
+            {gatherings.map((gathering) => (
+              <ListRow
+                key={gathering.id}
+                icon="calendar"
+                title={gathering.title}
+                subtitle={formatDate(gathering.startAt, "EEE d MMMM · HH:mm")}
+                onPress={() => selectGathering(gathering)}
+              />
+            ))}
+          </Card>
+        </Sheet>
+      )}
+    </Card>
+  );
+}
+
+export function MeetingFields() {
+  const { t } = useTranslation();
+  const { control } = useFormContext<SafetyPlanFormValues>();
+  const [startTime, checkInTime] = useWatch({ control, name: ["startTime", "checkInTime"] });
+  return (
+    <Section title={t("safety.editor.meeting")}>
+      <FormTextField
+        control={control}
+        name="description"
+        label={t("safety.editor.description")}
+        placeholder={t("safety.editor.descriptionPlaceholder")}
+        limit={limits.SafetyPlanInput.description.maxLength}
+      />
+      <FormTextField
+        control={control}
+        name="location"
+        label={t("safety.editor.location")}
+        placeholder={t("safety.editor.locationPlaceholder")}
+        limit={limits.SafetyPlanInput.location.maxLength}
+      />
+      <FormDateTimeField
+        control={control}
+        name="startDate"
+        mode="date"
+        label={t("safety.editor.date")}
+      />
+      <Row gap="sm" align="flex-start">
+        <Column isFlexible>
+          <FormDateTimeField
+            control={control}
+            name="startTime"
+            mode="time"
+            label={t("safety.editor.startTime")}
+          />
+        </Column>
+        <Column isFlexible>
+          <FormDateTimeField
+            control={control}
+            name="checkInTime"
+            mode="time"
+            label={t("safety.editor.checkInTime")}
+            hint={isCheckInNextDay(startTime, checkInTime) ? t("safety.editor.nextDay") : undefined}
+          />
+        </Column>
+      </Row>
+    </Section>
+  );
+}
