@@ -269,13 +269,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_listings")),
     )
-    op.create_index(
-        op.f("ix_listings_expires_at"),
-        "listings",
-        ["expires_at"],
-        unique=False,
-        postgresql_where=sa.text("active"),
-    )
+    op.create_index(op.f("ix_listings_expires_at"), "listings", ["expires_at"], unique=False)
     op.create_index(
         op.f("ix_listings_kind_feed_cell_published_at_id"),
         "listings",
@@ -326,6 +320,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
@@ -1076,6 +1073,7 @@ def downgrade() -> None:
     )
     op.drop_table("outbox_messages")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_listings_updated_at"), table_name="listings")
@@ -1085,9 +1083,7 @@ def downgrade() -> None:
         table_name="listings",
         postgresql_where=sa.text("active"),
     )
-    op.drop_index(
-        op.f("ix_listings_expires_at"), table_name="listings", postgresql_where=sa.text("active")
-    )
+    op.drop_index(op.f("ix_listings_expires_at"), table_name="listings")
     op.drop_table("listings")
     op.drop_index(op.f("ix_gatherings_host_id_start_at"), table_name="gatherings")
     op.drop_index(

@@ -1,7 +1,7 @@
 export const notifications = {
   title: "notices",
   markAllRead: "Mark all as read",
-  unread: "New",
+  unread: "new",
   retention: "Notices are kept for 30 days.",
   empty: {
     title: "All quiet",

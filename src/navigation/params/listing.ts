@@ -1,1 +1,10 @@
-export type ListingParams = { MyListings: undefined; Inbox: undefined };
+import type { ListingKind } from "@/services/generated/api";
+
+export type ListingParams = {
+  Listing: { listingId: string };
+  ListingComposer: { kind: ListingKind };
+  ListingEditor: { listingId: string };
+  ListingResponse: { listingId: string };
+  MyListings: undefined;
+  Inbox: undefined;
+};

@@ -8,7 +8,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 from porchlight.core.database import Base, PrimaryKey, UserReference
 
 FEED_CELL_LENGTH = 4
-LISTING_CELL_LENGTH = 5
 
 
 class ListingKind(StrEnum):
@@ -33,7 +32,6 @@ class Listing(Base):
     __table_args__ = (
         CheckConstraint("kind = 'friend' OR NOT is_group", name="group_is_friend_kind"),
         Index(None, "kind", "feed_cell", "published_at", "id", postgresql_where=text("active")),
-        Index(None, "expires_at", postgresql_where=text("active")),
         Index(None, "owner_id", "created_at"),
     )
 
@@ -53,7 +51,7 @@ class Listing(Base):
     """False while paused, and once the expiry job has passed `expires_at`."""
     published_at: Mapped[datetime]
     """The feed's sort key. Only renewing an expired listing changes it."""
-    expires_at: Mapped[datetime]
+    expires_at: Mapped[datetime] = mapped_column(index=True)
     created_at: Mapped[datetime]
     updated_at: Mapped[datetime] = mapped_column(index=True)
     """When the owner last saved the content."""

@@ -36,4 +36,4 @@ class Notification(Base):
     target: Mapped[NotificationTarget]
     target_id: Mapped[UUID | None]
     read_at: Mapped[datetime | None]
-    created_at: Mapped[datetime]
+    created_at: Mapped[datetime] = mapped_column(index=True)
