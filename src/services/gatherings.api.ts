@@ -1,4 +1,4 @@
-import type { AgendaSection, GatheringInput, InviteRequest, RadiusKm } from "./generated/api";
+import type { AgendaSection, GatheringDuplicateInput, GatheringInput, InviteRequest, RadiusKm } from "./generated/api";
 import { request } from "./http";
 
 export const gatheringsApi = {
@@ -31,5 +31,49 @@ export const gatheringsApi = {
   declineInvite: (id: string, inviteId: string) =>
     request("post", "/gatherings/{gathering_id}/guests/{invite_id}/decline", {
       path: { gathering_id: id, invite_id: inviteId },
+    }),
+  checkInGuest: (id: string, inviteId: string) =>
+    request("post", "/gatherings/{gathering_id}/guests/{invite_id}/check-in", {
+      path: { gathering_id: id, invite_id: inviteId },
+    }),
+  acceptRules: (id: string, rulesVersion: number) =>
+    request("put", "/gatherings/{gathering_id}/rules-acceptance", {
+      path: { gathering_id: id },
+      body: { rulesAccepted: true, rulesVersion },
+    }),
+  subscribeToSeat: (id: string) =>
+    request("put", "/gatherings/{gathering_id}/seat-subscription", { path: { gathering_id: id } }),
+  unsubscribeFromSeat: (id: string) =>
+    request("delete", "/gatherings/{gathering_id}/seat-subscription", { path: { gathering_id: id } }),
+  duplicate: (id: string, body: GatheringDuplicateInput, idempotencyKey: string) =>
+    request("post", "/gatherings/{gathering_id}/duplicate", {
+      path: { gathering_id: id },
+      header: { "idempotency-key": idempotencyKey },
+      body,
+    }),
+  listAnnouncements: (id: string, cursor?: string) =>
+    request("get", "/gatherings/{gathering_id}/announcements", {
+      path: { gathering_id: id },
+      query: { cursor },
+    }),
+  createAnnouncement: (id: string, body: string, idempotencyKey: string) =>
+    request("post", "/gatherings/{gathering_id}/announcements", {
+      path: { gathering_id: id },
+      header: { "idempotency-key": idempotencyKey },
+      body: { body },
+    }),
+  getInviteLink: (id: string) =>
+    request("get", "/gatherings/{gathering_id}/invite-link", { path: { gathering_id: id } }),
+  resetInviteLink: (id: string) =>
+    request("post", "/gatherings/{gathering_id}/invite-link/reset", { path: { gathering_id: id } }),
+  redeemInviteCode: (code: string) => request("post", "/invite-codes/redeem", { body: { code } }),
+  listInvitees: (id: string, cursor?: string) =>
+    request("get", "/gatherings/{gathering_id}/invitees", {
+      path: { gathering_id: id },
+      query: { cursor },
+    }),
+  inviteConnection: (id: string, userId: string) =>
+    request("put", "/gatherings/{gathering_id}/invitees/{user_id}", {
+      path: { gathering_id: id, user_id: userId },
     }),
 };

@@ -1,4 +1,4 @@
-import type { Account, GatheringDetail, Locality, OwnProfile } from "@/services/generated/api";
+import type { Account, GatheringDetail, Locality, OwnProfile, Venue } from "@/services/generated/api";
 
 export const KREUZBERG: Locality = {
   id: 2884161,
@@ -37,6 +37,10 @@ export function createAccount(profile?: Partial<OwnProfile>): Account {
   };
 }
 
+export function createVenue(overrides?: Partial<Venue>): Venue {
+  return { address: "Graefestraße 71", arrivalInstructions: "", pin: null, locality: KREUZBERG, ...overrides };
+}
+
 export function createGathering(overrides?: Partial<GatheringDetail>): GatheringDetail {
   return {
     id: "soup",
@@ -59,6 +63,9 @@ export function createGathering(overrides?: Partial<GatheringDetail>): Gathering
     state: "open",
     venue: null,
     pendingRequestCount: 0,
+    isInvited: false,
+    hasSeatSubscription: false,
+    needsRulesAcceptance: false,
     ...overrides,
   };
 }

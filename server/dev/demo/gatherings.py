@@ -10,6 +10,7 @@ from dev.demo.members import TIME_ZONE, Members
 from porchlight.core.context import Context
 from porchlight.gatherings.invites import set_invite_state
 from porchlight.gatherings.models import (
+    Announcement,
     Gathering,
     GatheringType,
     GatheringVisibility,
@@ -32,11 +33,14 @@ class DemoGathering(BaseModel):
     start_hour: float | None = None
     locality_id: int
     address: str
+    arrival_instructions: str = ""
     capacity: int
     description: str
     rules: list[str]
     guests: list[str]
     requests: dict[str, str] = {}
+    announcements: list[str] = []
+    invite_code: str | None = None
     is_invite_only: bool = False
     is_cancelled: bool = False
 
@@ -75,7 +79,21 @@ def create_gathering(
     # Set afterwards, because apply_input refuses a start in the past.
     gathering.start_at = get_start(context, demo)
     gathering.end_at = gathering.start_at + DURATION
+    if demo.invite_code:
+        gathering.invite_code = demo.invite_code
     return gathering
+
+
+def add_announcements(context: Context, demo: DemoGathering, gathering: Gathering) -> None:
+    context.session.add_all(
+        Announcement(
+            gathering_id=gathering.id,
+            author_id=gathering.host_id,
+            body=body,
+            created_at=context.now - timedelta(hours=2 + 20 * index),
+        )
+        for index, body in enumerate(demo.announcements)
+    )
 
 
 def add_invites(
@@ -107,5 +125,6 @@ async def seed_gatherings(context: Context, members: Members) -> None:
         context.session.add(gathering)
         await context.session.flush()
         add_invites(context, members, demo, gathering)
+        add_announcements(context, demo, gathering)
         if demo.is_cancelled:
             await cancel_gathering(context, gathering)

@@ -7,6 +7,8 @@ import type { GatheringDetail, PublicGathering } from "@/services/generated/api"
 import { radius, spacing } from "@/theme/tokens";
 import { formatDate, formatForeignTimeZone, formatRelativeDay, formatTime } from "@/utils/dates";
 
+import { isClosed } from "./gatheringStatus";
+import { VenueActions } from "./VenueActions";
 import { VenueMap } from "./VenueMap";
 import { Card } from "../ui/Card";
 import { ListRow } from "../ui/ListRow";
@@ -28,7 +30,7 @@ export function GatheringFacts({ gathering }: { gathering: GatheringDetail }) {
   const { t } = useTranslation();
   const now = useServerNow();
   const { startAt, endAt, timeZone, venue, capacity, state } = gathering;
-  const isUpcoming = state === "open" || state === "full";
+  const isUpcoming = !isClosed(gathering);
   const fullDate = [
     formatDate(startAt, "EEEE d MMMM yyyy", timeZone),
     formatForeignTimeZone(startAt, timeZone),
@@ -51,12 +53,20 @@ export function GatheringFacts({ gathering }: { gathering: GatheringDetail }) {
       )}
       {venue && isUpcoming && (
         <>
+          {venue.arrivalInstructions !== "" && (
+            <ListRow
+              icon="key"
+              title={t("gatherings.detail.arrival")}
+              subtitle={venue.arrivalInstructions}
+            />
+          )}
           <VenueMap pin={venue.pin} centre={venue.locality} />
           {!venue.pin && (
             <Text variant="caption" color="textMuted">
               {t("gatherings.detail.approximateMap")}
             </Text>
           )}
+          <VenueActions gatheringId={gathering.id} venue={venue} />
         </>
       )}
       {isUpcoming && (

@@ -2,7 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useCheckIn, useWithdrawInvite } from "@/hooks/gatherings/useGatheringActions";
+import {
+  useCheckIn,
+  useSetSeatSubscription,
+  useWithdrawInvite,
+} from "@/hooks/gatherings/useGatheringActions";
 import { useServerNow } from "@/hooks/useServerNow";
 import type { GatheringDetail } from "@/services/generated/api";
 import { useIsOffline } from "@/stores/connectivity.store";
@@ -11,10 +15,15 @@ import { showDialog } from "@/stores/dialog.store";
 import { getAttendancePhase } from "./attendance";
 import { getGatheringStatus } from "./gatheringStatus";
 import { InviteRequestSheet } from "./InviteRequestSheet";
+import { RulesAcceptanceSheet } from "./RulesAcceptanceSheet";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
 
-function RequestAction({ gathering }: { gathering: GatheringDetail }) {
+interface FooterProps {
+  gathering: GatheringDetail;
+}
+
+function RequestAction({ gathering }: FooterProps) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -27,6 +36,42 @@ function RequestAction({ gathering }: { gathering: GatheringDetail }) {
       />
       {isSheetOpen && (
         <InviteRequestSheet gathering={gathering} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+function SeatSubscriptionAction({ gathering: { id, hasSeatSubscription } }: FooterProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const setSubscription = useSetSeatSubscription(id);
+  return (
+    <>
+      <Callout
+        icon={hasSeatSubscription ? "bell" : "users"}
+        message={t(hasSeatSubscription ? "gatherings.seat.subscribed" : "gatherings.status.full")}
+      />
+      <Button
+        label={t(hasSeatSubscription ? "gatherings.seat.unsubscribe" : "gatherings.seat.subscribe")}
+        tone={hasSeatSubscription ? "plainMuted" : "secondary"}
+        isCompact={hasSeatSubscription}
+        isDisabled={isOffline}
+        isBusy={setSubscription.isPending}
+        onPress={() => setSubscription.mutate(!hasSeatSubscription)}
+      />
+    </>
+  );
+}
+
+function RulesAcceptanceAction({ gathering }: FooterProps) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Callout icon="edit-3" tone="warning" message={t("gatherings.newRules.notice")} />
+      <Button label={t("gatherings.newRules.read")} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && (
+        <RulesAcceptanceSheet gathering={gathering} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );
@@ -55,52 +100,49 @@ function WithdrawAction({ gatheringId, label }: { gatheringId: string; label: st
   );
 }
 
-function SeatedActions({ gathering }: { gathering: GatheringDetail }) {
+function CheckInAction({ gathering }: FooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const phase = getAttendancePhase(gathering, useServerNow());
   const gatheringId = gathering.id;
-  const checkIn = useCheckIn(gatheringId);
+  const checkIn = useCheckIn(gatheringId, () => navigation.navigate("PhoneAwayOffer", { gatheringId }));
 
-  function submitCheckIn() {
-    checkIn.mutate(undefined, {
-      onSuccess: () => navigation.navigate("PhoneAwayOffer", { gatheringId }),
-    });
-  }
-
-  if (gathering.inviteState === "checkedIn") {
-    return <Callout icon="check" tone="secondary" message={t("gatherings.attendance.checkedIn")} />;
+  if (phase !== "checkInOpen") {
+    return <Callout icon="check" tone="secondary" message={t("gatherings.detail.approved")} />;
   }
   return (
-    <>
-      {phase === "checkInOpen" ? (
-        <Button
-          label={t("gatherings.attendance.checkIn")}
-          isDisabled={isOffline}
-          isBusy={checkIn.isPending}
-          onPress={submitCheckIn}
-        />
-      ) : (
-        <Callout icon="check" tone="secondary" message={t("gatherings.detail.approved")} />
-      )}
-      <WithdrawAction gatheringId={gatheringId} label={t("gatherings.detail.giveUpSeat")} />
-    </>
+    <Button
+      label={t("gatherings.attendance.checkIn")}
+      isDisabled={isOffline}
+      isBusy={checkIn.isPending}
+      onPress={() => checkIn.mutate()}
+    />
   );
 }
 
 /** The viewer's standing at a gathering, and the next step. */
-export function GatheringFooter({ gathering }: { gathering: GatheringDetail }) {
+export function GatheringFooter({ gathering }: FooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: gatheringId, pendingRequestCount: count } = gathering;
+  const { id: gatheringId, pendingRequestCount: count, needsRulesAcceptance } = gathering;
   const status = getGatheringStatus(gathering);
 
   switch (status) {
     case "open":
-      return <RequestAction gathering={gathering} />;
     case "full":
-      return <Callout icon="users" message={t("gatherings.status.full")} />;
+      return (
+        <>
+          {status === "open" ? (
+            <RequestAction gathering={gathering} />
+          ) : (
+            <SeatSubscriptionAction gathering={gathering} />
+          )}
+          {gathering.isInvited && (
+            <WithdrawAction gatheringId={gatheringId} label={t("gatherings.detail.dismiss")} />
+          )}
+        </>
+      );
     case "hosting":
       return (
         <Button
@@ -115,7 +157,11 @@ export function GatheringFooter({ gathering }: { gathering: GatheringDetail }) {
     case "requested":
       return (
         <>
-          <Callout icon="clock" tone="warning" message={t("gatherings.detail.requested")} />
+          {needsRulesAcceptance ? (
+            <RulesAcceptanceAction gathering={gathering} />
+          ) : (
+            <Callout icon="clock" tone="warning" message={t("gatherings.detail.requested")} />
+          )}
           <WithdrawAction
             gatheringId={gatheringId}
             label={t("gatherings.detail.withdrawRequest")}
@@ -123,9 +169,32 @@ export function GatheringFooter({ gathering }: { gathering: GatheringDetail }) {
         </>
       );
     case "approved":
+      return (
+        <>
+          {needsRulesAcceptance ? (
+            <RulesAcceptanceAction gathering={gathering} />
+          ) : (
+            <CheckInAction gathering={gathering} />
+          )}
+          <WithdrawAction gatheringId={gatheringId} label={t("gatherings.detail.giveUpSeat")} />
+        </>
+      );
     case "checkedIn":
-      return <SeatedActions gathering={gathering} />;
+      return (
+        <Callout icon="check" tone="secondary" message={t("gatherings.attendance.checkedIn")} />
+      );
     default:
-      return <Callout message={t(`gatherings.detail.${status}`)} />;
+      return (
+        <>
+          <Callout message={t(`gatherings.detail.${status}`)} />
+          {gathering.isHost && (
+            <Button
+              label={t("hosting.duplicate.action")}
+              icon="repeat"
+              onPress={() => navigation.navigate("GatheringEditor", { sourceId: gatheringId })}
+            />
+          )}
+        </>
+      );
   }
 }

@@ -25,6 +25,10 @@ export function getGatheringStatus({
   return inviteState && inviteState !== "withdrawn" ? inviteState : state;
 }
 
+export function isClosed({ state }: PublicGathering): boolean {
+  return state === "cancelled" || state === "ended";
+}
+
 /** The title is empty when the host has left or is hidden. */
 export function getGatheringTitle({ title }: PublicGathering): string {
   return title || t("gatherings.untitled");

@@ -1,16 +1,26 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { gatheringsApi } from "@/services/gatherings.api";
-import type { GatheringInput, InviteRequest } from "@/services/generated/api";
+import type { GatheringDuplicateInput, InviteRequest } from "@/services/generated/api";
 
 import { useIdempotencyKey } from "../useIdempotencyKey";
 
-/** Creates a gathering when `id` is undefined. */
-export function useSaveGathering(id: string | undefined) {
+interface SaveTarget {
+  /** The gathering to update. */
+  gatheringId?: string;
+  /** The gathering to duplicate. */
+  sourceId?: string;
+}
+
+/** Creates a gathering when neither id is given. */
+export function useSaveGathering({ gatheringId, sourceId }: SaveTarget) {
   const idempotencyKey = useIdempotencyKey();
   return useMutation({
-    mutationFn: (input: GatheringInput) =>
-      id ? gatheringsApi.update(id, input) : gatheringsApi.create(input, idempotencyKey),
+    mutationFn(input: GatheringDuplicateInput) {
+      if (gatheringId) return gatheringsApi.update(gatheringId, input.gathering);
+      if (sourceId) return gatheringsApi.duplicate(sourceId, input, idempotencyKey);
+      return gatheringsApi.create(input.gathering, idempotencyKey);
+    },
     meta: { showsErrorInline: true },
   });
 }
@@ -30,8 +40,27 @@ export function useWithdrawInvite(id: string) {
   return useMutation({ mutationFn: () => gatheringsApi.withdrawInvite(id) });
 }
 
-export function useCheckIn(id: string) {
-  return useMutation({ mutationFn: () => gatheringsApi.checkIn(id) });
+export function useAcceptRules(id: string) {
+  return useMutation({
+    mutationFn: (rulesVersion: number) => gatheringsApi.acceptRules(id, rulesVersion),
+    meta: { showsErrorInline: true },
+  });
+}
+
+export function useSetSeatSubscription(id: string) {
+  return useMutation({
+    mutationFn: (isSubscribed: boolean) =>
+      isSubscribed ? gatheringsApi.subscribeToSeat(id) : gatheringsApi.unsubscribeFromSeat(id),
+  });
+}
+
+/** `onSuccess` runs even if a refetch has already unmounted the caller. */
+export function useCheckIn(id: string, onSuccess: () => void) {
+  return useMutation({ mutationFn: () => gatheringsApi.checkIn(id), onSuccess });
+}
+
+export function useCheckInGuest(id: string, inviteId: string) {
+  return useMutation({ mutationFn: () => gatheringsApi.checkInGuest(id, inviteId) });
 }
 
 export function useApproveInvite(id: string, inviteId: string) {

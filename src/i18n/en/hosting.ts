@@ -1,1 +1,60 @@
-export const hosting = { errors: {} } as const;
+export const hosting = {
+  duplicate: {
+    action: "Host again",
+    title: "host again",
+    invitePastGuests_one: "Invite last time’s guest",
+    invitePastGuests_other: "Invite last time’s {{count}} guests",
+    invitePastGuestsHint: "They still accept the rules and ask for a seat.",
+  },
+  announcements: {
+    action: "Announcements",
+    title: "announcements",
+    latest: "From the host",
+    showAll: "All announcements",
+    field: "A note to your guests",
+    hint: "Everyone with a seat is told. Up to five a day.",
+    send: "Send to guests",
+    sent: "Sent to your guests",
+    emptyTitle: "Nothing announced yet",
+    emptyMessage: "Notes from the host about the day appear here.",
+  },
+  invitations: {
+    action: "Invite people",
+    title: "invite people",
+    code: "Invite code",
+    hints: {
+      public: "This gathering is in the paper too. You still approve each guest.",
+      invite: "Anyone with the link or code can ask for a seat. You still approve each guest.",
+    },
+    share: "Share link",
+    shareGathering: "Share gathering",
+    shareMessage: "Come to “{{title}}” on Porchlight: {{url}}",
+    reset: "Reset link",
+    resetTitle: "Reset the link?",
+    resetMessage:
+      "The old link and code stop working. People who have already asked or have a seat stay.",
+    resetDone: "You have a new link",
+    connections: "Your connections",
+    noConnections: "People you connect with will appear here. Until then, share the link.",
+    invite: "Invite",
+    inviteMember: "Invite {{alias}}",
+    invited: "invited",
+  },
+  inviteCode: {
+    title: "invite code",
+    heading: "Been invited?",
+    message: "Type the code from your host, or paste their link.",
+    field: "Code or link",
+    placeholder: "ABCDE-12345",
+    open: "Open invitation",
+    signInFirst: "Sign in and we’ll open your invitation",
+  },
+  errors: {
+    announcement_limit: "That’s five announcements in a day. Try again in {{delay}}.",
+    gathering_change_limit:
+      "That’s ten changes of time or address in a day. Try again in {{delay}}.",
+    invalid_invite_code: "That code doesn’t open anything. Check it, or ask for a new one.",
+    invitation_limit: "That’s 200 invitations in a day. Try again in {{delay}}.",
+    invite_code_limit: "That’s 30 wrong codes in a day. Try again in {{delay}}.",
+  },
+} as const;

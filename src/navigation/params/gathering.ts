@@ -1,6 +1,8 @@
 export type GatheringParams = {
   Gathering: { gatheringId: string };
-  GatheringEditor: { gatheringId: string } | undefined;
+  GatheringEditor: { gatheringId: string } | { sourceId: string } | undefined;
+  Announcements: { gatheringId: string };
+  Invitations: { gatheringId: string };
   GuestList: { gatheringId: string };
   InviteCode: { code?: string } | undefined;
 };

@@ -1,3 +1,6 @@
+import { InviteCodeScreen } from "@/screens/gatherings/InviteCodeScreen";
+import { InvitationsScreen } from "@/screens/gatherings/InvitationsScreen";
+import { AnnouncementsScreen } from "@/screens/gatherings/AnnouncementsScreen";
 import { GatheringEditorScreen } from "@/screens/gatherings/GatheringEditorScreen";
 import { GatheringScreen } from "@/screens/gatherings/GatheringScreen";
 import { GuestListScreen } from "@/screens/gatherings/GuestListScreen";
@@ -9,5 +12,8 @@ export const gatheringRoutes = (
     <Stack.Screen name="Gathering" component={GatheringScreen} />
     <Stack.Screen name="GatheringEditor" component={GatheringEditorScreen} />
     <Stack.Screen name="GuestList" component={GuestListScreen} />
+    <Stack.Screen name="Announcements" component={AnnouncementsScreen} />
+    <Stack.Screen name="Invitations" component={InvitationsScreen} />
+    <Stack.Screen name="InviteCode" component={InviteCodeScreen} />
   </Stack.Group>
 );

@@ -1,7 +1,9 @@
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import {
   convertToFormValues,
+  createDuplicateValues,
   createEmptyValues,
 } from "@/components/gatherings/editor/gatheringForm";
 import { GatheringForm } from "@/components/gatherings/editor/GatheringForm";
@@ -12,19 +14,21 @@ import { useCancelGathering } from "@/hooks/gatherings/useGatheringActions";
 import { useGathering } from "@/hooks/gatherings/useGatherings";
 import { useServerNow } from "@/hooks/useServerNow";
 import type { ScreenProps } from "@/navigation/params";
+import type { GatheringDetail } from "@/services/generated/api";
 import { useAreaStore } from "@/stores/area.store";
 import { showDialog } from "@/stores/dialog.store";
 import { showToast } from "@/stores/toast.store";
 
 function CancelGatheringButton({
-  gatheringId,
+  gathering,
   onCancelled,
 }: {
-  gatheringId: string;
+  gathering: GatheringDetail;
   onCancelled: () => void;
 }) {
   const { t } = useTranslation();
-  const cancel = useCancelGathering(gatheringId);
+  const now = useServerNow();
+  const cancel = useCancelGathering(gathering.id);
 
   function handleCancelled() {
     showToast(t("gatherings.editor.cancelled"));
@@ -46,6 +50,7 @@ function CancelGatheringButton({
     });
   }
 
+  if (Date.parse(gathering.startAt) <= now) return null;
   return (
     <Button
       label={t("gatherings.editor.cancel")}
@@ -56,51 +61,63 @@ function CancelGatheringButton({
   );
 }
 
-function ExistingGatheringForm({
+function HostedGatheringLoader({
   gatheringId,
-  onDone,
+  children,
 }: {
   gatheringId: string;
-  onDone: () => void;
+  children: (gathering: GatheringDetail) => ReactNode;
 }) {
   const query = useGathering(gatheringId);
-  const now = useServerNow();
   // A copy from the feed has no venue, so the form waits for the full gathering.
   const data = query.data?.venue ? query.data : undefined;
-  return (
-    <QueryView query={{ ...query, data }}>
-      {(gathering) => (
-        <GatheringForm
-          gatheringId={gatheringId}
-          initialValues={convertToFormValues(gathering)}
-          onSaved={onDone}
-        >
-          {Date.parse(gathering.startAt) > now && (
-            <CancelGatheringButton gatheringId={gatheringId} onCancelled={onDone} />
-          )}
-        </GatheringForm>
-      )}
-    </QueryView>
-  );
+  return <QueryView query={{ ...query, data }}>{children}</QueryView>;
 }
 
 export function GatheringEditorScreen({ route, navigation }: ScreenProps<"GatheringEditor">) {
   const { t } = useTranslation();
   const locality = useAreaStore((state) => state.area?.locality ?? null);
+  const { params } = route;
 
-  if (route.params) {
+  function openGathering({ id }: GatheringDetail) {
+    navigation.replace("Gathering", { gatheringId: id });
+  }
+
+  if (!params) {
     return (
-      <Screen title={t("gatherings.editor.editTitle")}>
-        <ExistingGatheringForm gatheringId={route.params.gatheringId} onDone={navigation.goBack} />
+      <Screen title={t("gatherings.editor.createTitle")}>
+        <GatheringForm initialValues={createEmptyValues(locality)} onSaved={openGathering} />
+      </Screen>
+    );
+  }
+  if ("sourceId" in params) {
+    return (
+      <Screen title={t("hosting.duplicate.title")}>
+        <HostedGatheringLoader gatheringId={params.sourceId}>
+          {(source) => (
+            <GatheringForm
+              source={source}
+              initialValues={createDuplicateValues(source)}
+              onSaved={openGathering}
+            />
+          )}
+        </HostedGatheringLoader>
       </Screen>
     );
   }
   return (
-    <Screen title={t("gatherings.editor.createTitle")}>
-      <GatheringForm
-        initialValues={createEmptyValues(locality)}
-        onSaved={({ id }) => navigation.replace("Gathering", { gatheringId: id })}
-      />
+    <Screen title={t("gatherings.editor.editTitle")}>
+      <HostedGatheringLoader gatheringId={params.gatheringId}>
+        {(gathering) => (
+          <GatheringForm
+            gatheringId={gathering.id}
+            initialValues={convertToFormValues(gathering)}
+            onSaved={navigation.goBack}
+          >
+            <CancelGatheringButton gathering={gathering} onCancelled={navigation.goBack} />
+          </GatheringForm>
+        )}
+      </HostedGatheringLoader>
     </Screen>
   );
 }

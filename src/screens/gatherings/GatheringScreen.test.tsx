@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import type { GatheringDetail } from "@/services/generated/api";
-import { createGathering, KREUZBERG } from "@/testing/factories";
+import { createGathering, createVenue } from "@/testing/factories";
 import { fakeServer } from "@/testing/fakeServer";
 import { fillField, pressButton, pressControl, renderScreen } from "@/testing/renderScreen";
 
@@ -15,7 +15,7 @@ function renderGathering(overrides?: Partial<GatheringDetail>) {
 test("an approved guest sees the address", async () => {
   renderGathering({
     inviteState: "approved",
-    venue: { address: "Graefestraße 71", pin: null, locality: KREUZBERG },
+    venue: createVenue(),
   });
 
   expect(await screen.findByText("Graefestraße 71")).toBeOnTheScreen();

@@ -10,6 +10,9 @@ import { GatheringFacts } from "@/components/gatherings/GatheringFacts";
 import { GatheringFooter } from "@/components/gatherings/GatheringFooter";
 import { getGatheringStatus, getGatheringTitle } from "@/components/gatherings/gatheringStatus";
 import { HouseRules } from "@/components/gatherings/HouseRules";
+import { HostTools } from "@/components/gatherings/HostTools";
+import { LatestAnnouncement } from "@/components/gatherings/LatestAnnouncement";
+import { ShareButton } from "@/components/gatherings/ShareButton";
 import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 import { Avatar } from "@/components/ui/Avatar";
 import { IconButton } from "@/components/ui/IconButton";
@@ -34,6 +37,9 @@ function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { id: gatheringId, host } = gathering;
+  const status = getGatheringStatus(gathering);
+  // After arrival, the links matter more than the time and the address.
+  const isAttendanceFirst = status === "checkedIn" || status === "ended";
   const cover = (
     <>
       <Cover gathering={gathering} height={COVER_HEIGHT + insets.top} />
@@ -65,8 +71,11 @@ function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
           </Row>
         )}
         {gathering.description !== "" && <Text variant="prose">{gathering.description}</Text>}
+        {isAttendanceFirst && <AttendanceSection gathering={gathering} />}
+        {status === "hosting" && <HostTools gatheringId={gatheringId} />}
+        {gathering.venue && !gathering.isHost && <LatestAnnouncement gatheringId={gatheringId} />}
         <GatheringFacts gathering={gathering} />
-        <AttendanceSection gathering={gathering} />
+        {!isAttendanceFirst && <AttendanceSection gathering={gathering} />}
         {host && (
           <Section title={t("gatherings.detail.rules")}>
             <HouseRules rules={gathering.rules} />
@@ -77,7 +86,8 @@ function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
         <BackButton />
       </View>
       <Row gap="sm" style={styles.trailingControls(insets.top)}>
-        {getGatheringStatus(gathering) === "hosting" && (
+        <ShareButton gathering={gathering} />
+        {status === "hosting" && (
           <IconButton
             icon="edit-2"
             label={t("gatherings.detail.edit")}

@@ -2,16 +2,16 @@ import { useTranslation } from "react-i18next";
 
 import { GatheringRow } from "@/components/gatherings/GatheringRow";
 import { RequestCard } from "@/components/gatherings/RequestCard";
-import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
+import { SeatedGuestRow } from "@/components/gatherings/SeatedGuestRow";
 import { Callout } from "@/components/ui/Callout";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
-import { MemberRow } from "@/components/ui/MemberRow";
 import { PagedList } from "@/components/ui/PagedList";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
 import { Column, Row } from "@/components/ui/Stack";
+import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
 import { useGathering, useGuests } from "@/hooks/gatherings/useGatherings";
 import type { ScreenProps } from "@/navigation/params";
@@ -43,19 +43,15 @@ function SeatFigures({ gathering }: { gathering: GatheringDetail }) {
   );
 }
 
-function SeatedGuests({ gatheringId }: { gatheringId: string }) {
+function SeatedGuests({ gathering }: { gathering: GatheringDetail }) {
   const { t } = useTranslation();
   // One page holds them all: capacity is at most the page size.
-  const guests = useGuests(gatheringId, true).data;
+  const guests = useGuests(gathering.id, true).data;
   if (!guests?.length) return null;
   return (
     <Section title={t("gatherings.guests.going")}>
       <Card>
-        {guests.map(({ inviteId, profile }) => (
-          <MemberRow key={inviteId} alias={profile.alias} interests={profile.publicInterests}>
-            <ReportMenuButton targetType="user" targetId={profile.id} alias={profile.alias} />
-          </MemberRow>
-        ))}
+        {guests.map((guest) => <SeatedGuestRow key={guest.inviteId} gathering={gathering} guest={guest} />)}
       </Card>
     </Section>
   );
@@ -88,7 +84,7 @@ export function GuestListScreen({ route, navigation }: ScreenProps<"GuestList">)
             )}
             header={
               <>
-                <GatheringRow gathering={gathering} />
+                <GatheringRow gathering={gathering}>{gathering.visibility === "invite" && <Tag label={t("gatherings.inviteOnly")} icon="lock" />}</GatheringRow>
                 <SeatFigures gathering={gathering} />
                 {gathering.state === "full" && (
                   <Callout icon="users" message={t("gatherings.guests.full")} />
@@ -97,7 +93,7 @@ export function GuestListScreen({ route, navigation }: ScreenProps<"GuestList">)
               </>
             }
             empty={<Text color="textMuted">{t("gatherings.guests.noRequests")}</Text>}
-            footer={<SeatedGuests gatheringId={gatheringId} />}
+            footer={<SeatedGuests gathering={gathering} />}
           />
         )}
       </QueryView>

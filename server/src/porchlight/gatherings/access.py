@@ -1,14 +1,17 @@
 """Who may see a gathering, and the queries that load one for a viewer."""
 
+from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, or_, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, exists, or_, select
 
 from porchlight.core.context import Context
 from porchlight.core.errors import ForbiddenError, NotFoundError
 from porchlight.gatherings.errors import GatheringClosedError
 from porchlight.gatherings.models import (
+    SEATED_STATES,
+    AccessGrant,
     Gathering,
     GatheringState,
     GatheringVisibility,
@@ -16,7 +19,7 @@ from porchlight.gatherings.models import (
     InviteState,
 )
 from porchlight.users.models import User
-from porchlight.users.visibility import is_visible_to
+from porchlight.users.visibility import UserIdExpression, is_visible_to
 
 
 class GatheringView(NamedTuple):
@@ -32,12 +35,22 @@ def is_attendee(viewer_id: UUID) -> ColumnElement[bool]:
     return or_(Gathering.host_id == viewer_id, Invite.state == InviteState.CHECKED_IN)
 
 
+def has_access_grant(
+    gathering_id: UUID | SQLColumnExpression[UUID], user_id: UserIdExpression
+) -> ColumnElement[bool]:
+    return (
+        exists()
+        .where(AccessGrant.gathering_id == gathering_id, AccessGrant.user_id == user_id)
+        .correlate_except(AccessGrant)
+    )
+
+
 def select_gatherings(viewer_id: UUID) -> Select[Gathering, User, Invite]:
     """Select the fields of a GatheringView for each gathering that the viewer may see.
 
     An attendee keeps access when the host becomes hidden, because the album is shared.
     """
-    is_reachable = or_(Gathering.visibility == GatheringVisibility.PUBLIC, Invite.id.is_not(None))
+    is_reachable = or_(Gathering.visibility == GatheringVisibility.PUBLIC, Invite.id.is_not(None), has_access_grant(Gathering.id, viewer_id))
     return (
         select(Gathering, User, Invite)
         .select_from(Gathering)
@@ -72,6 +85,19 @@ async def lock_hosted_gathering(context: Context, host: User, gathering_id: UUID
     view = await lock_gathering_view(context, host, gathering_id)
     check_is_host(view.gathering, host)
     return view.gathering
+
+
+async def list_seated_guests(context: Context, host: User, gathering_id: UUID) -> Sequence[User]:
+    guests = await context.session.scalars(
+        select(User)
+        .join(Invite, Invite.user_id == User.id)
+        .where(
+            Invite.gathering_id == gathering_id,
+            Invite.state.in_(SEATED_STATES),
+            is_visible_to(host.id),
+        )
+    )
+    return guests.all()
 
 
 def check_is_host(gathering: Gathering, user: User) -> None:

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from porchlight.core.context import Context
-from porchlight.gatherings.invites import set_invite_state
+from porchlight.gatherings.invites import end_invite
 from porchlight.gatherings.models import LIVE_STATES, Gathering, Invite, InviteState
 from porchlight.gatherings.service import cancel_gathering, is_upcoming
 from porchlight.realtime.events import StateChangedEvent, emit_to_user
@@ -24,9 +24,9 @@ async def release_seats(context: Context, guest_id: UUID, *, host_id: UUID | Non
     gatherings = {gathering.id: gathering for gathering in locked}
 
     invites = await context.session.scalars(live_invites.where(Invite.gathering_id.in_(gatherings)))
-    for invite in invites:
+    for invite in invites.all():
         gathering = gatherings[invite.gathering_id]
-        set_invite_state(gathering, invite, InviteState.WITHDRAWN)
+        await end_invite(context, gathering, invite, InviteState.WITHDRAWN)
         if gathering.host_id:
             emit_to_user(context, gathering.host_id, StateChangedEvent())
 

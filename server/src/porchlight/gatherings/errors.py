@@ -47,3 +47,31 @@ class HostedGatheringLimitError(RateLimitError):
 
 class InviteRequestLimitError(RateLimitError):
     code = "invite_request_limit"
+
+
+class RulesNotAcceptedError(ConflictError):
+    code = "rules_not_accepted"
+
+
+class SeatAvailableError(ConflictError):
+    code = "seat_available"
+
+
+class InvalidInviteCodeError(InvalidInputError):
+    code = "invalid_invite_code"
+
+
+class InviteCodeLimitError(RateLimitError):
+    code = "invite_code_limit"
+
+
+class InvitationLimitError(RateLimitError):
+    code = "invitation_limit"
+
+
+class AnnouncementLimitError(RateLimitError):
+    code = "announcement_limit"
+
+
+class GatheringChangeLimitError(RateLimitError):
+    code = "gathering_change_limit"

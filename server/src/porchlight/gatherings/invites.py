@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from porchlight.core.context import Context
 from porchlight.core.errors import ForbiddenError, NotFoundError
@@ -15,28 +15,42 @@ from porchlight.gatherings.access import (
     lock_hosted_gathering,
 )
 from porchlight.gatherings.errors import (
-    CheckInClosedError,
     GatheringFullError,
     InviteDeclinedError,
     InviteRequestLimitError,
     InviteStateError,
     RulesChangedError,
 )
-from porchlight.gatherings.models import LIVE_STATES, SEATED_STATES, Gathering, Invite, InviteState
+from porchlight.gatherings.models import LIVE_STATES, SEATED_STATES, AccessGrant, Gathering, Invite, InviteState
 from porchlight.gatherings.schemas import InviteRequest
+from porchlight.gatherings.seat_subscriptions import notify_seat_subscribers
 from porchlight.notifications.service import notify_user
 from porchlight.realtime.events import StateChangedEvent, emit_to_user
 from porchlight.users.models import User
 from porchlight.users.visibility import is_visible_to
 
 REQUEST_LIMIT = RateLimit(30, timedelta(days=1), InviteRequestLimitError)
-CHECK_IN_LEAD_TIME = timedelta(hours=1)
 
 
 def set_invite_state(gathering: Gathering, invite: Invite, state: InviteState) -> None:
     """The only writer of `taken_seat_count`, which keeps it equal to the seated invites."""
     gathering.taken_seat_count += (state in SEATED_STATES) - (invite.state in SEATED_STATES)
     invite.state = state
+
+
+async def end_invite(
+    context: Context, gathering: Gathering, invite: Invite, state: InviteState
+) -> None:
+    """Withdraw or decline an invite, and announce the seat that this may free."""
+    set_invite_state(gathering, invite, state)
+    await notify_seat_subscribers(context, gathering)
+
+
+def check_rules_version(gathering: Gathering, rules_version: int) -> None:
+    if rules_version != gathering.rules_version:
+        raise RulesChangedError(
+            f"rulesVersion={rules_version} is not current={gathering.rules_version}"
+        )
 
 
 def check_has_free_seat(gathering: Gathering) -> None:
@@ -56,10 +70,7 @@ async def request_invite(
         raise InviteDeclinedError("a declined guest cannot request again")
     check_not_closed(context, gathering)
     check_has_free_seat(gathering)
-    if request.rules_version != gathering.rules_version:
-        raise RulesChangedError(
-            f"rulesVersion={request.rules_version} is not current={gathering.rules_version}"
-        )
+    check_rules_version(gathering, request.rules_version)
     await REQUEST_LIMIT.consume(context, guest.id)
 
     invite = invite or Invite(gathering_id=gathering.id, user_id=guest.id)
@@ -72,11 +83,17 @@ async def request_invite(
 
 
 async def withdraw_invite(context: Context, guest: User, gathering_id: UUID) -> None:
+    """Give up a request or a seat, and dismiss any invitation."""
     gathering, host, invite = await lock_gathering_view(context, guest, gathering_id)
+    await context.session.execute(
+        update(AccessGrant)
+        .where(AccessGrant.gathering_id == gathering_id, AccessGrant.user_id == guest.id)
+        .values(is_dismissed=True)
+    )
     if invite is None or invite.state not in LIVE_STATES:
         return
     check_not_closed(context, gathering)
-    set_invite_state(gathering, invite, InviteState.WITHDRAWN)
+    await end_invite(context, gathering, invite, InviteState.WITHDRAWN)
     if host:
         emit_to_user(context, host.id, StateChangedEvent())
 
@@ -112,18 +129,5 @@ async def decline_invite(context: Context, host: User, gathering_id: UUID, invit
     """Decline a request, or remove a seated guest."""
     gathering, invite = await lock_guest_invite(context, host, gathering_id, invite_id)
     if invite.state in LIVE_STATES:
-        set_invite_state(gathering, invite, InviteState.DECLINED)
+        await end_invite(context, gathering, invite, InviteState.DECLINED)
         notify_user(context, invite.user_id, notices.create_decline_notice(gathering))
-
-
-async def check_in(context: Context, guest: User, gathering_id: UUID) -> None:
-    gathering, host, invite = await lock_gathering_view(context, guest, gathering_id)
-    if invite is None or invite.state not in SEATED_STATES:
-        raise InviteStateError("caller has no approved invite")
-    if not gathering.start_at - CHECK_IN_LEAD_TIME <= context.now < gathering.end_at:
-        raise CheckInClosedError(
-            f"check-in runs from {CHECK_IN_LEAD_TIME} before start_at to end_at"
-        )
-    set_invite_state(gathering, invite, InviteState.CHECKED_IN)
-    if host:
-        emit_to_user(context, host.id, StateChangedEvent())

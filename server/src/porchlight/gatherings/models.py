@@ -1,14 +1,18 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.core.database import Base, PrimaryKey, UserReference
+from porchlight.gatherings.invite_codes import generate_invite_code
 
 FEED_CELL_LENGTH = 4
 SEARCH_CELL_LENGTH = 6
+
+GatheringReference = Annotated[UUID, mapped_column(ForeignKey("gatherings.id", ondelete="CASCADE"))]
 
 
 class GatheringType(StrEnum):
@@ -44,6 +48,11 @@ class InviteState(StrEnum):
     CHECKED_IN = "checkedIn"
 
 
+class AccessGrantSource(StrEnum):
+    CODE = "code"
+    HOST = "host"
+
+
 SEATED_STATES = (InviteState.APPROVED, InviteState.CHECKED_IN)
 LIVE_STATES = (InviteState.REQUESTED, *SEATED_STATES)
 
@@ -72,6 +81,7 @@ class Gathering(Base):
     locality_id: Mapped[int]
     neighbourhood: Mapped[str]
     address: Mapped[str]
+    arrival_instructions: Mapped[str] = mapped_column(server_default="", default="")
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     """The host's exact pin, if there is one. No public query reads it."""
@@ -85,6 +95,9 @@ class Gathering(Base):
     rules_version: Mapped[int] = mapped_column(default=1)
     phones_away_suggested: Mapped[bool]
     visibility: Mapped[GatheringVisibility]
+    invite_code: Mapped[str] = mapped_column(unique=True, default=generate_invite_code)
+    revision: Mapped[int] = mapped_column(server_default="0", default=0)
+    """Counts edits and the cancellation, for the iCalendar SEQUENCE."""
     cancelled_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
 
@@ -105,10 +118,50 @@ class Invite(Base):
     __table_args__ = (UniqueConstraint("gathering_id", "user_id"),)
 
     id: Mapped[PrimaryKey]
-    gathering_id: Mapped[UUID] = mapped_column(ForeignKey("gatherings.id", ondelete="CASCADE"))
+    gathering_id: Mapped[GatheringReference]
     user_id: Mapped[UserReference] = mapped_column(index=True)
     state: Mapped[InviteState]
     note: Mapped[str]
     accepted_rules_version: Mapped[int]
     rules_accepted_at: Mapped[datetime]
     requested_at: Mapped[datetime]
+
+    def needs_rules_acceptance(self, gathering: Gathering) -> bool:
+        is_outdated = self.accepted_rules_version != gathering.rules_version
+        return is_outdated and self.state in (InviteState.REQUESTED, InviteState.APPROVED)
+
+
+class AccessGrant(Base):
+    """Lets a member see a gathering and request a seat. It never reveals the venue."""
+
+    __tablename__ = "gathering_access_grants"
+    __table_args__ = (UniqueConstraint("gathering_id", "user_id"),)
+
+    id: Mapped[PrimaryKey]
+    gathering_id: Mapped[GatheringReference]
+    user_id: Mapped[UserReference] = mapped_column(index=True)
+    source: Mapped[AccessGrantSource]
+    is_dismissed: Mapped[bool] = mapped_column(default=False)
+    """The member removed it from their agenda. The host is not told."""
+    created_at: Mapped[datetime]
+
+
+class SeatSubscription(Base):
+    __tablename__ = "seat_subscriptions"
+    __table_args__ = (UniqueConstraint("gathering_id", "user_id"),)
+
+    id: Mapped[PrimaryKey]
+    gathering_id: Mapped[GatheringReference]
+    user_id: Mapped[UserReference] = mapped_column(index=True)
+    created_at: Mapped[datetime]
+
+
+class Announcement(Base):
+    __tablename__ = "announcements"
+    __table_args__ = (Index(None, "gathering_id", "created_at", "id"),)
+
+    id: Mapped[PrimaryKey]
+    gathering_id: Mapped[GatheringReference]
+    author_id: Mapped[UserReference] = mapped_column(index=True)
+    body: Mapped[str]
+    created_at: Mapped[datetime]

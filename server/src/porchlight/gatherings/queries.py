@@ -26,7 +26,8 @@ from porchlight.gatherings.models import (
 )
 from porchlight.gatherings.schemas import AgendaSection, GatheringDetail, Guest, PublicGathering
 from porchlight.gatherings.serializers import (
-    count_pending_requests,
+    load_viewer_state,
+    select_invited_ids,
     get_sort_key,
     serialize_detail,
     serialize_public,
@@ -76,14 +77,20 @@ def is_in_agenda_section(
     viewer_id: UUID, section: AgendaSection, now: datetime
 ) -> ColumnElement[bool]:
     hosted_ids = select(Gathering.id).where(Gathering.host_id == viewer_id)
-    invited_ids = select(Invite.gathering_id).where(Invite.user_id == viewer_id)
+    requested_ids = select(Invite.gathering_id).where(Invite.user_id == viewer_id)
     match section:
         case AgendaSection.GOING:
-            return and_(Invite.state.in_(LIVE_STATES), Gathering.end_at > now)
+            live_ids = requested_ids.where(Invite.state.in_(LIVE_STATES))
+            return and_(
+                Gathering.id.in_(union(live_ids, select_invited_ids(viewer_id))),
+                Invite.state.is_distinct_from(InviteState.DECLINED),
+                Gathering.cancelled_at.is_(None),
+                Gathering.end_at > now,
+            )
         case AgendaSection.HOSTING:
             return and_(Gathering.host_id == viewer_id, Gathering.end_at > now)
         case AgendaSection.PAST:
-            seated_ids = invited_ids.where(Invite.state.in_(SEATED_STATES))
+            seated_ids = requested_ids.where(Invite.state.in_(SEATED_STATES))
             return and_(Gathering.id.in_(union(hosted_ids, seated_ids)), Gathering.end_at <= now)
 
 
@@ -99,9 +106,9 @@ async def list_agenda(
         )
     )
     views = [GatheringView(*row) for row in rows]
-    request_counts = await count_pending_requests(context, viewer, views)
+    state = await load_viewer_state(context, viewer, views)
     return page.create_page(
-        views, get_sort_key, lambda view: serialize_detail(context, viewer, view, request_counts)
+        views, get_sort_key, lambda view: serialize_detail(context, viewer, view, state)
     )
 
 
@@ -109,8 +116,8 @@ async def get_gathering_detail(
     context: Context, viewer: User, gathering_id: UUID
 ) -> GatheringDetail:
     view = await get_gathering_view(context, viewer, gathering_id)
-    request_counts = await count_pending_requests(context, viewer, [view])
-    return serialize_detail(context, viewer, view, request_counts)
+    state = await load_viewer_state(context, viewer, [view])
+    return serialize_detail(context, viewer, view, state)
 
 
 async def list_guests(
@@ -145,6 +152,7 @@ async def list_guests(
             profile=FullProfile.model_validate(row.User),
             state=row.Invite.state,
             note=row.Invite.note,
+            needs_rules_acceptance=row.Invite.needs_rules_acceptance(view.gathering),
             has_block_with_guest=row.has_block_with_guest,
         ),
     )

@@ -1,15 +1,18 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 
 from porchlight.core.context import RequestContext
 from porchlight.core.geohash import RequestedArea
 from porchlight.core.pagination import Page, Pagination
-from porchlight.gatherings import invites, queries, service
+from porchlight.gatherings import announcements, attendance, calendar_export, invitation_router, invites, queries, seat_subscriptions, service
 from porchlight.gatherings.access import lock_hosted_gathering
 from porchlight.gatherings.schemas import (
     AgendaSection,
+    AnnouncementDetail,
+    AnnouncementInput,
+    RulesAcceptance,
     GatheringDetail,
     GatheringInput,
     Guest,
@@ -19,6 +22,7 @@ from porchlight.gatherings.schemas import (
 from porchlight.users.dependencies import CurrentUser, IdempotentRowId
 
 router = APIRouter(tags=["gatherings"])
+router.include_router(invitation_router.router)
 
 
 @router.get("/feed")
@@ -79,7 +83,7 @@ async def withdraw_invite(gathering_id: UUID, context: RequestContext, user: Cur
 
 @router.post("/gatherings/{gathering_id}/check-in", status_code=204)
 async def check_in(gathering_id: UUID, context: RequestContext, user: CurrentUser) -> None:
-    await invites.check_in(context, user, gathering_id)
+    await attendance.check_in(context, user, gathering_id)
 
 
 @router.get("/gatherings/{gathering_id}/guests")
@@ -105,3 +109,59 @@ async def decline_invite(
     gathering_id: UUID, invite_id: UUID, context: RequestContext, user: CurrentUser
 ) -> None:
     await invites.decline_invite(context, user, gathering_id, invite_id)
+
+
+@router.post("/gatherings/{gathering_id}/guests/{invite_id}/check-in", status_code=204)
+async def check_in_guest(
+    gathering_id: UUID, invite_id: UUID, context: RequestContext, user: CurrentUser
+) -> None:
+    await attendance.check_in_guest(context, user, gathering_id, invite_id)
+
+
+@router.put("/gatherings/{gathering_id}/rules-acceptance", status_code=204)
+async def accept_rules(
+    gathering_id: UUID, body: RulesAcceptance, context: RequestContext, user: CurrentUser
+) -> None:
+    await attendance.accept_rules(context, user, gathering_id, body.rules_version)
+
+
+@router.put("/gatherings/{gathering_id}/seat-subscription", status_code=204)
+async def subscribe_to_seat(gathering_id: UUID, context: RequestContext, user: CurrentUser) -> None:
+    await seat_subscriptions.subscribe_to_seat(context, user, gathering_id)
+
+
+@router.delete("/gatherings/{gathering_id}/seat-subscription", status_code=204)
+async def unsubscribe_from_seat(
+    gathering_id: UUID, context: RequestContext, user: CurrentUser
+) -> None:
+    await seat_subscriptions.unsubscribe_from_seat(context, user, gathering_id)
+
+
+@router.get("/gatherings/{gathering_id}/announcements")
+async def list_announcements(
+    gathering_id: UUID, context: RequestContext, user: CurrentUser, page: Pagination
+) -> Page[AnnouncementDetail]:
+    return await announcements.list_announcements(context, user, gathering_id, page)
+
+
+@router.post("/gatherings/{gathering_id}/announcements", status_code=204)
+async def create_announcement(
+    gathering_id: UUID,
+    body: AnnouncementInput,
+    context: RequestContext,
+    user: CurrentUser,
+    row_id: IdempotentRowId,
+) -> None:
+    await announcements.create_announcement(context, user, gathering_id, row_id, body.body)
+
+
+@router.get(
+    "/gatherings/{gathering_id}/calendar.ics",
+    response_class=Response,
+    responses={200: {"content": {"text/calendar": {"schema": {"type": "string"}}}}},
+)
+async def export_calendar(
+    gathering_id: UUID, context: RequestContext, user: CurrentUser
+) -> Response:
+    content = await calendar_export.export_calendar(context, user, gathering_id)
+    return Response(content, media_type="text/calendar", headers={"Cache-Control": "no-store"})

@@ -33,11 +33,17 @@ class GatheringInput(Schema):
     locality_id: int
     neighbourhood: Annotated[str, limit_text(60)]
     address: Annotated[str, limit_text(200)]
+    arrival_instructions: Annotated[str, limit_text(500, min_length=0)] = ""
     pin: Pin | None
     capacity: int = Field(ge=2, le=50)
     rules: list[Annotated[str, limit_text(120)]] = Field(max_length=10)
     phones_away_suggested: bool
     visibility: GatheringVisibility
+
+
+class GatheringDuplicateInput(Schema):
+    gathering: GatheringInput
+    invites_past_guests: bool
 
 
 class PublicGathering(Schema):
@@ -67,6 +73,7 @@ class Venue(Schema):
     """For the host and seated guests only."""
 
     address: str
+    arrival_instructions: str
     pin: Pin | None
     locality: Locality
 
@@ -75,6 +82,10 @@ class GatheringDetail(PublicGathering):
     venue: Venue | None
     pending_request_count: int
     """0 for anyone but the host."""
+    is_invited: bool
+    """The viewer was invited or used the code, and has not dismissed the invitation."""
+    has_seat_subscription: bool
+    needs_rules_acceptance: bool
 
 
 class AgendaSection(StrEnum):
@@ -83,9 +94,12 @@ class AgendaSection(StrEnum):
     PAST = "past"
 
 
-class InviteRequest(Schema):
+class RulesAcceptance(Schema):
     rules_accepted: Literal[True]
     rules_version: int
+
+
+class InviteRequest(RulesAcceptance):
     note: Annotated[str, limit_text(200, min_length=0)] = ""
 
 
@@ -94,5 +108,33 @@ class Guest(Schema):
     profile: FullProfile
     state: InviteState
     note: str
+    needs_rules_acceptance: bool
     has_block_with_guest: bool
     """A block exists between this requester and a seated guest, who is deliberately not named."""
+
+
+class AnnouncementInput(Schema):
+    body: Annotated[str, limit_text(500)]
+
+
+class AnnouncementDetail(Schema):
+    id: UUID
+    body: str
+    created_at: datetime
+
+
+class InviteLink(Schema):
+    code: str
+    url: str
+
+
+class InviteCodeInput(Schema):
+    code: Annotated[str, limit_text(400)]
+    """The code as typed, or a pasted message that contains the link."""
+
+
+class Invitee(Schema):
+    """One of the host's connections."""
+
+    profile: PublicProfile
+    is_invited: bool

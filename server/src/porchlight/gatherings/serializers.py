@@ -1,20 +1,30 @@
 """Chooses what each viewer is told about a gathering."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 
 from porchlight.core.context import Context
 from porchlight.core.pagination import SortKey
 from porchlight.gatherings.access import GatheringView
-from porchlight.gatherings.models import SEATED_STATES, Gathering, Invite, InviteState
+from porchlight.gatherings.models import SEATED_STATES, AccessGrant, Gathering, Invite, InviteState, SeatSubscription
 from porchlight.gatherings.schemas import GatheringDetail, Pin, PublicGathering, Venue
 from porchlight.localities.catalogue import get_locality
 from porchlight.localities.schemas import serialize_locality
 from porchlight.users.models import User
 from porchlight.users.schemas import PublicProfile
 from porchlight.users.visibility import is_visible_to
+
+
+@dataclass(frozen=True)
+class ViewerState:
+    """What a GatheringDetail needs beyond its GatheringView, by gathering id."""
+
+    request_counts: dict[UUID, int]
+    invited_ids: set[UUID]
+    subscribed_ids: set[UUID]
 
 
 def get_sort_key(view: GatheringView) -> SortKey:
@@ -53,19 +63,46 @@ def can_see_venue(viewer: User, view: GatheringView) -> bool:
 def serialize_venue(gathering: Gathering) -> Venue:
     return Venue(
         address=gathering.address,
+        arrival_instructions=gathering.arrival_instructions,
         pin=None if gathering.lat is None else Pin.model_validate(gathering),
         locality=serialize_locality(get_locality(gathering.locality_id)),
     )
 
 
 def serialize_detail(
-    context: Context, viewer: User, view: GatheringView, request_counts: dict[UUID, int]
+    context: Context, viewer: User, view: GatheringView, state: ViewerState
 ) -> GatheringDetail:
+    gathering, _, invite = view
     return GatheringDetail(
         **dict(serialize_public(context, viewer, view)),
-        venue=serialize_venue(view.gathering) if can_see_venue(viewer, view) else None,
-        pending_request_count=request_counts.get(view.gathering.id, 0),
+        venue=serialize_venue(gathering) if can_see_venue(viewer, view) else None,
+        pending_request_count=state.request_counts.get(gathering.id, 0),
+        is_invited=gathering.id in state.invited_ids,
+        has_seat_subscription=gathering.id in state.subscribed_ids,
+        needs_rules_acceptance=invite is not None and invite.needs_rules_acceptance(gathering),
     )
+
+
+def select_invited_ids(viewer_id: UUID) -> Select[UUID]:
+    return select(AccessGrant.gathering_id).where(
+        AccessGrant.user_id == viewer_id, ~AccessGrant.is_dismissed
+    )
+
+
+async def load_viewer_state(
+    context: Context, viewer: User, views: Sequence[GatheringView]
+) -> ViewerState:
+    gathering_ids = [view.gathering.id for view in views]
+    invited_ids = await context.session.scalars(
+        select_invited_ids(viewer.id).where(AccessGrant.gathering_id.in_(gathering_ids))
+    )
+    subscribed_ids = await context.session.scalars(
+        select(SeatSubscription.gathering_id).where(
+            SeatSubscription.user_id == viewer.id, SeatSubscription.gathering_id.in_(gathering_ids)
+        )
+    )
+    request_counts = await count_pending_requests(context, viewer, views)
+    return ViewerState(request_counts, set(invited_ids), set(subscribed_ids))
 
 
 async def count_pending_requests(

@@ -9,6 +9,9 @@ from sqlalchemy import ColumnElement, and_, func, select
 from porchlight.core.context import Context
 from porchlight.core.geohash import Point, encode_cell, get_cell_centre
 from porchlight.gatherings.access import check_not_closed, lock_hosted_gathering
+from porchlight.gatherings.changes import create_snapshot, notify_guests_of_changes
+from porchlight.gatherings.invite_links import rotate_invite_code
+from porchlight.gatherings.seat_subscriptions import notify_seat_subscribers
 from porchlight.gatherings.errors import (
     CapacityBelowTakenError,
     GatheringStartedError,
@@ -23,6 +26,7 @@ from porchlight.gatherings.models import (
     SEARCH_CELL_LENGTH,
     SEATED_STATES,
     Gathering,
+    GatheringVisibility,
     Invite,
     InviteState,
 )
@@ -65,6 +69,7 @@ def apply_venue(gathering: Gathering, values: GatheringInput) -> None:
     gathering.locality_id = values.locality_id
     gathering.neighbourhood = values.neighbourhood
     gathering.address = values.address
+    gathering.arrival_instructions = values.arrival_instructions
     gathering.lat = values.pin.lat if values.pin else None
     gathering.lng = values.pin.lng if values.pin else None
     gathering.search_lat = search_point.lat
@@ -115,9 +120,17 @@ async def update_gathering(
             f"capacity={values.capacity} is below taken_seat_count={gathering.taken_seat_count}",
             field="capacity",
         )
+    previous = create_snapshot(gathering)
     if values.rules != gathering.rules:
         gathering.rules_version += 1
+    was_public = gathering.visibility == GatheringVisibility.PUBLIC
+    if was_public and values.visibility == GatheringVisibility.INVITE:
+        # Every member could read the code while the gathering was public.
+        await rotate_invite_code(context, gathering)
     apply_input(context, gathering, values)
+    gathering.revision += 1
+    await notify_guests_of_changes(context, host, gathering, previous)
+    await notify_seat_subscribers(context, gathering)
 
 
 async def cancel_gathering(context: Context, gathering: Gathering) -> None:
@@ -127,6 +140,7 @@ async def cancel_gathering(context: Context, gathering: Gathering) -> None:
     if gathering.start_at <= context.now:
         raise GatheringStartedError(f"gathering_id={gathering.id} has started")
     gathering.cancelled_at = context.now
+    gathering.revision += 1
     notice = create_cancellation_notice(gathering)
     rows = await context.session.execute(
         select(Invite, User)

@@ -12,6 +12,7 @@ import { showToast } from "@/stores/toast.store";
 import { AboutFields } from "./AboutFields";
 import { convertToInput, gatheringFormSchema, type GatheringFormValues } from "./gatheringForm";
 import { GuestFields } from "./GuestFields";
+import { PastGuestsField } from "./PastGuestsField";
 import { RuleFields } from "./RuleFields";
 import { ScheduleFields } from "./ScheduleFields";
 import { VenueFields } from "./VenueFields";
@@ -22,6 +23,8 @@ import { ScrollBody } from "../../ui/ScrollBody";
 interface GatheringFormProps {
   /** Undefined for a new gathering. */
   gatheringId?: string;
+  /** The gathering that a new one duplicates. */
+  source?: GatheringDetail;
   initialValues: GatheringFormValues;
   onSaved: (gathering: GatheringDetail) => void;
   children?: ReactNode;
@@ -29,12 +32,13 @@ interface GatheringFormProps {
 
 export function GatheringForm({
   gatheringId,
+  source,
   initialValues,
   onSaved,
   children,
 }: GatheringFormProps) {
   const { t } = useTranslation();
-  const save = useSaveGathering(gatheringId);
+  const save = useSaveGathering({ gatheringId, sourceId: source?.id });
   const form = useForm({
     resolver: zodResolver(gatheringFormSchema),
     defaultValues: initialValues,
@@ -60,6 +64,7 @@ export function GatheringForm({
   return (
     <FormProvider {...form}>
       <ScrollBody footer={footer}>
+        {source && <PastGuestsField source={source} />}
         <AboutFields gatheringId={gatheringId ?? ""} />
         <ScheduleFields />
         <VenueFields />

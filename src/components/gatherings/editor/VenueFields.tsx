@@ -68,6 +68,14 @@ export function VenueFields() {
         limit={limits.GatheringInput.address.maxLength}
         autoComplete="street-address"
       />
+      <FormTextField
+        control={control}
+        name="arrivalInstructions"
+        label={t("gatherings.editor.arrivalInstructions")}
+        hint={t("gatherings.editor.arrivalInstructionsHint")}
+        limit={limits.GatheringInput.arrivalInstructions.maxLength}
+        multiline
+      />
       {locality.value && (
         <Card padding="md">
           <VenueMap pin={pin.value} centre={locality.value} onPress={pin.onChange} />

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import {
   type GatheringDetail,
-  type GatheringInput,
+  type GatheringDuplicateInput,
   gatheringTypeValues,
   gatheringVisibilityValues,
   type Locality,
@@ -29,12 +29,14 @@ export const gatheringFormSchema = z.object({
   }),
   neighbourhood: createTextSchema(fieldLimits.neighbourhood),
   address: createTextSchema(fieldLimits.address),
+  arrivalInstructions: createTextSchema(fieldLimits.arrivalInstructions),
   pin: z.object({ lat: z.number(), lng: z.number() }).nullable(),
   capacity: z.number(),
   // An empty line is allowed here, and dropped on submit.
   rules: z.array(z.object({ text: createTextSchema({ ...fieldLimits.rules, minLength: 0 }) })),
   phonesAwaySuggested: z.boolean(),
   visibility: z.enum(gatheringVisibilityValues),
+  invitesPastGuests: z.boolean(),
 });
 
 export type GatheringFormValues = z.input<typeof gatheringFormSchema>;
@@ -50,11 +52,13 @@ export function createEmptyValues(locality: Locality | null): GatheringFormValue
     locality,
     neighbourhood: locality?.name ?? "",
     address: "",
+    arrivalInstructions: "",
     pin: null,
     capacity: DEFAULT_CAPACITY,
     rules: [{ text: "" }],
     phonesAwaySuggested: true,
     visibility: "public",
+    invitesPastGuests: false,
   };
 }
 
@@ -82,22 +86,27 @@ export function convertToFormValues(gathering: GatheringDetail): GatheringFormVa
     locality: venue?.locality ?? null,
     neighbourhood,
     address: venue?.address ?? "",
+    arrivalInstructions: venue?.arrivalInstructions ?? "",
     pin: venue?.pin ?? null,
     capacity,
     rules: gathering.rules.map((text) => ({ text })),
     phonesAwaySuggested,
     visibility,
+    invitesPastGuests: false,
   };
+}
+
+/** Copies everything but the date, which the host must choose. */
+export function createDuplicateValues(source: GatheringDetail): GatheringFormValues {
+  return { ...convertToFormValues(source), startDate: "", invitesPastGuests: true };
 }
 
 export function convertToInput({
   locality,
   rules,
+  invitesPastGuests,
   ...values
-}: z.output<typeof gatheringFormSchema>): GatheringInput {
-  return {
-    ...values,
-    localityId: locality.id,
-    rules: rules.map(({ text }) => text).filter(Boolean),
-  };
+}: z.output<typeof gatheringFormSchema>): GatheringDuplicateInput {
+  const ruleTexts = rules.map(({ text }) => text).filter(Boolean);
+  return { gathering: { ...values, localityId: locality.id, rules: ruleTexts }, invitesPastGuests };
 }

@@ -1,0 +1,46 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAcceptRules } from "@/hooks/gatherings/useGatheringActions";
+import { describeError } from "@/services/errors";
+import type { PublicGathering } from "@/services/generated/api";
+
+import { HouseRules } from "./HouseRules";
+import { Button } from "../ui/Button";
+import { Callout } from "../ui/Callout";
+import { Checkbox } from "../ui/Checkbox";
+import { Sheet } from "../ui/Sheet";
+
+interface RulesAcceptanceSheetProps {
+  gathering: PublicGathering;
+  onClose: () => void;
+}
+
+export function RulesAcceptanceSheet({ gathering, onClose }: RulesAcceptanceSheetProps) {
+  const { t } = useTranslation();
+  const { id, rules, rulesVersion } = gathering;
+  const acceptRules = useAcceptRules(id);
+  // Holding the version unticks the box if the rules change while the sheet is open.
+  const [acceptedVersion, setAcceptedVersion] = useState<number | null>(null);
+  const isAccepted = acceptedVersion === rulesVersion;
+
+  return (
+    <Sheet title={t("gatherings.newRules.title")} onClose={onClose}>
+      <HouseRules rules={rules} />
+      <Checkbox
+        label={t("gatherings.request.accept")}
+        isChecked={isAccepted}
+        onChange={(isChecked) => setAcceptedVersion(isChecked ? rulesVersion : null)}
+      />
+      {acceptRules.error && (
+        <Callout tone="danger" icon="alert-circle" message={describeError(acceptRules.error)} />
+      )}
+      <Button
+        label={t("common.done")}
+        isDisabled={!isAccepted}
+        isBusy={acceptRules.isPending}
+        onPress={() => acceptRules.mutate(rulesVersion, { onSuccess: onClose })}
+      />
+    </Sheet>
+  );
+}
