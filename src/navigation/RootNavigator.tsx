@@ -4,6 +4,7 @@ import { useUnistyles } from "react-native-unistyles";
 import { SafetyHost } from "@/components/safety/SafetyHost";
 import { DialogHost } from "@/components/ui/DialogHost";
 import { useThemeSync } from "@/hooks/account/useThemeSync";
+import { useInviteLinkListener } from "@/hooks/gatherings/useInviteLinkListener";
 import { useAccount } from "@/hooks/profile/useAccount";
 import { useRealtimeConnection } from "@/hooks/useRealtimeConnection";
 import { RestrictedAccountScreen } from "@/screens/account/RestrictedAccountScreen";
@@ -56,6 +57,7 @@ export function RootNavigator() {
   const { token, endReason } = useSessionStore();
   const account = useAccount().data;
   const profile = token ? account?.profile : null;
+  useInviteLinkListener();
   useRealtimeConnection(Boolean(profile));
   useThemeSync();
 

@@ -1,4 +1,10 @@
-import type { AgendaSection, GatheringDuplicateInput, GatheringInput, InviteRequest, RadiusKm } from "./generated/api";
+import type {
+  AgendaSection,
+  GatheringDuplicateInput,
+  GatheringInput,
+  InviteRequest,
+  RadiusKm,
+} from "./generated/api";
 import { request } from "./http";
 
 export const gatheringsApi = {
@@ -44,7 +50,9 @@ export const gatheringsApi = {
   subscribeToSeat: (id: string) =>
     request("put", "/gatherings/{gathering_id}/seat-subscription", { path: { gathering_id: id } }),
   unsubscribeFromSeat: (id: string) =>
-    request("delete", "/gatherings/{gathering_id}/seat-subscription", { path: { gathering_id: id } }),
+    request("delete", "/gatherings/{gathering_id}/seat-subscription", {
+      path: { gathering_id: id },
+    }),
   duplicate: (id: string, body: GatheringDuplicateInput, idempotencyKey: string) =>
     request("post", "/gatherings/{gathering_id}/duplicate", {
       path: { gathering_id: id },

@@ -1,4 +1,10 @@
-import type { Account, GatheringDetail, Locality, OwnProfile, Venue } from "@/services/generated/api";
+import type {
+  Account,
+  GatheringDetail,
+  Locality,
+  OwnProfile,
+  Venue,
+} from "@/services/generated/api";
 
 export const KREUZBERG: Locality = {
   id: 2884161,
@@ -38,7 +44,13 @@ export function createAccount(profile?: Partial<OwnProfile>): Account {
 }
 
 export function createVenue(overrides?: Partial<Venue>): Venue {
-  return { address: "Graefestraße 71", arrivalInstructions: "", pin: null, locality: KREUZBERG, ...overrides };
+  return {
+    address: "Graefestraße 71",
+    arrivalInstructions: "",
+    pin: null,
+    locality: KREUZBERG,
+    ...overrides,
+  };
 }
 
 export function createGathering(overrides?: Partial<GatheringDetail>): GatheringDetail {

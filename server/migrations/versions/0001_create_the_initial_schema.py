@@ -202,6 +202,7 @@ def upgrade() -> None:
         sa.Column("locality_id", sa.Integer(), nullable=False),
         sa.Column("neighbourhood", sa.Text(), nullable=False),
         sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("arrival_instructions", sa.Text(), server_default="", nullable=False),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("search_lat", sa.Double(), nullable=False),
@@ -217,6 +218,8 @@ def upgrade() -> None:
             sa.Enum("public", "invite", name="gatheringvisibility", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("invite_code", sa.Text(), nullable=False),
+        sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("start_at < end_at", name=op.f("ck_gatherings_start_before_end")),
@@ -228,6 +231,7 @@ def upgrade() -> None:
             ["host_id"], ["users.id"], name=op.f("fk_gatherings_host_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_gatherings")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_gatherings_invite_code")),
     )
     op.create_index(
         op.f("ix_gatherings_feed_cell_start_at_id"),
@@ -550,6 +554,33 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "announcements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("gathering_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_announcements_author_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["gathering_id"],
+            ["gatherings.id"],
+            name=op.f("fk_announcements_gathering_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_announcements")),
+    )
+    op.create_index(
+        op.f("ix_announcements_author_id"), "announcements", ["author_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_announcements_gathering_id_created_at_id"),
+        "announcements",
+        ["gathering_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "appointments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("connection_id", sa.Uuid(), nullable=False),
@@ -736,6 +767,41 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_calls_connection_id"), "calls", ["connection_id"], unique=False)
     op.create_table(
+        "gathering_access_grants",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("gathering_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("code", "host", name="accessgrantsource", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gathering_id"],
+            ["gatherings.id"],
+            name=op.f("fk_gathering_access_grants_gathering_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_gathering_access_grants_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gathering_access_grants")),
+        sa.UniqueConstraint(
+            "gathering_id", "user_id", name=op.f("uq_gathering_access_grants_gathering_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_gathering_access_grants_user_id"),
+        "gathering_access_grants",
+        ["user_id"],
+        unique=False,
+    )
+    op.create_table(
         "invites",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("gathering_id", sa.Uuid(), nullable=False),
@@ -913,6 +979,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_schedule_slots_user_id"), "schedule_slots", ["user_id"], unique=False)
     op.create_table(
+        "seat_subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("gathering_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["gathering_id"],
+            ["gatherings.id"],
+            name=op.f("fk_seat_subscriptions_gathering_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_seat_subscriptions_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_seat_subscriptions")),
+        sa.UniqueConstraint(
+            "gathering_id", "user_id", name=op.f("uq_seat_subscriptions_gathering_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_seat_subscriptions_user_id"), "seat_subscriptions", ["user_id"], unique=False
+    )
+    op.create_table(
         "attendee_selections",
         sa.Column("gathering_id", sa.Uuid(), nullable=False),
         sa.Column("selector_id", sa.Uuid(), nullable=False),
@@ -996,6 +1088,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_attendee_selections_selector_id"), table_name="attendee_selections")
     op.drop_index(op.f("ix_attendee_selections_selected_id"), table_name="attendee_selections")
     op.drop_table("attendee_selections")
+    op.drop_index(op.f("ix_seat_subscriptions_user_id"), table_name="seat_subscriptions")
+    op.drop_table("seat_subscriptions")
     op.drop_index(op.f("ix_schedule_slots_user_id"), table_name="schedule_slots")
     op.drop_index(op.f("ix_schedule_slots_connection_id"), table_name="schedule_slots")
     op.drop_table("schedule_slots")
@@ -1016,6 +1110,8 @@ def downgrade() -> None:
     op.drop_table("listing_responses")
     op.drop_index(op.f("ix_invites_user_id"), table_name="invites")
     op.drop_table("invites")
+    op.drop_index(op.f("ix_gathering_access_grants_user_id"), table_name="gathering_access_grants")
+    op.drop_table("gathering_access_grants")
     op.drop_index(op.f("ix_calls_connection_id"), table_name="calls")
     op.drop_index(
         op.f("ix_calls_caller_socket_id"),
@@ -1041,6 +1137,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_appointments_end_at"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_connection_id"), table_name="appointments")
     op.drop_table("appointments")
+    op.drop_index(op.f("ix_announcements_gathering_id_created_at_id"), table_name="announcements")
+    op.drop_index(op.f("ix_announcements_author_id"), table_name="announcements")
+    op.drop_table("announcements")
     op.drop_index(op.f("ix_album_photos_uploader_id_gathering_id"), table_name="album_photos")
     op.drop_index(op.f("ix_album_photos_gathering_id_created_at_id"), table_name="album_photos")
     op.drop_table("album_photos")

@@ -106,7 +106,9 @@ function CheckInAction({ gathering }: FooterProps) {
   const isOffline = useIsOffline();
   const phase = getAttendancePhase(gathering, useServerNow());
   const gatheringId = gathering.id;
-  const checkIn = useCheckIn(gatheringId, () => navigation.navigate("PhoneAwayOffer", { gatheringId }));
+  const checkIn = useCheckIn(gatheringId, () =>
+    navigation.navigate("PhoneAwayOffer", { gatheringId }),
+  );
 
   if (phase !== "checkInOpen") {
     return <Callout icon="check" tone="secondary" message={t("gatherings.detail.approved")} />;
@@ -130,13 +132,14 @@ export function GatheringFooter({ gathering }: FooterProps) {
 
   switch (status) {
     case "open":
+    case "invited":
     case "full":
       return (
         <>
-          {status === "open" ? (
-            <RequestAction gathering={gathering} />
-          ) : (
+          {status === "full" ? (
             <SeatSubscriptionAction gathering={gathering} />
+          ) : (
+            <RequestAction gathering={gathering} />
           )}
           {gathering.isInvited && (
             <WithdrawAction gatheringId={gatheringId} label={t("gatherings.detail.dismiss")} />

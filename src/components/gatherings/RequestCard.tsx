@@ -41,7 +41,11 @@ export function RequestCard({ gathering, guest }: { gathering: GatheringDetail; 
         </Text>
       )}
       <Row>
-        {guest.needsRulesAcceptance ? <Tag label={t("gatherings.guests.rulesOutdated")} icon="clock" tone="warning" /> : <Tag label={t("gatherings.guests.rulesAccepted")} icon="check" tone="secondary" />}
+        {guest.needsRulesAcceptance ? (
+          <Tag label={t("gatherings.guests.rulesOutdated")} icon="clock" tone="warning" />
+        ) : (
+          <Tag label={t("gatherings.guests.rulesAccepted")} icon="check" tone="secondary" />
+        )}
       </Row>
       {guest.hasBlockWithGuest && (
         <Callout

@@ -45,7 +45,11 @@ export function SeatedGuestRow({ gathering, guest }: { gathering: PublicGatherin
   };
 
   return (
-    <MemberRow alias={alias} interests={detail || canCheckIn ? [] : publicInterests} detail={detail}>
+    <MemberRow
+      alias={alias}
+      interests={detail || canCheckIn ? [] : publicInterests}
+      detail={detail}
+    >
       {canCheckIn && (
         <Button
           label={t("gatherings.attendance.checkIn")}

@@ -7,6 +7,7 @@ const TONES = {
   cancelled: "danger",
   ended: "neutral",
   hosting: "secondary",
+  invited: "accent",
   requested: "warning",
   approved: "secondary",
   checkedIn: "secondary",

@@ -1,12 +1,13 @@
 import { t } from "i18next";
 
-import type { PublicGathering } from "@/services/generated/api";
+import type { GatheringDetail, PublicGathering } from "@/services/generated/api";
 import { formatForeignTimeZone, formatTime } from "@/utils/dates";
 
 export type GatheringStatus =
   | "cancelled"
   | "ended"
   | "hosting"
+  | "invited"
   | "requested"
   | "approved"
   | "checkedIn"
@@ -14,15 +15,17 @@ export type GatheringStatus =
   | "full"
   | "open";
 
-/** What a gathering means for the viewer. Only "open" takes a request. */
+/** What a gathering means for the viewer. Only "open" and "invited" take a request. */
 export function getGatheringStatus({
   state,
   isHost,
   inviteState,
-}: PublicGathering): GatheringStatus {
+  isInvited,
+}: PublicGathering & Partial<GatheringDetail>): GatheringStatus {
   if (state === "cancelled" || state === "ended") return state;
   if (isHost) return "hosting";
-  return inviteState && inviteState !== "withdrawn" ? inviteState : state;
+  if (inviteState && inviteState !== "withdrawn") return inviteState;
+  return isInvited && state === "open" ? "invited" : state;
 }
 
 export function isClosed({ state }: PublicGathering): boolean {

@@ -51,7 +51,14 @@ function findCachedGathering(id: string): GatheringDetail | undefined {
   const fromFeed = findInLists<PublicGathering>(gatheringKeys.feeds, id);
   return (
     findInLists<GatheringDetail>(gatheringKeys.agendas, id) ??
-    (fromFeed && { ...fromFeed, venue: null, pendingRequestCount: 0, isInvited: false, hasSeatSubscription: false, needsRulesAcceptance: false })
+    (fromFeed && {
+      ...fromFeed,
+      venue: null,
+      pendingRequestCount: 0,
+      isInvited: false,
+      hasSeatSubscription: false,
+      needsRulesAcceptance: false,
+    })
   );
 }
 

@@ -1,9 +1,9 @@
-import { InviteCodeScreen } from "@/screens/gatherings/InviteCodeScreen";
-import { InvitationsScreen } from "@/screens/gatherings/InvitationsScreen";
 import { AnnouncementsScreen } from "@/screens/gatherings/AnnouncementsScreen";
 import { GatheringEditorScreen } from "@/screens/gatherings/GatheringEditorScreen";
 import { GatheringScreen } from "@/screens/gatherings/GatheringScreen";
 import { GuestListScreen } from "@/screens/gatherings/GuestListScreen";
+import { InvitationsScreen } from "@/screens/gatherings/InvitationsScreen";
+import { InviteCodeScreen } from "@/screens/gatherings/InviteCodeScreen";
 
 import { Stack } from "../stack";
 

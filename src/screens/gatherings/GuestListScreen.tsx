@@ -51,7 +51,9 @@ function SeatedGuests({ gathering }: { gathering: GatheringDetail }) {
   return (
     <Section title={t("gatherings.guests.going")}>
       <Card>
-        {guests.map((guest) => <SeatedGuestRow key={guest.inviteId} gathering={gathering} guest={guest} />)}
+        {guests.map((guest) => (
+          <SeatedGuestRow key={guest.inviteId} gathering={gathering} guest={guest} />
+        ))}
       </Card>
     </Section>
   );
@@ -84,7 +86,11 @@ export function GuestListScreen({ route, navigation }: ScreenProps<"GuestList">)
             )}
             header={
               <>
-                <GatheringRow gathering={gathering}>{gathering.visibility === "invite" && <Tag label={t("gatherings.inviteOnly")} icon="lock" />}</GatheringRow>
+                <GatheringRow gathering={gathering}>
+                  {gathering.visibility === "invite" && (
+                    <Tag label={t("gatherings.inviteOnly")} icon="lock" />
+                  )}
+                </GatheringRow>
                 <SeatFigures gathering={gathering} />
                 {gathering.state === "full" && (
                   <Callout icon="users" message={t("gatherings.guests.full")} />

@@ -11,11 +11,7 @@ import { Section } from "@/components/ui/Section";
 import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
 import { useGathering } from "@/hooks/gatherings/useGatherings";
-import {
-  useInviteConnection,
-  useInvitees,
-  useInviteLink,
-} from "@/hooks/gatherings/useInvitations";
+import { useInviteConnection, useInvitees, useInviteLink } from "@/hooks/gatherings/useInvitations";
 import type { ScreenProps } from "@/navigation/params";
 import type { Invitee } from "@/services/generated/api";
 import { useIsOffline } from "@/stores/connectivity.store";

@@ -50,7 +50,11 @@ def select_gatherings(viewer_id: UUID) -> Select[Gathering, User, Invite]:
 
     An attendee keeps access when the host becomes hidden, because the album is shared.
     """
-    is_reachable = or_(Gathering.visibility == GatheringVisibility.PUBLIC, Invite.id.is_not(None), has_access_grant(Gathering.id, viewer_id))
+    is_reachable = or_(
+        Gathering.visibility == GatheringVisibility.PUBLIC,
+        Invite.id.is_not(None),
+        has_access_grant(Gathering.id, viewer_id),
+    )
     return (
         select(Gathering, User, Invite)
         .select_from(Gathering)

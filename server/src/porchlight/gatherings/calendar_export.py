@@ -37,4 +37,4 @@ async def export_calendar(context: Context, viewer: User, gathering_id: UUID) ->
     calendar.add("prodid", "-//Porchlight//Gatherings//EN")
     calendar.add("version", "2.0")
     calendar.add_component(event)
-    return calendar.to_ical()
+    return bytes(calendar.to_ical())

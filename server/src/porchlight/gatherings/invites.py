@@ -21,7 +21,14 @@ from porchlight.gatherings.errors import (
     InviteStateError,
     RulesChangedError,
 )
-from porchlight.gatherings.models import LIVE_STATES, SEATED_STATES, AccessGrant, Gathering, Invite, InviteState
+from porchlight.gatherings.models import (
+    LIVE_STATES,
+    SEATED_STATES,
+    AccessGrant,
+    Gathering,
+    Invite,
+    InviteState,
+)
 from porchlight.gatherings.schemas import InviteRequest
 from porchlight.gatherings.seat_subscriptions import notify_seat_subscribers
 from porchlight.notifications.service import notify_user

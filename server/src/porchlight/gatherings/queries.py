@@ -26,9 +26,9 @@ from porchlight.gatherings.models import (
 )
 from porchlight.gatherings.schemas import AgendaSection, GatheringDetail, Guest, PublicGathering
 from porchlight.gatherings.serializers import (
+    get_sort_key,
     load_viewer_state,
     select_invited_ids,
-    get_sort_key,
     serialize_detail,
     serialize_public,
 )

@@ -6,18 +6,27 @@ from fastapi import APIRouter, Query, Response
 from porchlight.core.context import RequestContext
 from porchlight.core.geohash import RequestedArea
 from porchlight.core.pagination import Page, Pagination
-from porchlight.gatherings import announcements, attendance, calendar_export, invitation_router, invites, queries, seat_subscriptions, service
+from porchlight.gatherings import (
+    announcements,
+    attendance,
+    calendar_export,
+    invitation_router,
+    invites,
+    queries,
+    seat_subscriptions,
+    service,
+)
 from porchlight.gatherings.access import lock_hosted_gathering
 from porchlight.gatherings.schemas import (
     AgendaSection,
     AnnouncementDetail,
     AnnouncementInput,
-    RulesAcceptance,
     GatheringDetail,
     GatheringInput,
     Guest,
     InviteRequest,
     PublicGathering,
+    RulesAcceptance,
 )
 from porchlight.users.dependencies import CurrentUser, IdempotentRowId
 

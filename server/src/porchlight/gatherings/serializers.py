@@ -9,7 +9,14 @@ from sqlalchemy import Select, func, select
 from porchlight.core.context import Context
 from porchlight.core.pagination import SortKey
 from porchlight.gatherings.access import GatheringView
-from porchlight.gatherings.models import SEATED_STATES, AccessGrant, Gathering, Invite, InviteState, SeatSubscription
+from porchlight.gatherings.models import (
+    SEATED_STATES,
+    AccessGrant,
+    Gathering,
+    Invite,
+    InviteState,
+    SeatSubscription,
+)
 from porchlight.gatherings.schemas import GatheringDetail, Pin, PublicGathering, Venue
 from porchlight.localities.catalogue import get_locality
 from porchlight.localities.schemas import serialize_locality

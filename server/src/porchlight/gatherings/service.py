@@ -10,8 +10,6 @@ from porchlight.core.context import Context
 from porchlight.core.geohash import Point, encode_cell, get_cell_centre
 from porchlight.gatherings.access import check_not_closed, lock_hosted_gathering
 from porchlight.gatherings.changes import create_snapshot, notify_guests_of_changes
-from porchlight.gatherings.invite_links import rotate_invite_code
-from porchlight.gatherings.seat_subscriptions import notify_seat_subscribers
 from porchlight.gatherings.errors import (
     CapacityBelowTakenError,
     GatheringStartedError,
@@ -19,6 +17,7 @@ from porchlight.gatherings.errors import (
     NonexistentTimeError,
     StartInPastError,
 )
+from porchlight.gatherings.invite_links import rotate_invite_code
 from porchlight.gatherings.invites import set_invite_state
 from porchlight.gatherings.models import (
     FEED_CELL_LENGTH,
@@ -32,6 +31,7 @@ from porchlight.gatherings.models import (
 )
 from porchlight.gatherings.notices import create_cancellation_notice
 from porchlight.gatherings.schemas import GatheringInput
+from porchlight.gatherings.seat_subscriptions import notify_seat_subscribers
 from porchlight.localities.catalogue import get_locality
 from porchlight.notifications.service import notify_user, notify_user_on_all_channels
 from porchlight.users.models import User
