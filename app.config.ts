@@ -52,7 +52,13 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: "./assets/lamp.png", backgroundColor: "#213D31" },
     // The cache holds guests' addresses and voicemail.
     allowBackup: false,
-    permissions: ["POST_NOTIFICATIONS", "SCHEDULE_EXACT_ALARM"],
+    permissions: [
+      "POST_NOTIFICATIONS",
+      "SCHEDULE_EXACT_ALARM",
+      "BLUETOOTH",
+      "BLUETOOTH_CONNECT",
+      "WAKE_LOCK",
+    ],
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
@@ -83,6 +89,20 @@ const config: ExpoConfig = {
       },
     ],
     ["expo-audio", { microphonePermission: PURPOSES.microphone, enableBackgroundPlayback: false }],
+    [
+      "react-native-audio-api",
+      {
+        // Keeps a call running with the screen locked.
+        iosBackgroundMode: true,
+        androidFSTypes: ["microphone"],
+        androidPermissions: [
+          "android.permission.FOREGROUND_SERVICE",
+          "android.permission.FOREGROUND_SERVICE_MICROPHONE",
+        ],
+        // Calls decode no files.
+        disableFFmpeg: true,
+      },
+    ],
     ["react-native-maps", { androidGoogleMapsApiKey: ANDROID_MAPS_API_KEY }],
     [
       "expo-build-properties",

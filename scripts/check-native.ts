@@ -19,6 +19,8 @@ const IOS_PERMISSIONS = [
 const ANDROID_PERMISSIONS = {
   ACCESS_COARSE_LOCATION: "the feed's area",
   ACCESS_FINE_LOCATION: "the signal's cell, and a host's pin",
+  BLUETOOTH: "a headset in a call, up to Android 11",
+  BLUETOOTH_CONNECT: "a headset in a call",
   FOREGROUND_SERVICE: "a call with the screen locked",
   FOREGROUND_SERVICE_MICROPHONE: "a call with the screen locked",
   INTERNET: "the API",
@@ -27,6 +29,7 @@ const ANDROID_PERMISSIONS = {
   RECORD_AUDIO: "calls and voicemail",
   SCHEDULE_EXACT_ALARM: "the rescue call and the check-in reminder",
   VIBRATE: "ringing and haptics",
+  WAKE_LOCK: "the screen turning off at the ear",
 };
 
 function runExpo(...args: string[]): string {

@@ -4,6 +4,7 @@ import type { KeyValueStorage } from "@/adapters/storage";
 import type { SystemAdapter } from "@/adapters/system";
 
 import { recordSystemAction, usePreviewState } from "../previewState";
+import { browserCallAudio } from "./browserCallAudio";
 import { browserFiles } from "./browserFiles";
 import { createBrowserNotifications } from "./browserNotifications";
 import { BrowserDateTimeInput, BrowserMap, BrowserPager } from "./browserViews";
@@ -45,6 +46,7 @@ export function createBrowserAdapters(): Adapters {
     notifications: createBrowserNotifications(),
     system: browserSystem,
     files: browserFiles,
+    callAudio: browserCallAudio,
     crashReporter: { recordError: console.error },
     Pager: BrowserPager,
     DateTimeInput: BrowserDateTimeInput,

@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { CallAudioAdapter } from "./callAudio";
 import type { CrashReporter } from "./crashReporter";
 import type { FileAdapter } from "./files";
 import type { LocationAdapter } from "./location";
@@ -17,6 +18,7 @@ export interface Adapters {
   notifications: NotificationAdapter;
   system: SystemAdapter;
   files: FileAdapter;
+  callAudio: CallAudioAdapter;
   crashReporter: CrashReporter;
   Pager: ComponentType<PagerProps>;
   DateTimeInput: ComponentType<DateTimeInputProps>;

@@ -3,6 +3,8 @@ import { Pressable, TextInput } from "react-native";
 import type { Adapters } from "@/adapters/adapters";
 import type { KeyValueStorage } from "@/adapters/storage";
 
+import { createFakeCallAudio } from "./fakeCallAudio";
+
 const mockAsync = (result?: unknown) => jest.fn().mockResolvedValue(result);
 
 function createFakeStorage(): KeyValueStorage {
@@ -55,6 +57,7 @@ export function createFakeAdapters(): Adapters {
       share: mockAsync(),
       appendUpload: mockAsync(),
     },
+    callAudio: createFakeCallAudio(),
     crashReporter: { recordError: jest.fn() },
     Pager: ({ index, children }) => children[index],
     DateTimeInput: ({ label, value, onChange }) => (

@@ -4,6 +4,7 @@ import { Platform } from "react-native";
 import { z } from "zod";
 
 import type { Adapters } from "../adapters";
+import { callAudio } from "./callAudio";
 import { createCrashReporter } from "./crashReporter";
 import { files } from "./files";
 import { location } from "./location";
@@ -33,6 +34,7 @@ export function createNativeAdapters(): Adapters {
     notifications,
     system,
     files,
+    callAudio,
     crashReporter: createCrashReporter(hasFirebase),
     Pager: NativePager,
     DateTimeInput: NativeDateTimeInput,

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, View } from "react-native";
@@ -22,10 +23,11 @@ const DISMISS_DISTANCE = 100;
 const ROOT_STYLE = { flex: 1, justifyContent: "flex-end" } as const;
 const SHRINK = { flexShrink: 1 };
 
-/** A bottom sheet, open for as long as it is rendered. */
+/** A bottom sheet, open while it is rendered. It hides while a call or another screen covers its own. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const offset = useSharedValue(ENTRY_OFFSET);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(0, offset.get()) }],
@@ -42,6 +44,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

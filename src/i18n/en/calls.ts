@@ -2,7 +2,6 @@ export const calls = {
   call: "Call",
   callAlias: "Call {{alias}}",
   callBack: "Call back",
-  offline: "Calls need a connection. You’re offline right now.",
   privacy: "Your numbers stay private",
   minimize: "Hide call",
   blockOrReport: "Block or report",
@@ -15,14 +14,13 @@ export const calls = {
     leaveMessage: "Leave message",
     close: "Close",
     openSettings: "Open settings",
-    tryAgain: "Try again",
   },
   status: {
     outgoing: "Calling…",
     incoming: "is calling you",
+    preparing: "Connecting…",
     connecting: "Connecting…",
     reconnecting: "Reconnecting…",
-    interrupted: "On hold",
     missed: "No answer",
     ended: "Call ended",
     failed: "The call didn’t go through",
@@ -30,11 +28,13 @@ export const calls = {
   },
   hints: {
     outgoing: "It rings only while they have Porchlight open. If not, you can leave a message.",
+    ended: "You talked for {{duration}}.",
+    muted: "You’re muted.",
     reconnecting: "The line dropped. We’ll keep trying for 15 seconds.",
-    interrupted: "Your phone is using the microphone for something else.",
+    interrupted: "On hold: your phone is using the microphone for something else.",
     missed: "They can’t pick up right now. Your message will wait on their answering machine.",
     microphoneRefused:
-      "Porchlight needs the microphone so that {{alias}} can hear you. Calls are never recorded.",
+      "Porchlight needs the microphone so that they can hear you. Calls are never recorded.",
     audioFailed: "We couldn’t use the microphone. Another app may be using it.",
   },
   microphonePrompt: {
@@ -48,7 +48,12 @@ export const calls = {
     active: "On a call with {{alias}}",
   },
   incomingNotification: "Open Porchlight to answer.",
-  ongoingNotification: { title: "On a call", body: "Tap to return to Porchlight." },
+  ongoingNotification: {
+    title: "On a call",
+    body: "Tap to return to Porchlight.",
+    pause: "Pause microphone",
+    resume: "Resume microphone",
+  },
   errors: {
     already_in_call: "You’re already on a call.",
     call_attempt_limit: "That’s six calls to them within an hour. Try again a little later.",

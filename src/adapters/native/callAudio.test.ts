@@ -1,0 +1,105 @@
+import { DeviceEventEmitter, Platform } from "react-native";
+import {
+  AudioBufferQueueSourceNode,
+  AudioManager,
+  AudioRecorder,
+  RecordingNotificationManager,
+} from "react-native-audio-api";
+import InCallManager from "react-native-incall-manager";
+
+import { createTone } from "@/testing/generatedAudio";
+
+import type { CallAudioSession } from "../callAudio";
+import { callAudio } from "./callAudio";
+
+// The library's mock has the audio graph and the recorder, but few of the managers' methods.
+jest.mock("react-native-audio-api", () => ({
+  ...jest.requireActual("react-native-audio-api/mock"),
+  AudioManager: {
+    disableSessionManagement: jest.fn(),
+    getDevicesInfo: async () => ({ availableOutputs: [] }),
+    observeAudioInterruptions: jest.fn(),
+    addSystemEventListener: jest.fn(() => ({ remove: jest.fn() })),
+    requestRecordingPermissions: jest.fn(async () => "Denied"),
+  },
+  RecordingNotificationManager: { show: jest.fn(), hide: jest.fn() },
+}));
+jest.mock("react-native-incall-manager", () => ({
+  start: jest.fn(),
+  stop: jest.fn(),
+  getIsWiredHeadsetPluggedIn: jest.fn(),
+  setForceSpeakerphoneOn: jest.fn(),
+}));
+
+const listeners = { onCapture: jest.fn(), onInterruption: jest.fn(), onError: jest.fn() };
+let session: CallAudioSession | undefined;
+
+function beginInterruption() {
+  if (Platform.OS === "android") DeviceEventEmitter.emit("onAudioFocusChange", { eventCode: -2 });
+  else {
+    const [, listener] = jest.mocked(AudioManager.addSystemEventListener).mock.calls[0];
+    listener({ type: "began", shouldResume: false });
+  }
+}
+
+afterEach(() => session?.close());
+
+test("a refused permission is reported", async () => {
+  expect(await callAudio.requestMicrophonePermission()).toBe(false);
+});
+
+test("only the frames that the recorder filled are captured", async () => {
+  const onAudioReady = jest.spyOn(AudioRecorder.prototype, "onAudioReady");
+  session = await callAudio.openSession(listeners);
+
+  const [, deliver] = onAudioReady.mock.calls[0];
+  deliver({ buffer: { getChannelData: () => createTone() }, numFrames: 100 } as never);
+
+  expect(listeners.onCapture).toHaveBeenCalledWith(createTone(0.5, 100));
+});
+
+test("silence delays the first chunk, and the next follows with no gap", async () => {
+  const enqueueBuffer = jest.spyOn(AudioBufferQueueSourceNode.prototype, "enqueueBuffer");
+  session = await callAudio.openSession(listeners);
+
+  session.playChunk(createTone(), 0.06);
+  session.playChunk(createTone(), 0.1);
+
+  expect(enqueueBuffer.mock.calls.map(([buffer]) => buffer.length)).toEqual([960, 640, 640]);
+});
+
+test("switching the speaker off restores the default route, which may be a headset", async () => {
+  session = await callAudio.openSession(listeners);
+
+  session.setSpeakerOn(false);
+
+  expect(InCallManager.setForceSpeakerphoneOn).toHaveBeenCalledWith(null);
+});
+
+test("only Android starts the foreground service", async () => {
+  session = await callAudio.openSession(listeners);
+
+  expect(RecordingNotificationManager.show).toHaveBeenCalledTimes(
+    Number(Platform.OS === "android"),
+  );
+});
+
+test("an interruption pauses the recorder", async () => {
+  const pause = jest.spyOn(AudioRecorder.prototype, "pause");
+  session = await callAudio.openSession(listeners);
+
+  beginInterruption();
+
+  expect(pause).toHaveBeenCalled();
+  expect(listeners.onInterruption).toHaveBeenCalledWith(true);
+});
+
+test("a recorder that cannot start releases the audio session", async () => {
+  jest
+    .spyOn(AudioRecorder.prototype, "start")
+    .mockResolvedValueOnce({ status: "error", message: "busy" });
+
+  await expect(callAudio.openSession(listeners)).rejects.toThrow("busy");
+
+  expect(InCallManager.stop).toHaveBeenCalled();
+});
