@@ -14,6 +14,7 @@ from porchlight.calls import handlers as calls_handlers
 from porchlight.calls import jobs as calls_jobs
 from porchlight.calls import router as calls_router
 from porchlight.connections import router as connections_router
+from porchlight.data_export import router as data_export_router
 from porchlight.gatherings import router as gatherings_router
 from porchlight.health import router as health_router
 from porchlight.listings import jobs as listings_jobs
@@ -44,6 +45,7 @@ ROUTERS = [
     availability_router.router,
     calls_router.router,
     connections_router.router,
+    data_export_router.router,
     gatherings_router.router,
     health_router.router,
     listings_router.router,
