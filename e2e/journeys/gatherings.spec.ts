@@ -1,4 +1,4 @@
-import { addDays, format } from "date-fns";
+import { addDays, differenceInSeconds, format, hoursToSeconds } from "date-fns";
 
 import {
   acceptRulesAndRequest,
@@ -6,7 +6,9 @@ import {
   getButton,
   getText,
   openGathering,
+  openTab,
   pressButton,
+  readDevice,
   signUp,
 } from "../support/actions";
 import { expect, test } from "../support/fixtures";
@@ -62,4 +64,87 @@ test("a third member sees Full and cannot request", { tag: "@capacity" }, async 
 
   await expect(getText(page, "Full, all 2 seats taken")).toBeVisible();
   await expect(getButton(page, "Request invite")).toBeHidden();
+});
+
+test(
+  "a host runs a dinner, duplicates it and approves a past guest",
+  { tag: "@recurring-host" },
+  async ({ api, openApp }) => {
+    const host = await openApp("hamid");
+    await openTab(host, "plans");
+    await openTab(host, "hosting");
+    await openGathering(host, "Dumplings by committee");
+    await pressButton(host, "Announcements");
+    await fillField(host, "A note to your guests", "Bring a rolling pin.");
+    await pressButton(host, "Send to guests");
+    await expect(getText(host, "Sent to your guests")).toBeVisible();
+    await pressButton(host, "Back");
+
+    const guest = await openApp("dara");
+    await openTab(guest, "plans");
+    await openGathering(guest, "Dumplings by committee");
+    await expect(getText(guest, "Bring a rolling pin.")).toBeVisible();
+    const download = guest.waitForEvent("download");
+    await pressButton(guest, "Add to calendar");
+    expect((await download).suggestedFilename()).toBe("gathering.ics");
+
+    const hostApi = await api.signIn("hamid");
+    const [{ startAt }] = (await hostApi.call("GET", "/agenda?section=hosting")).items;
+    await api.advanceClock(differenceInSeconds(startAt, new Date()));
+    await host.reload();
+    await openTab(host, "plans");
+    await openTab(host, "hosting");
+    await openGathering(host, "Dumplings by committee");
+    await pressButton(host, "Your guests");
+    await pressButton(host, "Check in dara");
+    await expect(getText(guest, "You’re checked in.")).toBeVisible();
+
+    await api.advanceClock(hoursToSeconds(4));
+    await host.reload();
+    await openTab(host, "plans");
+    await openTab(host, "past");
+    await openGathering(host, "Dumplings by committee");
+    await pressButton(host, "Host again");
+    await fillField(host, "Title", "More dumplings");
+    await fillField(host, "Date", format(addDays(startAt, 28), "yyyy-MM-dd"));
+    await pressButton(host, "Publish gathering");
+    await pressButton(host, "Your guests");
+
+    await pressButton(guest, "Back");
+    await expect(getText(guest, /^Invited$/)).toBeVisible();
+    await openGathering(guest, "More dumplings");
+    await pressButton(guest, "Request invite");
+    await acceptRulesAndRequest(guest);
+    await pressButton(host, "Approve dara");
+
+    await expect(getText(guest, "Sonnenallee 101, second floor")).toBeVisible();
+  },
+);
+
+test("an invite link survives sign-up and a restart", async ({ api, openApp, previewUrl }) => {
+  const host = await openApp("juniper");
+  await openTab(host, "plans");
+  await openTab(host, "hosting");
+  await openGathering(host, "Birthday noodles");
+  await pressButton(host, "Share gathering");
+  await pressButton(host, "Share link");
+  const readSharedLink = async () =>
+    JSON.stringify(await readDevice(host)).match(/http[^" ]+\/invite\/[\w-]+/)?.[0] ?? "";
+  await expect.poll(readSharedLink).not.toBe("");
+
+  const guest = await openApp();
+  await guest.goto(await readSharedLink());
+  const appLink = await guest
+    .getByRole("link", { name: "Open in Porchlight" })
+    .getAttribute("href");
+  // A browser cannot follow the app's scheme, so the preview takes the link as its query.
+  await guest.goto(`${previewUrl}/?${appLink}`);
+  await expect(getText(guest, "Sign in and we’ll open your invitation")).toBeVisible();
+  await guest.goto(previewUrl);
+  await signUp(guest, api, "robin");
+
+  await expect(getText(guest, "Birthday noodles")).toBeVisible();
+  await expect(getText(guest, "Wrangelstraße 8")).toBeHidden();
+  await pressButton(guest, "Request invite");
+  await acceptRulesAndRequest(guest);
 });

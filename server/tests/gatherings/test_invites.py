@@ -4,7 +4,6 @@ import pytest
 
 from tests.support.gatherings import (
     GATHERING,
-    create_gathering,
     create_request,
     list_guests,
     request_invite,
@@ -12,23 +11,6 @@ from tests.support.gatherings import (
     update_gathering,
 )
 from tests.support.harness import get_error
-
-
-@pytest.fixture
-async def host(harness):
-    return await harness.create_member("marigold")
-
-
-@pytest.fixture
-async def gathering_id(host):
-    return await create_gathering(host, capacity=2)
-
-
-@pytest.fixture
-async def full_gathering_id(host, gathering_id, otto, sable):
-    await seat_guest(host, otto, gathering_id)
-    await seat_guest(host, sable, gathering_id)
-    return gathering_id
 
 
 async def test_request_needs_accepted_rules(wren, gathering_id):

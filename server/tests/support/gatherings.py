@@ -2,6 +2,8 @@ from uuid import uuid4
 
 KREUZBERG_ID = 2884161
 KREUZBERG_CELL = "u33d9j"
+HIDDEN_REASONS = ["blocked", "suspended", "deletionPending"]
+MARKUP_TITLE = '<b>Soup</b>, "bread";\nand more'
 
 # Starts 6.5 hours after START_TIME, and ends 3 hours later.
 GATHERING = {
@@ -65,3 +67,39 @@ async def seat_guest(host, guest, gathering_id):
 
 async def list_feed(viewer, geohash=KREUZBERG_CELL, radius_km=5):
     return await viewer.get_items("/feed", geohash=geohash, radiusKm=radius_km)
+
+
+async def get_invite_code(member, gathering_id):
+    return (await member.get_json(f"/gatherings/{gathering_id}/invite-link"))["code"]
+
+
+async def redeem_code(member, code):
+    return await member.post("/invite-codes/redeem", json={"code": code})
+
+
+async def grant_access(host, member, gathering_id):
+    (await redeem_code(member, await get_invite_code(host, gathering_id))).raise_for_status()
+
+
+async def subscribe_to_seat(member, gathering_id):
+    return await member.put(f"/gatherings/{gathering_id}/seat-subscription")
+
+
+async def post_announcement(host, gathering_id, body="Bring a bowl."):
+    return await host.post(
+        f"/gatherings/{gathering_id}/announcements",
+        json={"body": body},
+        headers=create_idempotency_header(),
+    )
+
+
+def list_pushes(harness, member, title):
+    return [body for body in harness.list_messages(member.id) if body.startswith(title)]
+
+
+async def hide_member(harness, member, viewer, reason):
+    """`reason` is one of HIDDEN_REASONS."""
+    if reason == "blocked":
+        await harness.insert_block(viewer, member)
+    else:
+        await harness.update_user(member, status=reason)

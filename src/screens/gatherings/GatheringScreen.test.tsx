@@ -1,5 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
+import { addHours, addMinutes } from "date-fns";
 
+import { getAdapters } from "@/adapters/adapters";
 import type { GatheringDetail } from "@/services/generated/api";
 import { createGathering, createVenue } from "@/testing/factories";
 import { fakeServer } from "@/testing/fakeServer";
@@ -9,7 +11,16 @@ import { GatheringScreen } from "./GatheringScreen";
 
 function renderGathering(overrides?: Partial<GatheringDetail>) {
   fakeServer.reply("GET /gatherings/soup", createGathering(overrides));
-  renderScreen(GatheringScreen, { gatheringId: "soup" });
+  return renderScreen(GatheringScreen, { gatheringId: "soup" });
+}
+
+function renderSeatedGathering(overrides?: Partial<GatheringDetail>) {
+  return renderGathering({ inviteState: "approved", venue: createVenue(), ...overrides });
+}
+
+function createSchedule(minutesUntilStart: number) {
+  const start = addMinutes(new Date(), minutesUntilStart);
+  return { startAt: start.toISOString(), endAt: addHours(start, 3).toISOString() };
 }
 
 test("an approved guest sees the address", async () => {
@@ -39,4 +50,108 @@ test("a hidden gathering is no longer available", async () => {
   renderScreen(GatheringScreen, { gatheringId: "soup" });
 
   expect(await screen.findByText("No longer available")).toBeOnTheScreen();
+});
+
+test("checking in offers phone-away mode", async () => {
+  fakeServer.reply("POST /gatherings/soup/check-in");
+  const { onNavigate } = renderSeatedGathering(createSchedule(59));
+
+  await pressButton("Check in");
+
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith(
+      expect.objectContaining({ name: "PhoneAwayOffer", params: { gatheringId: "soup" } }),
+    ),
+  );
+});
+
+test("check-in is not offered more than an hour before the start", async () => {
+  renderSeatedGathering(createSchedule(62));
+
+  expect(await screen.findByText("You have a seat.")).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Check in" })).toBeNull();
+});
+
+test("changed rules are accepted by version", async () => {
+  const route = "PUT /gatherings/soup/rules-acceptance";
+  fakeServer.reply(route);
+  renderSeatedGathering({ needsRulesAcceptance: true, rulesVersion: 2 });
+  await pressButton("Read the new rules");
+  await pressControl("checkbox", "I accept the house rules");
+
+  await pressButton("Done");
+
+  expect(fakeServer.listRequests(route)).toMatchObject([{ body: { rulesVersion: 2 } }]);
+});
+
+test.each([
+  { dayCount: 6, expectedCount: 1 },
+  { dayCount: 8, expectedCount: 0 },
+])(
+  "$dayCount days afterwards, Stay in touch has count=$expectedCount",
+  async ({ dayCount, expectedCount }) => {
+    renderSeatedGathering({
+      state: "ended",
+      inviteState: "checkedIn",
+      ...createSchedule(-dayCount * 24 * 60),
+    });
+
+    await screen.findByRole("button", { name: "Album" });
+
+    expect(screen.queryAllByRole("button", { name: "Stay in touch" })).toHaveLength(expectedCount);
+  },
+);
+
+test("a full gathering takes a seat subscription", async () => {
+  const route = "PUT /gatherings/soup/seat-subscription";
+  fakeServer.reply(route);
+  renderGathering({ state: "full", availableSeatCount: 0 });
+
+  await pressButton("Tell me if a seat opens");
+
+  expect(fakeServer.listRequests(route)).toHaveLength(1);
+});
+
+test("directions use the address and its locality", async () => {
+  renderSeatedGathering();
+
+  await pressButton("Directions");
+
+  expect(getAdapters().system.openDirections).toHaveBeenCalledWith(
+    "Graefestraße 71, Kreuzberg",
+    null,
+  );
+});
+
+test("Add to calendar shares the downloaded file", async () => {
+  renderSeatedGathering();
+
+  await pressButton("Add to calendar");
+
+  await waitFor(() =>
+    expect(getAdapters().files.share).toHaveBeenCalledWith("gathering.ics", "text/calendar"),
+  );
+});
+
+test("a seated guest sees the latest announcement", async () => {
+  fakeServer.replyWithPage("GET /gatherings/soup/announcements", [
+    { id: "bowl", body: "Bring a bowl.", createdAt: "2099-07-09T10:00:00Z" },
+  ]);
+  renderSeatedGathering();
+
+  expect(await screen.findByText("Bring a bowl.")).toBeOnTheScreen();
+});
+
+test("a guest cannot share an invite-only gathering", async () => {
+  renderSeatedGathering({ visibility: "invite" });
+
+  await screen.findByText("Soup night");
+
+  expect(screen.queryByRole("button", { name: "Share gathering" })).toBeNull();
+});
+
+test("markup in a title is shown literally", async () => {
+  renderGathering({ title: '<b>Soup</b>, "bread"' });
+
+  expect(await screen.findByText('<b>Soup</b>, "bread"')).toBeOnTheScreen();
 });
