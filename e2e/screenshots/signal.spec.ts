@@ -14,6 +14,9 @@ test("the signal", async ({ openApp }) => {
   await getText(page, /^Sent$/).waitFor();
   await getSignalSwitch(page).scrollIntoViewIfNeeded();
   await capture(page, "signal-on");
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 1000);
+  await capture(page, "signal-nearby-list");
   await pressButton(page, "Distances are blurred on purpose");
   await capture(page, "signal-distance-sheet");
   await pressButton(page, "Done");

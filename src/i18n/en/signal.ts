@@ -10,8 +10,8 @@ export const signal = {
   },
   off: {
     title: "Open to a hello?",
-    audience: "For one hour, people nearby will see only",
-    hint: "Nothing is shown until you tap the light.",
+    audience: "People nearby will see only",
+    hint: "Tap the light to be seen for one hour.",
   },
   disconnected:
     "The signal and waves need a live connection. They’ll be back as soon as you’re online.",

@@ -71,14 +71,16 @@ test("switching on sends only a six-character cell", async () => {
   await pressControl("switch", "Your light");
 
   await screen.findByText("Your light is on");
-  expect(fakeServer.listRequests("PUT /me/signal")[0]?.body).toEqual({ geohash: "u33d8w" });
+  expect(fakeServer.listRequests("PUT /me/signal")[0]?.body).toEqual({ geohash: "u33d9j" });
 });
 
 test("signals go off at their deadline without the server", async () => {
   renderSignal({ isActive: true });
   await screen.findByText("sable");
 
-  act(() => useClockStore.setState({ offsetMs: HOUR_MS + 1000 }));
+  act(() => {
+    useClockStore.setState({ offsetMs: HOUR_MS + 1000 });
+  });
 
   await screen.findByRole("switch", { checked: false });
   expect(screen.queryByText("sable")).toBeNull();

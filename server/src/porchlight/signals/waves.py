@@ -30,7 +30,7 @@ WAVE_LIMIT = RateLimit(10, timedelta(hours=1), WaveLimitError)
 
 
 async def get_visible_signal(context: Context, viewer: User, signal_id: UUID) -> Signal:
-    signal = await context.session.scalar(
+    signal: Signal | None = await context.session.scalar(
         select_visible_signals(viewer.id, context.now).where(Signal.id == signal_id)
     )
     if signal is None:
