@@ -29,6 +29,9 @@ export const browserFiles: FileAdapter = {
   async removeAllDownloads() {
     await caches.delete(getCacheName());
   },
+  async removeTemporaryFile(uri) {
+    URL.revokeObjectURL(uri);
+  },
   async share(fileName) {
     const href = await findDownload(fileName);
     Object.assign(document.createElement("a"), { href, download: fileName }).click();

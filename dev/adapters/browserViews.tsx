@@ -61,7 +61,10 @@ export function BrowserMap({ region, markers, onPress }: MapProps) {
           key={marker.id}
           role={marker.onPress ? "button" : "img"}
           aria-label={marker.label}
-          onClick={marker.onPress}
+          onClick={(event) => {
+            event.stopPropagation();
+            marker.onPress?.();
+          }}
           style={{
             position: "absolute",
             left: `${50 + ((marker.lng - region.lng) / region.lngSpan) * 100}%`,

@@ -11,6 +11,8 @@ export interface FileAdapter {
   findDownload: (fileName: string) => Promise<string | null>;
   removeDownload: (fileName: string) => Promise<void>;
   removeAllDownloads: () => Promise<void>;
+  /** Deletes a file that a picker or an encoder left in the app's cache. Ignores any other URI. */
+  removeTemporaryFile: (uri: string) => Promise<void>;
   share: (fileName: string, mimeType: string) => Promise<void>;
   appendUpload: (form: FormData, field: string, source: UploadSource) => Promise<void>;
 }

@@ -54,6 +54,7 @@ export function createFakeAdapters(): Adapters {
       findDownload: mockAsync(null),
       removeDownload: mockAsync(),
       removeAllDownloads: mockAsync(),
+      removeTemporaryFile: mockAsync(),
       share: mockAsync(),
       appendUpload: mockAsync(),
     },

@@ -27,6 +27,11 @@ export const files: FileAdapter = {
     const directory = getDirectory();
     if (directory.exists) directory.delete();
   },
+  async removeTemporaryFile(uri) {
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
   share: (fileName, mimeType) => shareAsync(getFile(fileName).uri, { mimeType }),
   async appendUpload(form, field, source) {
     // React Native's FormData streams a file from `{uri, name, type}`, which the DOM types omit.

@@ -1,5 +1,6 @@
 export type AlbumParams = {
   Album: { gatheringId: string };
+  Photo: { gatheringId: string; photoId: string };
   AttendeeSelection: { gatheringId: string };
   AgendaMap: undefined;
 };

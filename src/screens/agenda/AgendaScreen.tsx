@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { UpcomingAppointments } from "@/components/appointments/UpcomingAppointments";
 import { GatheringRow } from "@/components/gatherings/GatheringRow";
-import { getGatheringStatus } from "@/components/gatherings/gatheringStatus";
+import { getGatheringStatus, getGatheringTitle } from "@/components/gatherings/gatheringStatus";
 import { StatusTag } from "@/components/gatherings/StatusTag";
 import { TabLayout } from "@/components/shell/TabLayout";
 import { Button } from "@/components/ui/Button";
@@ -20,19 +20,29 @@ import { agendaSectionValues, type GatheringDetail } from "@/services/generated/
 
 const EMPTY_SCENES = { going: "calendar", hosting: "chairs", past: "photos" } as const;
 
-function AgendaRow({ gathering }: { gathering: GatheringDetail }) {
+/** The end of a row: the album of an attended gathering, waiting requests, or the status. */
+function RowAccessory({ gathering }: { gathering: GatheringDetail }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const status = getGatheringStatus(gathering);
   const count = gathering.pendingRequestCount;
-  return (
-    <GatheringRow gathering={gathering}>
-      {status === "hosting" && count > 0 ? (
-        <Tag label={t("gatherings.status.asking", { count })} tone="accent" />
-      ) : (
-        <StatusTag status={status} />
-      )}
-    </GatheringRow>
-  );
+
+  if (status === "ended" && (gathering.isHost || gathering.inviteState === "checkedIn")) {
+    return (
+      <Button
+        icon="image"
+        label={t("albums.open")}
+        accessibilityLabel={t("albums.openFor", { title: getGatheringTitle(gathering) })}
+        tone="secondary"
+        isCompact
+        onPress={() => navigation.navigate("Album", { gatheringId: gathering.id })}
+      />
+    );
+  }
+  if (status === "hosting" && count > 0) {
+    return <Tag label={t("gatherings.status.asking", { count })} tone="accent" />;
+  }
+  return <StatusTag status={status} />;
 }
 
 export function AgendaScreen({
@@ -63,11 +73,18 @@ export function AgendaScreen({
     <TabLayout
       title={t("common.tabs.Agenda")}
       actions={
-        <IconButton
-          icon="key"
-          label={t("agenda.enterInviteCode")}
-          onPress={() => navigation.navigate("InviteCode")}
-        />
+        <>
+          <IconButton
+            icon="key"
+            label={t("agenda.enterInviteCode")}
+            onPress={() => navigation.navigate("InviteCode")}
+          />
+          <IconButton
+            icon="map"
+            label={t("agenda.map.open")}
+            onPress={() => navigation.navigate("AgendaMap")}
+          />
+        </>
       }
       tabs={
         <UnderlineTabs
@@ -84,7 +101,11 @@ export function AgendaScreen({
         key={section}
         query={agenda}
         getKey={({ id }) => id}
-        renderItem={(gathering) => <AgendaRow gathering={gathering} />}
+        renderItem={(gathering) => (
+          <GatheringRow gathering={gathering}>
+            <RowAccessory gathering={gathering} />
+          </GatheringRow>
+        )}
         header={section === "going" && <UpcomingAppointments />}
         empty={empty}
       />

@@ -1,3 +1,102 @@
-from fastapi import APIRouter
+from uuid import UUID
+
+from fastapi import APIRouter, UploadFile
+from fastapi.responses import FileResponse
+
+from porchlight.albums import selections, service
+from porchlight.albums.schemas import AlbumSummary, Photo, SelectionOverview
+from porchlight.core.context import Context, RequestContext
+from porchlight.core.pagination import Page, Pagination
+from porchlight.users.dependencies import CurrentUser, IdempotentRowId
 
 router = APIRouter(tags=["albums"])
+
+
+def create_jpeg_response(context: Context, key: str) -> FileResponse:
+    # Access can end at any time, so no HTTP cache may answer in the server's place.
+    return FileResponse(
+        context.adapters.media_storage.get_path(key),
+        media_type="image/jpeg",
+        headers={"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"},
+    )
+
+
+@router.get("/albums/{gathering_id}")
+async def get_album(gathering_id: UUID, context: RequestContext, user: CurrentUser) -> AlbumSummary:
+    return await service.get_album_summary(context, user, gathering_id)
+
+
+@router.get("/albums/{gathering_id}/photos")
+async def list_photos(
+    gathering_id: UUID, context: RequestContext, user: CurrentUser, page: Pagination
+) -> Page[Photo]:
+    return await service.list_photos(context, user, gathering_id, page)
+
+
+@router.post("/albums/{gathering_id}/photos", status_code=201)
+async def upload_photo(
+    gathering_id: UUID,
+    file: UploadFile,
+    context: RequestContext,
+    user: CurrentUser,
+    row_id: IdempotentRowId,
+) -> Photo:
+    return await service.add_photo(context, user, gathering_id, row_id, file.file)
+
+
+@router.get("/albums/{gathering_id}/photos/{photo_id}/image", response_class=FileResponse)
+async def download_photo(
+    gathering_id: UUID, photo_id: UUID, context: RequestContext, user: CurrentUser
+) -> FileResponse:
+    _, photo = await service.get_photo(context, user, gathering_id, photo_id)
+    return create_jpeg_response(context, photo.image_key)
+
+
+@router.get("/albums/{gathering_id}/photos/{photo_id}/thumbnail", response_class=FileResponse)
+async def download_thumbnail(
+    gathering_id: UUID, photo_id: UUID, context: RequestContext, user: CurrentUser
+) -> FileResponse:
+    _, photo = await service.get_photo(context, user, gathering_id, photo_id)
+    return create_jpeg_response(context, photo.thumbnail_key)
+
+
+@router.delete("/albums/{gathering_id}/photos/{photo_id}", status_code=204)
+async def delete_photo(
+    gathering_id: UUID, photo_id: UUID, context: RequestContext, user: CurrentUser
+) -> None:
+    await service.delete_photo(context, user, gathering_id, photo_id)
+
+
+@router.get("/gatherings/{gathering_id}/selections")
+async def get_attendee_selections(
+    gathering_id: UUID, context: RequestContext, user: CurrentUser
+) -> SelectionOverview:
+    return await selections.get_overview(context, user, gathering_id)
+
+
+@router.put("/gatherings/{gathering_id}/selection-opt-in", status_code=204)
+async def add_selection_opt_in(
+    gathering_id: UUID, context: RequestContext, user: CurrentUser
+) -> None:
+    await selections.add_opt_in(context, user, gathering_id)
+
+
+@router.delete("/gatherings/{gathering_id}/selection-opt-in", status_code=204)
+async def remove_selection_opt_in(
+    gathering_id: UUID, context: RequestContext, user: CurrentUser
+) -> None:
+    await selections.remove_opt_in(context, user, gathering_id)
+
+
+@router.put("/gatherings/{gathering_id}/selections/{user_id}", status_code=204)
+async def add_attendee_selection(
+    gathering_id: UUID, user_id: UUID, context: RequestContext, user: CurrentUser
+) -> None:
+    await selections.add_selection(context, user, gathering_id, user_id)
+
+
+@router.delete("/gatherings/{gathering_id}/selections/{user_id}", status_code=204)
+async def remove_attendee_selection(
+    gathering_id: UUID, user_id: UUID, context: RequestContext, user: CurrentUser
+) -> None:
+    await selections.remove_selection(context, user, gathering_id, user_id)

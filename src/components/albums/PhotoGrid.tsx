@@ -1,0 +1,107 @@
+import { FlashList } from "@shopify/flash-list";
+import { memo, type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import type { PagedQuery } from "@/hooks/usePagedQuery";
+import type { Photo } from "@/services/generated/api";
+import { useIsOffline } from "@/stores/connectivity.store";
+import { radius, spacing } from "@/theme/tokens";
+
+import { PhotoImage } from "./PhotoImage";
+import { Button } from "../ui/Button";
+import { Icon } from "../ui/Icon";
+import { SpringPressable } from "../ui/SpringPressable";
+
+const COLUMN_COUNT = 3;
+const CELL_PADDING = 2;
+const CONTENT_STYLE = { paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom: spacing.lg };
+const SHOW_PREPENDED_ROWS = { disabled: true };
+
+interface PhotoCellProps {
+  photo: Photo;
+  index: number;
+  onOpen: (photoId: string) => void;
+}
+
+const PhotoCell = memo(function PhotoCell({ photo, index, onOpen }: PhotoCellProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.cell}>
+      <SpringPressable
+        label={t("albums.photoBy", { number: index + 1, alias: photo.uploader.alias })}
+        onPress={() => onOpen(photo.id)}
+        style={styles.tile}
+      >
+        <View style={styles.placeholder}>
+          <Icon name="image" color="outlineStrong" />
+        </View>
+        <PhotoImage url={photo.thumbnailUrl} />
+      </SpringPressable>
+    </View>
+  );
+});
+
+interface PhotoGridProps {
+  query: PagedQuery<Photo>;
+  header: ReactElement;
+  empty: ReactElement;
+  /** Keep its identity stable, or every cell renders again. */
+  onOpen: (photoId: string) => void;
+}
+
+/** A virtualized grid of thumbnails that loads the next page two screens ahead. */
+export function PhotoGrid({ query, header, empty, onOpen }: PhotoGridProps) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refreshGrid() {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  }
+
+  const footer = (
+    <Button
+      label={t("common.showMore")}
+      tone="plain"
+      isBusy={query.isFetchingNextPage}
+      onPress={loadNextPage}
+    />
+  );
+
+  return (
+    <FlashList
+      data={query.data}
+      numColumns={COLUMN_COUNT}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item, index }) => <PhotoCell photo={item} index={index} onOpen={onOpen} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      ListFooterComponent={query.hasNextPage ? footer : null}
+      contentContainerStyle={CONTENT_STYLE}
+      maintainVisibleContentPosition={SHOW_PREPENDED_ROWS}
+      refreshing={isRefreshing && !isOffline}
+      onRefresh={refreshGrid}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={2}
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  cell: { padding: CELL_PADDING },
+  tile: {
+    aspectRatio: 1,
+    borderRadius: radius.sm,
+    backgroundColor: theme.colors.surfaceMuted,
+    overflow: "hidden",
+  },
+  placeholder: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
+}));
