@@ -28,6 +28,7 @@ export function PhoneAwayScreen({ navigation }: ScreenProps<"PhoneAway">) {
   }, [session, isFocused, navigation]);
 
   function leaveGathering() {
+    endPhoneAway();
     navigation.popTo("Tabs");
     showToast(t("phoneAway.left"));
   }

@@ -1,0 +1,24 @@
+import { Vibration } from "react-native";
+
+import { startRinging } from "./ringtone";
+
+const mockPlayer = { loop: false, play: jest.fn(), pause: jest.fn(), remove: jest.fn() };
+
+jest.mock("expo-audio", () => ({ createAudioPlayer: () => mockPlayer }));
+
+test("loops the ringtone and the vibration", () => {
+  startRinging();
+
+  expect(mockPlayer.loop).toBe(true);
+  expect(mockPlayer.play).toHaveBeenCalled();
+  expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
+});
+
+test("stopping releases the player and ends the vibration", () => {
+  const stopRinging = startRinging();
+
+  stopRinging();
+
+  expect(mockPlayer.remove).toHaveBeenCalled();
+  expect(Vibration.cancel).toHaveBeenCalled();
+});
