@@ -21,7 +21,7 @@ def convert_wav(content, container_format, codec, rate):
 def test_output_is_mono_aac():
     with av.open(BytesIO(transcode_voicemail(create_wav()).content)) as container:
         [stream] = container.streams
-        assert (stream.codec_context.name, stream.channels) == ("aac", 1)
+        assert (stream.cctx.name, stream.cctx.channels) == ("aac", 1)
 
 
 @pytest.mark.parametrize(

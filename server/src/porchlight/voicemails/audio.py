@@ -70,8 +70,8 @@ def encode_m4a(pcm: bytes) -> bytes:
     output = BytesIO()
     with av.open(output, "w", format="ipod") as container:
         stream = container.add_stream("aac", rate=SAMPLE_RATE, options={"aac_coder": "fast"})
-        stream.layout = "mono"
-        stream.bit_rate = BIT_RATE
+        stream.cctx.layout = "mono"
+        stream.cctx.bit_rate = BIT_RATE
         container.mux(stream.encode(frame))
         container.mux(stream.encode(None))
     return output.getvalue()
