@@ -6,12 +6,13 @@ import { openAnsweringMachine, openRecorderAfterMissedCall } from "../support/vo
 test("the answering machine and call times", async ({ openApp }) => {
   const page = await openApp("wren");
   await openAnsweringMachine(page);
-  await page.getByRole("radio", { name: "scheduled" }).click();
-  await capture(page, "voicemail");
+  await capture(page, "voicemail-unheard");
   await pressButton(page, "Play message from juniper");
   await getText(page, /^0:0\d$/).waitFor();
   await pressButton(page, "Pause message from juniper");
   await capture(page, "voicemail-playback");
+  await page.getByRole("radio", { name: "scheduled" }).click();
+  await capture(page, "voicemail-scheduled");
   await pressButton(page, "Edit call times");
   await getButton(page, "Add a time").waitFor();
   await capture(page, "call-schedule");

@@ -2,6 +2,7 @@ import { expect, type Page } from "@playwright/test";
 
 import { getButton, getText, openTab, pressButton } from "./actions";
 import type { ApiClient } from "./api";
+import { dialConnection } from "./calls";
 
 const RING_TIMEOUT_SECONDS = 30;
 
@@ -13,8 +14,7 @@ export async function openAnsweringMachine(page: Page) {
 
 /** Calls `alias`, lets the call ring out, and opens the recorder. */
 export async function openRecorderAfterMissedCall(page: Page, api: ApiClient, alias: string) {
-  await openTab(page, "people");
-  await pressButton(page, `Call ${alias}`);
+  await dialConnection(page, alias);
   await getText(page, "Calling…").waitFor();
   // The screen can show "Calling…" before the server has stored the call.
   await expect(async () => {

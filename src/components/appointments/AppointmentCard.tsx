@@ -53,7 +53,11 @@ function ProposalButtons({ appointment }: { appointment: AppointmentDetail }) {
       title: t("appointments.declineDialog.title"),
       message: t("appointments.declineDialog.message", { alias }),
       actions: [
-        { label: t("appointments.decline"), tone: "danger", onPress: () => action.mutate("decline") },
+        {
+          label: t("appointments.decline"),
+          tone: "danger",
+          onPress: () => action.mutate("decline"),
+        },
       ],
     });
   }

@@ -81,5 +81,7 @@ test("only an accepted appointment gets a reminder", async () => {
   renderScreen(AppointmentReminders);
 
   await waitFor(() => expect(schedule).toHaveBeenCalled());
-  expect(jest.mocked(schedule).mock.calls.map(([{ id }]) => id)).toEqual(["appointment:meeting-id"]);
+  expect(jest.mocked(schedule).mock.calls.map(([{ id }]) => id)).toEqual([
+    "appointment:meeting-id",
+  ]);
 });

@@ -4,6 +4,7 @@ import { getAdapters } from "@/adapters/adapters";
 import { useVoicemailDownloadCleanup } from "@/hooks/voicemail/useVoicemails";
 import type { MissedCall } from "@/services/generated/api";
 import { refetchQueries } from "@/services/queryClient";
+import { useCallStore } from "@/stores/call.store";
 import { useConnectivityStore } from "@/stores/connectivity.store";
 import { fakePlayer } from "@/testing/fakeExpoAudio";
 import { fakeServer } from "@/testing/fakeServer";
@@ -41,6 +42,8 @@ async function renderOffline() {
   await screen.findByText("juniper");
   act(() => useConnectivityStore.setState({ hasNetwork: false }));
 }
+
+afterEach(() => useCallStore.setState({ call: null }));
 
 test("an empty list says so", async () => {
   renderPage([]);
@@ -89,6 +92,25 @@ test("a failed download is reported and leaves the message unheard", async () =>
 
   expect(await screen.findByText(/wouldn’t play/)).toBeOnTheScreen();
   expect(fakeServer.listRequests("POST /voicemails/message-id/heard")).toEqual([]);
+});
+
+test("a message does not play during a call", async () => {
+  renderPage([CALL]);
+  await screen.findByText("juniper");
+  useCallStore.setState({
+    call: {
+      id: "live-id",
+      connectionId: "otto-id",
+      alias: "otto",
+      isIncoming: true,
+      status: "active",
+    },
+  });
+
+  await pressButton("Play message from juniper");
+
+  expect(await screen.findByText("You can listen once your call has ended.")).toBeOnTheScreen();
+  expect(fakePlayer.play).not.toHaveBeenCalled();
 });
 
 test("a message is deleted after confirmation", async () => {

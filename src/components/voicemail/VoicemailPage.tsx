@@ -7,9 +7,9 @@ import { useMissedCalls } from "@/hooks/voicemail/useVoicemails";
 
 import { AvailabilityCard } from "./AvailabilityCard";
 import { MissedCallCard, VoicemailCard } from "./MissedCallCard";
+import { Card } from "../ui/Card";
 import { EmptyState } from "../ui/EmptyState";
 import { ListRow } from "../ui/ListRow";
-import { Card } from "../ui/Card";
 import { PagedList } from "../ui/PagedList";
 import { Section } from "../ui/Section";
 

@@ -45,7 +45,8 @@ export function useVoicemailPlayback(calls: MissedCall[] | undefined): Voicemail
       const uri = await resolveUri(id);
       if (requestedId.current !== id) return;
       if (!uri) return showToast(t("voicemail.notDownloaded"), "error");
-      await playFile(uri);
+      const hasStarted = await playFile(uri);
+      if (!hasStarted) return;
       setLoaded({ id, uri });
       if (!heard) markHeard.mutate(id);
     } catch {

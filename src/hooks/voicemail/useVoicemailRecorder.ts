@@ -9,6 +9,7 @@ import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { limits } from "@/services/generated/limits";
+import { getLiveCall } from "@/stores/call.store";
 
 export const MAX_RECORDING_MS = limits.VoicemailDetail.durationSec.maximum * 1000;
 const MIN_RECORDING_MS = limits.VoicemailDetail.durationSec.minimum * 1000;
@@ -34,8 +35,8 @@ export interface Recording extends RecordingProgress {
   uri: string;
 }
 
-export type RecorderState =
-  | { phase: "idle"; failure?: "denied" | "tooShort" | "failed" }
+type RecorderState =
+  | { phase: "idle"; failure?: "denied" | "inCall" | "tooShort" | "failed" }
   | { phase: "starting" }
   | ({ phase: "recording" | "stopping" } & RecordingProgress)
   | { phase: "recorded"; recording: Recording };
@@ -51,6 +52,7 @@ export function useVoicemailRecorder() {
   const [state, setState] = useState<RecorderState>({ phase: "idle" });
 
   async function startRecording() {
+    if (getLiveCall()) return setState({ phase: "idle", failure: "inCall" });
     setState({ phase: "starting" });
     try {
       const { granted } = await requestRecordingPermissionsAsync();

@@ -39,6 +39,7 @@ export const voicemail = {
     offline: "You’re offline. Your recording stays here until you can send it.",
     failures: {
       denied: "Porchlight can’t use your microphone. Allow it in settings, then come back.",
+      inCall: "You can record once your call has ended.",
       tooShort: "That was over in a blink. Try again, and say a little more.",
       failed: "The recording didn’t work. Another app may be using the microphone.",
     },

@@ -138,7 +138,9 @@ function SendStep({ callId, alias, recording, onDiscard }: SendStepProps) {
     navigation.goBack();
   }, [isSuccess, alias, navigation, t]);
 
-  const reason = isTransientError(error) ? t("voicemail.record.recordingKept") : describeError(error);
+  const reason = isTransientError(error)
+    ? t("voicemail.record.recordingKept")
+    : describeError(error);
   const footer = (
     <>
       {error && (
