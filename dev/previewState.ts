@@ -1,6 +1,6 @@
 /** The simulated device. It lives in sessionStorage, so each browser tab is a separate phone. */
 import type { Coordinates, LocationPermission } from "@/adapters/location";
-import type { LocalNotification } from "@/adapters/notifications";
+import type { LocalNotification, NotificationPermission } from "@/adapters/notifications";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
@@ -15,6 +15,7 @@ export interface PreviewState {
   apiUrl: string;
   position: Coordinates;
   locationPermission: LocationPermission;
+  notificationPermission: NotificationPermission;
   /** What the dialer, the SMS composer, the share sheet and the like were given, newest first. */
   systemActions: string[];
   shownNotifications: LocalNotification[];
@@ -27,6 +28,7 @@ export const usePreviewState = create<PreviewState>()(
       apiUrl: process.env.EXPO_PUBLIC_API_URL ?? "http://localhost:8000",
       position: POSITIONS.Kreuzberg,
       locationPermission: "precise",
+      notificationPermission: "granted",
       systemActions: [],
       shownNotifications: [],
       scheduledNotifications: [],

@@ -32,8 +32,12 @@ function showDueNotifications(): void {
 export function createBrowserNotifications(): NotificationAdapter {
   setInterval(showDueNotifications, POLL_INTERVAL_MS);
   return {
-    getPermission: async () => "granted",
-    requestPermission: async () => "granted",
+    getPermission: async () => usePreviewState.getState().notificationPermission,
+    async requestPermission() {
+      if (usePreviewState.getState().notificationPermission === "undetermined")
+        usePreviewState.setState({ notificationPermission: "granted" });
+      return usePreviewState.getState().notificationPermission;
+    },
     show: showNotification,
     async schedule(notification, time) {
       await cancelNotification(notification.id);

@@ -164,10 +164,10 @@ async def test_ignoring_moves_the_response_out_of_pending(wren, response_path):
     assert len(await wren.get_items("/listing-responses", state="ignored")) == 1
 
 
-async def test_ignored_response_can_be_accepted(wren, response_path):
+async def test_ignored_response_cannot_be_accepted(wren, response_path):
     await wren.post(f"{response_path}/ignore")
 
-    assert (await wren.post(f"{response_path}/accept")).status_code == 200
+    assert get_error(await wren.post(f"{response_path}/accept")) == (409, "conflict")
 
 
 async def assert_response_is_hidden(owner, response_path):

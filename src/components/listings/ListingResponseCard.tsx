@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAcceptResponse, useIgnoreResponse } from "@/hooks/listings/useListingActions";
 import type { ReceivedListingResponse } from "@/services/generated/api";
+import { showDialog } from "@/stores/dialog.store";
 import { showToast } from "@/stores/toast.store";
 
 import { AgeLabel } from "./ListingOverline";
@@ -23,6 +24,16 @@ export function ListingResponseCard({ response }: { response: ReceivedListingRes
     navigation.navigate("Connection", { connectionId });
   });
 
+  function confirmIgnore() {
+    showDialog({
+      title: t("listings.responses.ignoreTitle"),
+      message: t("listings.responses.ignoreMessage", { alias }),
+      actions: [
+        { label: t("listings.responses.ignore"), tone: "danger", onPress: () => ignore.mutate() },
+      ],
+    });
+  }
+
   return (
     <Card>
       <Column gap="xs">
@@ -41,19 +52,17 @@ export function ListingResponseCard({ response }: { response: ReceivedListingRes
           {bio}
         </Text>
       )}
-      {response.state !== "accepted" && (
+      {response.state === "pending" && (
         <Row gap="sm">
-          {response.state === "pending" && (
-            <Button
-              label={t("listings.responses.ignore")}
-              accessibilityLabel={`${t("listings.responses.ignore")} ${alias}`}
-              tone="neutral"
-              isCompact
-              isFlexible
-              isBusy={ignore.isPending}
-              onPress={() => ignore.mutate()}
-            />
-          )}
+          <Button
+            label={t("listings.responses.ignore")}
+            accessibilityLabel={`${t("listings.responses.ignore")} ${alias}`}
+            tone="neutral"
+            isCompact
+            isFlexible
+            isBusy={ignore.isPending}
+            onPress={confirmIgnore}
+          />
           <Button
             label={t("listings.responses.accept")}
             accessibilityLabel={`${t("listings.responses.accept")} ${alias}`}

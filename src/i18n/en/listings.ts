@@ -86,6 +86,8 @@ export const listings = {
     listing: "Reply to “{{headline}}”",
     accept: "Accept",
     ignore: "Ignore",
+    ignoreTitle: "Ignore this reply?",
+    ignoreMessage: "{{alias}} won’t be told, and you can’t accept it later.",
     accepted: "You and {{alias}} are connected",
     ignored: "Ignored. They won’t be told.",
     explanation: "Accepting lets you call each other. Ignoring tells them nothing.",
@@ -95,7 +97,7 @@ export const listings = {
       accepted: { title: "None accepted yet", message: "Replies you accept are kept here." },
       ignored: {
         title: "None ignored",
-        message: "Replies you ignore wait here, in case you change your mind.",
+        message: "Replies you ignore are kept here, out of the way.",
       },
     },
   },

@@ -71,6 +71,9 @@ async def lock_received_response(
 
 async def accept_response(context: Context, owner: User, response_id: UUID) -> Connection:
     response = await lock_received_response(context, owner, response_id)
+    if response.state == ListingResponseState.IGNORED:
+        # Blocking and removing a connection also set this state, to withdraw the sender's consent.
+        raise ConflictError(f"response_id={response_id} has state={response.state}")
     if response.state == ListingResponseState.ACCEPTED:
         # A response is consent for one connection: it cannot restore one that was removed.
         connection = await find_connection_between(context, owner.id, response.from_id)
@@ -85,7 +88,7 @@ async def accept_response(context: Context, owner: User, response_id: UUID) -> C
 
 
 async def ignore_response(context: Context, owner: User, response_id: UUID) -> None:
-    """The sender gets no notification or event. The owner can still accept the response later."""
+    """The sender gets no notification or event."""
     response = await lock_received_response(context, owner, response_id)
     if response.state == ListingResponseState.ACCEPTED:
         raise ConflictError(f"response_id={response_id} has state={response.state}")
