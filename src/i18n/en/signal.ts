@@ -10,7 +10,7 @@ export const signal = {
   },
   off: {
     title: "Open to a hello?",
-    audience: "People nearby will see only",
+    audience: "Others will see only",
     hint: "Tap the light to be seen for one hour.",
   },
   disconnected:
