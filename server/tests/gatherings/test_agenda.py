@@ -39,6 +39,15 @@ async def test_going_omits_a_dismissed_invitation(host, wren, private_gathering_
     assert await list_agenda_ids(wren, "going") == []
 
 
+async def test_code_restores_a_dismissed_invitation(host, wren, private_gathering_id):
+    await grant_access(host, wren, private_gathering_id)
+    await wren.delete(f"/gatherings/{private_gathering_id}/invite")
+
+    await grant_access(host, wren, private_gathering_id)
+
+    assert await list_agenda_ids(wren, "going") == [private_gathering_id]
+
+
 async def test_going_omits_a_declined_request(host, wren, private_gathering_id):
     await grant_access(host, wren, private_gathering_id)
 

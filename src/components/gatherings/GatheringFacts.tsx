@@ -48,7 +48,11 @@ export function GatheringFacts({ gathering }: { gathering: GatheringDetail }) {
         <ListRow
           icon="lock"
           title={gathering.neighbourhood}
-          subtitle={isUpcoming ? t("gatherings.detail.addressHidden") : null}
+          subtitle={
+            isUpcoming && gathering.inviteState !== "declined"
+              ? t("gatherings.detail.addressHidden")
+              : null
+          }
         />
       )}
       {venue && isUpcoming && (

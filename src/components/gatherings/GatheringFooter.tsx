@@ -197,6 +197,14 @@ export function GatheringFooter({ gathering }: FooterProps) {
               onPress={() => navigation.navigate("GatheringEditor", { sourceId: gatheringId })}
             />
           )}
+          {gathering.isHost && status === "ended" && (
+            <Button
+              label={t("gatherings.detail.manage")}
+              tone="plainMuted"
+              isCompact
+              onPress={() => navigation.navigate("GuestList", { gatheringId })}
+            />
+          )}
         </>
       );
   }

@@ -9,7 +9,7 @@ import { type DialogAction, showDialog } from "@/stores/dialog.store";
 import { getAttendancePhase } from "./attendance";
 import { isClosed } from "./gatheringStatus";
 import { ReportMenuButton } from "../moderation/ReportMenuButton";
-import { Button } from "../ui/Button";
+import { IconButton } from "../ui/IconButton";
 import { MemberRow } from "../ui/MemberRow";
 
 export function SeatedGuestRow({ gathering, guest }: { gathering: PublicGathering; guest: Guest }) {
@@ -32,7 +32,8 @@ export function SeatedGuestRow({ gathering, guest }: { gathering: PublicGatherin
 
   function describeGuest() {
     if (guest.state === "checkedIn") return t("gatherings.guests.checkedIn");
-    return guest.needsRulesAcceptance ? t("gatherings.guests.rulesOutdated") : undefined;
+    if (guest.needsRulesAcceptance) return t("gatherings.guests.rulesOutdated");
+    return phase === "checkInOpen" ? t("gatherings.guests.notCheckedIn") : undefined;
   }
 
   const detail = describeGuest();
@@ -45,19 +46,13 @@ export function SeatedGuestRow({ gathering, guest }: { gathering: PublicGatherin
   };
 
   return (
-    <MemberRow
-      alias={alias}
-      interests={detail || canCheckIn ? [] : publicInterests}
-      detail={detail}
-    >
+    <MemberRow alias={alias} interests={detail ? [] : publicInterests} detail={detail}>
       {canCheckIn && (
-        <Button
-          label={t("gatherings.attendance.checkIn")}
-          accessibilityLabel={t("gatherings.guests.checkInGuest", { alias })}
+        <IconButton
+          icon="user-check"
+          label={t("gatherings.guests.checkInGuest", { alias })}
           tone="secondary"
-          isCompact
-          isDisabled={isOffline}
-          isBusy={checkIn.isPending}
+          isDisabled={isOffline || checkIn.isPending}
           onPress={() => checkIn.mutate()}
         />
       )}

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { type ScrollViewProps, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
@@ -11,6 +11,7 @@ interface ScrollBodyProps {
   cover?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  onScroll?: ScrollViewProps["onScroll"];
   children: ReactNode;
 }
 
@@ -18,7 +19,7 @@ const FILL = { flex: 1 };
 const GROW = { flexGrow: 1 };
 
 /** Scrolling content that keeps the focused field clear of the keyboard. */
-export function ScrollBody({ cover, footer, children }: ScrollBodyProps) {
+export function ScrollBody({ cover, footer, onScroll, children }: ScrollBodyProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -29,6 +30,7 @@ export function ScrollBody({ cover, footer, children }: ScrollBodyProps) {
         contentContainerStyle={GROW}
         bottomOffset={footerHeight + spacing.xl}
         keyboardShouldPersistTaps="handled"
+        onScroll={onScroll}
       >
         {cover}
         <View style={styles.content(footer ? 0 : insets.bottom)}>{children}</View>

@@ -1,24 +1,20 @@
-import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { StyleSheet } from "react-native-unistyles";
 
 import { Cover } from "@/components/art/Cover";
 import { AttendanceSection } from "@/components/gatherings/AttendanceSection";
 import { GatheringFacts } from "@/components/gatherings/GatheringFacts";
 import { GatheringFooter } from "@/components/gatherings/GatheringFooter";
+import { GatheringHeader, HEADER_HEIGHT } from "@/components/gatherings/GatheringHeader";
 import { getGatheringStatus, getGatheringTitle } from "@/components/gatherings/gatheringStatus";
 import { HostTools } from "@/components/gatherings/HostTools";
 import { HouseRules } from "@/components/gatherings/HouseRules";
 import { LatestAnnouncement } from "@/components/gatherings/LatestAnnouncement";
-import { ShareButton } from "@/components/gatherings/ShareButton";
-import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 import { Avatar } from "@/components/ui/Avatar";
-import { IconButton } from "@/components/ui/IconButton";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { QueryView } from "@/components/ui/QueryView";
-import { BackButton, Screen } from "@/components/ui/Screen";
+import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { Column, Row } from "@/components/ui/Stack";
@@ -28,13 +24,12 @@ import { useGathering } from "@/hooks/gatherings/useGatherings";
 import type { ScreenProps } from "@/navigation/params";
 import { isAccessError } from "@/services/errors";
 import type { GatheringDetail } from "@/services/generated/api";
-import { spacing } from "@/theme/tokens";
 
 const COVER_HEIGHT = 156;
 
 function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const [isCoverHidden, setIsCoverHidden] = useState(false);
   const insets = useSafeAreaInsets();
   const { id: gatheringId, host } = gathering;
   const status = getGatheringStatus(gathering);
@@ -49,7 +44,13 @@ function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
 
   return (
     <Column gap="none" isFlexible>
-      <ScrollBody cover={cover} footer={<GatheringFooter gathering={gathering} />}>
+      <ScrollBody
+        cover={cover}
+        footer={<GatheringFooter gathering={gathering} />}
+        onScroll={({ nativeEvent }) =>
+          setIsCoverHidden(nativeEvent.contentOffset.y >= COVER_HEIGHT - HEADER_HEIGHT)
+        }
+      >
         <Row gap="sm" isWrapping>
           <Tag label={t(`gatherings.types.${gathering.type}`)} tone="secondary" />
           {gathering.phonesAwaySuggested && (
@@ -82,27 +83,7 @@ function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
           </Section>
         )}
       </ScrollBody>
-      <View style={styles.leadingControls(insets.top)}>
-        <BackButton />
-      </View>
-      <Row gap="sm" style={styles.trailingControls(insets.top)}>
-        <ShareButton gathering={gathering} />
-        {status === "hosting" && (
-          <IconButton
-            icon="edit-2"
-            label={t("gatherings.detail.edit")}
-            onPress={() => navigation.navigate("GatheringEditor", { gatheringId })}
-          />
-        )}
-        {host && !gathering.isHost && (
-          <ReportMenuButton
-            targetType="gathering"
-            targetId={gatheringId}
-            alias={host.alias}
-            tone="surface"
-          />
-        )}
-      </Row>
+      <GatheringHeader gathering={gathering} isOpaque={isCoverHidden} />
     </Column>
   );
 }
@@ -117,16 +98,3 @@ export function GatheringScreen({ route }: ScreenProps<"Gathering">) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  leadingControls: (topInset: number) => ({
-    position: "absolute",
-    top: topInset + spacing.sm,
-    left: spacing.lg,
-  }),
-  trailingControls: (topInset: number) => ({
-    position: "absolute",
-    top: topInset + spacing.sm,
-    right: spacing.lg,
-  }),
-});

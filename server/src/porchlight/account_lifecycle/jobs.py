@@ -20,7 +20,9 @@ async def delete_media(context: Context, user_id: UUID) -> None:
         union_all(
             select(AlbumPhoto.image_key).where(AlbumPhoto.uploader_id == user_id),
             select(AlbumPhoto.thumbnail_key).where(AlbumPhoto.uploader_id == user_id),
-            select(Voicemail.audio_key).where(or_(Voicemail.from_id == user_id, Voicemail.to_id == user_id)),
+            select(Voicemail.audio_key).where(
+                or_(Voicemail.from_id == user_id, Voicemail.to_id == user_id)
+            ),
         )
     )
     for key in keys:
@@ -31,15 +33,31 @@ async def erase_hosted_gatherings(context: Context, host_id: UUID) -> None:
     """Delete the gatherings, except that one with guests' photos is only emptied."""
     is_hosted = Gathering.host_id == host_id
     # A cancellation notice quotes the title, and names no actor from whom it would cascade.
-    await context.session.execute(delete(Notification).where(Notification.target_id.in_(select(Gathering.id).where(is_hosted))))
-    has_guest_photos = exists().where(AlbumPhoto.gathering_id == Gathering.id, AlbumPhoto.uploader_id != host_id)
+    await context.session.execute(
+        delete(Notification).where(
+            Notification.target_id.in_(select(Gathering.id).where(is_hosted))
+        )
+    )
+    has_guest_photos = exists().where(
+        AlbumPhoto.gathering_id == Gathering.id, AlbumPhoto.uploader_id != host_id
+    )
     await context.session.execute(delete(Gathering).where(is_hosted, ~has_guest_photos))
     await context.session.execute(
         update(Gathering)
         .where(is_hosted)
         .values(
-            title="", description="", rules=[], neighbourhood="", address="", arrival_instructions="",
-            lat=None, lng=None, search_lat=0, search_lng=0, feed_cell="", visibility=GatheringVisibility.INVITE,
+            title="",
+            description="",
+            rules=[],
+            neighbourhood="",
+            address="",
+            arrival_instructions="",
+            lat=None,
+            lng=None,
+            search_lat=0,
+            search_lng=0,
+            feed_cell="",
+            visibility=GatheringVisibility.INVITE,
         )
     )
 
@@ -55,7 +73,9 @@ async def purge_user(context: Context, user: User) -> None:
 
 
 async def purge_due_users(context: Context) -> None:
-    claim = select(User).where(User.purge_at <= context.now).limit(1).with_for_update(skip_locked=True)
+    claim = (
+        select(User).where(User.purge_at <= context.now).limit(1).with_for_update(skip_locked=True)
+    )
     while user := await context.session.scalar(claim):
         await purge_user(context, user)
         await context.commit()

@@ -19,10 +19,17 @@ def read_chunks(file: IO[bytes]) -> Iterator[bytes]:
             yield chunk
 
 
-@router.get("/me/export", response_class=StreamingResponse, responses={200: {"content": {"application/zip": {}}}})
+@router.get(
+    "/me/export",
+    response_class=StreamingResponse,
+    responses={200: {"content": {"application/zip": {}}}},
+)
 async def export_data(context: RequestContext, user: UserOfAnyStatus) -> StreamingResponse:
     return StreamingResponse(
         read_chunks(await create_export(context, user)),
         media_type="application/zip",
-        headers={"Content-Disposition": 'attachment; filename="porchlight-export.zip"', "Cache-Control": "no-store"},
+        headers={
+            "Content-Disposition": 'attachment; filename="porchlight-export.zip"',
+            "Cache-Control": "no-store",
+        },
     )

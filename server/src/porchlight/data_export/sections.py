@@ -9,7 +9,13 @@ from porchlight.appointments.models import Appointment
 from porchlight.calls.models import Call, ScheduleSlot
 from porchlight.connections.models import Connection
 from porchlight.core.database import Base
-from porchlight.gatherings.models import AccessGrant, Announcement, Gathering, Invite, SeatSubscription
+from porchlight.gatherings.models import (
+    AccessGrant,
+    Announcement,
+    Gathering,
+    Invite,
+    SeatSubscription,
+)
 from porchlight.listings.models import Listing, ListingResponse
 from porchlight.moderation.models import AuditAction, AuditEntry, Report
 from porchlight.notifications.models import Notification
@@ -25,7 +31,9 @@ Section = tuple[str, Select[*tuple[Any, ...]]]
 DISCLOSED_AUDIT_ACTIONS = (AuditAction.WARN, AuditAction.SUSPEND, AuditAction.REINSTATE)
 
 
-def select_section(model: type[Base], *conditions: ColumnElement[bool], omit: tuple[str, ...] = ()) -> Section:
+def select_section(
+    model: type[Base], *conditions: ColumnElement[bool], omit: tuple[str, ...] = ()
+) -> Section:
     """Select the model's columns, except those in `omit` and those that identify a member."""
     columns = [
         column
@@ -62,22 +70,50 @@ def list_sections(user: User) -> list[Section]:
         select_section(
             Call,
             or_(Call.caller_id == user_id, Call.callee_id == user_id),
-            omit=("state", "caller_socket_id", "callee_socket_id", "caller_expires_at", "callee_expires_at"),
+            omit=(
+                "state",
+                "caller_socket_id",
+                "callee_socket_id",
+                "caller_expires_at",
+                "callee_expires_at",
+            ),
         ),
-        select_section(CallDismissal, CallDismissal.call_id.in_(select(Call.id).where(Call.callee_id == user_id))),
+        select_section(
+            CallDismissal,
+            CallDismissal.call_id.in_(select(Call.id).where(Call.callee_id == user_id)),
+        ),
         select_section(
             Voicemail,
-            or_(Voicemail.from_id == user_id, (Voicemail.to_id == user_id) & Voicemail.from_id.in_(visible_ids)),
+            or_(
+                Voicemail.from_id == user_id,
+                (Voicemail.to_id == user_id) & Voicemail.from_id.in_(visible_ids),
+            ),
             omit=("heard", "waveform"),
         ),
         select_section(Appointment, Appointment.proposer_id == user_id),
         select_section(SafetyPlan, SafetyPlan.user_id == user_id, omit=("link_token",)),
-        select_section(Notification, Notification.user_id == user_id, or_(Notification.actor_id.is_(None), Notification.actor_id.in_(visible_ids))),
+        select_section(
+            Notification,
+            Notification.user_id == user_id,
+            or_(Notification.actor_id.is_(None), Notification.actor_id.in_(visible_ids)),
+        ),
         select_section(OutboxMessage, OutboxMessage.user_id == user_id),
         select_section(
             Report,
             Report.reporter_id == user_id,
-            omit=("target_id", "evidence_alias", "evidence_text", "evidence_key", "state", "resolved_at"),
+            omit=(
+                "target_id",
+                "evidence_alias",
+                "evidence_text",
+                "evidence_key",
+                "state",
+                "resolved_at",
+            ),
         ),
-        select_section(AuditEntry, AuditEntry.user_id == user_id, AuditEntry.action.in_(DISCLOSED_AUDIT_ACTIONS), omit=("staff_id", "report_id")),
+        select_section(
+            AuditEntry,
+            AuditEntry.user_id == user_id,
+            AuditEntry.action.in_(DISCLOSED_AUDIT_ACTIONS),
+            omit=("staff_id", "report_id"),
+        ),
     ]

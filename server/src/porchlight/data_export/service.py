@@ -36,7 +36,13 @@ async def create_export(context: Context, user: User) -> IO[bytes]:
         name: [dict(row) for row in (await context.session.execute(statement)).mappings()]
         for name, statement in list_sections(user)
     }
-    keys = [row[column] for rows in sections.values() for row in rows for column in MEDIA_COLUMNS if column in row]
+    keys = [
+        row[column]
+        for rows in sections.values()
+        for row in rows
+        for column in MEDIA_COLUMNS
+        if column in row
+    ]
     media_paths = {key: context.adapters.media_storage.get_path(key) for key in keys}
     # Returns the connection to the pool before the slow part.
     await context.commit()

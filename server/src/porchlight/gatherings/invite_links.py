@@ -86,7 +86,9 @@ async def redeem_invite_code(context: Context, user: User, text: str) -> UUID:
                 source=AccessGrantSource.CODE,
                 created_at=context.now,
             )
-            .on_conflict_do_nothing()
+            .on_conflict_do_update(
+                index_elements=["gathering_id", "user_id"], set_={"is_dismissed": False}
+            )
         )
     return gathering.id
 

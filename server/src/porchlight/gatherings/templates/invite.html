@@ -21,7 +21,7 @@
 </section>
 <section class="card">
   <span class="label">Your invite code</span>
-  <p><code>{{ code }}</code></p>
+  <h2><code>{{ code }}</code></h2>
   <p class="muted">
     New here? Install Porchlight from your phone’s app store, then come back to this link. Or open
     the plans tab, tap the key and type the code.
