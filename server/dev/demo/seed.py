@@ -7,6 +7,7 @@ from dev.demo.gatherings import seed_gatherings
 from dev.demo.listings import seed_listings
 from dev.demo.members import seed_members
 from dev.demo.moderation import seed_moderation
+from dev.demo.notifications import backdate_notifications
 from dev.demo.signals import seed_signals
 from dev.demo.voicemails import seed_voicemails
 from porchlight.core.context import Runtime
@@ -21,6 +22,7 @@ FEATURE_SEEDERS = [
     seed_appointments,
     seed_albums,
     seed_moderation,
+    backdate_notifications,
 ]
 
 
