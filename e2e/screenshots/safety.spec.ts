@@ -75,6 +75,24 @@ test("a plan's states, for the member and the contact", async ({ api, openApp })
   await capture(page, "safety-kit-queued");
 });
 
+test("an alert that the gateway refuses, with the longest text", async ({ api, openApp }) => {
+  const plan = {
+    ...(await createSafetyPlan(await api.signIn("wren"), 60)),
+    description: "Coffee and a long walk with juniper, ".repeat(3),
+    contactName: "Maximiliane Featherstonehaugh-Winterbach",
+    state: "alerted",
+    alertDelivery: "failing",
+  };
+  const page = await openApp("wren");
+  await page.route("**/safety-plans/open", async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { plan } }),
+  );
+  await page.evaluate(() => sessionStorage.removeItem("query-cache"));
+  await page.reload();
+  await pressButton(page, /^We can’t reach/);
+  await capture(page, "safety-kit-failing");
+});
+
 test("phone-away mode", async ({ openApp }) => {
   const page = await openApp("wren");
   await openPhoneAwayOffer(page);

@@ -73,11 +73,13 @@ function AlertStatus({ plan, delivery }: { plan: SafetyPlanDetail; delivery: Ale
   );
 }
 
-function QueuedCheckIn({ plan: { contactName, contactPhone } }: { plan: SafetyPlanDetail }) {
+function QueuedCheckIn({ plan }: { plan: SafetyPlanDetail }) {
   const { t } = useTranslation();
+  const { contactName, contactPhone, state } = plan;
+  const message = t(state === "armed" ? "safety.timer.queued" : "safety.alert.queued", { contactName });
   return (
     <>
-      <Callout tone="warning" icon="clock" message={t("safety.timer.queued", { contactName })} />
+      <Callout tone="warning" icon="clock" message={message} />
       <Button
         label={t("safety.timer.textContact", { contactName })}
         icon="message-circle"

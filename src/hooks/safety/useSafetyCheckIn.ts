@@ -13,7 +13,7 @@ import { cacheSafetyPlan } from "./useSafetyPlan";
 const CHECK_IN_KEY = ["safety-check-in"];
 const RETRY_INTERVAL_MS = 3000;
 
-function setQueuedCheckIn(queuedCheckInPlanId: string | null): void {
+export function setQueuedCheckIn(queuedCheckInPlanId: string | null): void {
   useSafetyStore.setState({ queuedCheckInPlanId });
 }
 

@@ -4,6 +4,7 @@ import { getAdapters } from "@/adapters/adapters";
 import type { SafetyPlanDetail } from "@/services/generated/api";
 import { useConnectivityStore } from "@/stores/connectivity.store";
 import { useMuteStore } from "@/stores/mute.store";
+import { useSafetyStore } from "@/stores/safety.store";
 import { createAccount, createGathering, KREUZBERG } from "@/testing/factories";
 import { fakeServer } from "@/testing/fakeServer";
 import { fillField, pressButton, pressControl, renderScreen } from "@/testing/renderScreen";
@@ -54,7 +55,7 @@ test("an alert that the gateway refuses is shown", async () => {
 
 test("an alert that cannot reach the server falls back to the SMS composer", async () => {
   renderKit(createSafetyPlan());
-  await pressButton("Alert now");
+  await pressButton(/^Alert now/);
 
   await pressButton("Send the alert");
 
@@ -64,6 +65,27 @@ test("an alert that cannot reach the server falls back to the SMS composer", asy
       expect.stringContaining("I need your help"),
     ),
   );
+});
+
+test("asking for help withdraws a queued check-in", async () => {
+  useConnectivityStore.setState({ hasNetwork: false });
+  useSafetyStore.setState({ queuedCheckInPlanId: "plan" });
+  renderKit(createSafetyPlan());
+
+  await pressButton(/^Alert now/);
+
+  expect(useSafetyStore.getState().queuedCheckInPlanId).toBeNull();
+});
+
+test("a cancelled plan makes way for a new one", async () => {
+  fakeServer.reply("POST /safety-plans/plan/cancel", createSafetyPlan({ state: "cancelled" }));
+  renderKit(createSafetyPlan());
+  await pressButton("Cancel plan");
+  fakeServer.reply("GET /safety-plans/open", { plan: null });
+
+  await pressButton("Cancel plan");
+
+  expect(await screen.findByRole("button", { name: "Make a plan" })).toBeOnTheScreen();
 });
 
 test("a suspended member is told why no plan can be made", async () => {

@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
 
+import { AlertContactButton } from "@/components/safety/AlertContactButton";
+import { CancelPlanButton } from "@/components/safety/CancelPlanButton";
 import { EmergencyCallButton } from "@/components/safety/EmergencyCallButton";
 import { NotificationWarning } from "@/components/safety/NotificationWarning";
 import { PlanDetailsCard } from "@/components/safety/PlanDetailsCard";
@@ -14,7 +16,7 @@ import { ProgressRing } from "@/components/ui/ProgressRing";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
-import { Column } from "@/components/ui/Stack";
+import { Column, Row } from "@/components/ui/Stack";
 import { useSafetyPlan } from "@/hooks/safety/useSafetyPlan";
 
 /** Not a QueryView: the simulated call and the emergency call must work when the plan fails to load. */
@@ -56,14 +58,26 @@ function PlanSection() {
 
 export function SafetyKitScreen() {
   const { t } = useTranslation();
+  const plan = useSafetyPlan().data;
+  const isArmed = plan?.state === "armed";
+  const footer = (
+    <Row gap="sm" align="flex-start">
+      {isArmed && <AlertContactButton plan={plan} />}
+      <Column isFlexible>
+        <EmergencyCallButton />
+      </Column>
+    </Row>
+  );
+
   return (
     <Screen title={t("safety.title")}>
-      <ScrollBody footer={<EmergencyCallButton />}>
+      <ScrollBody footer={footer}>
         <PlanSection />
+        <NotificationWarning />
         <Section title={t("safety.simulatedCall.title")}>
           <SimulatedCallCard />
         </Section>
-        <NotificationWarning />
+        {isArmed && <CancelPlanButton plan={plan} />}
       </ScrollBody>
     </Screen>
   );
