@@ -6,7 +6,7 @@ import { system } from "./system";
 
 jest.mock("expo-linking", () => ({ openURL: jest.fn() }));
 jest.mock("expo-intent-launcher", () => ({
-  ...jest.requireActual("expo-intent-launcher"),
+  ActivityAction: { ZEN_MODE_SETTINGS: "android.settings.ZEN_MODE_SETTINGS" },
   startActivityAsync: jest.fn(),
 }));
 

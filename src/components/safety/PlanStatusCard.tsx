@@ -76,7 +76,9 @@ function AlertStatus({ plan, delivery }: { plan: SafetyPlanDetail; delivery: Ale
 function QueuedCheckIn({ plan }: { plan: SafetyPlanDetail }) {
   const { t } = useTranslation();
   const { contactName, contactPhone, state } = plan;
-  const message = t(state === "armed" ? "safety.timer.queued" : "safety.alert.queued", { contactName });
+  const message = t(state === "armed" ? "safety.timer.queued" : "safety.alert.queued", {
+    contactName,
+  });
   return (
     <>
       <Callout tone="warning" icon="clock" message={message} />

@@ -6,8 +6,7 @@ export const safety = {
   timeOnDay: "{{time}} on {{day}}",
   intro: {
     title: "Meeting someone new?",
-    message:
-      "Tell a friend who, where and when. If you don’t check in, we text them.",
+    message: "Tell a friend who, where and when. If you don’t check in, we text them.",
     create: "Make a plan",
     restricted: "You can’t make a new plan while your account is restricted.",
     loadFailed: "We couldn’t check whether you have a plan running.",
@@ -117,7 +116,8 @@ export const safety = {
     settingsHint: "It works offline. Nobody is really called, and the line is silent.",
     rehearse: "Rehearse in 10 seconds",
     scheduled: "{{callerName}} rings in",
-    soundHint: "Silent mode, Do Not Disturb or a low volume can stop the ring. You can lock your phone now.",
+    soundHint:
+      "Silent mode, Do Not Disturb or a low volume can stop the ring. You can lock your phone now.",
     cancel: "Cancel call",
     incoming: "Incoming call",
     announcement: "Incoming call from {{callerName}}",
