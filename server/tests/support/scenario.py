@@ -52,7 +52,6 @@ async def add_gatherings(harness, subject, friend, bystanders):
     await subject.post(f"/gatherings/{hosted_id}/announcements", json=announcement, headers=create_idempotency_header())
 
     visited_id = await create_gathering(friend, startDate="2027-03-02")
-    await friend.put(f"/gatherings/{visited_id}/invitees/{subject.id}")
     await create_request(friend, subject, visited_id)
 
     full_id = await create_gathering(friend, startDate="2027-03-03", capacity=2)
@@ -100,18 +99,22 @@ async def add_moderation(harness, subject, reporter, offender):
     await create_report(harness, subject, offender.id)
     await create_block(subject, offender.id)
     report = await create_report(harness, reporter, subject.id)
-    await (await create_moderator(harness)).resolve_report(report, "warn", note="Be kind.")
+    await (await create_moderator(harness)).resolve_report(report, "warn", message="Be kind.")
 
 
 async def create_scenario(harness):
     subject = await harness.create_member(MARKER, PHONE, bio=f"{MARKER} bio", birthDate=BIRTH_DATE)
     friend = await harness.create_member("friend")
     bystanders = [await harness.create_member(alias) for alias in ("first", "second")]
+    # Before the connection exists, because selecting a connection stores nothing.
+    gathering_ids = await add_gatherings(harness, subject, friend, bystanders)
     connection_id = await harness.create_connection(subject, friend)
+    private_id = await create_gathering(friend, startDate="2027-03-04", visibility="invite")
+    await friend.put(f"/gatherings/{private_id}/invitees/{subject.id}")
     ids = {
         "user_id": [subject.id],
         "connection_id": [connection_id],
-        **await add_gatherings(harness, subject, friend, bystanders),
+        **gathering_ids,
         **await add_calls(harness, subject, friend, connection_id),
         **await add_listings(subject, friend),
         **await add_closed_safety_plan(subject),
