@@ -11,6 +11,8 @@ export default defineConfig({
   use: { launchOptions: chromiumOptions, actionTimeout: 30_000 },
   projects: [
     { name: "journeys", testDir: "e2e/journeys" },
+    // Visits the same states as "screenshots", and audits each one instead of saving it.
+    { name: "@accessibility", testDir: "e2e/screenshots", timeout: 300_000 },
     { name: "screenshots", testDir: "e2e/screenshots", timeout: 300_000 },
   ],
 });

@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { getAdapters } from "@/adapters/adapters";
+import { ErrorBoundary } from "@/components/shell/ErrorBoundary";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { persistOptions, queryClient } from "@/services/queryClient";
@@ -42,7 +43,9 @@ export function App() {
       <KeyboardProvider>
         <StatusBar style="auto" />
         <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-          <RestoredApp />
+          <ErrorBoundary>
+            <RestoredApp />
+          </ErrorBoundary>
         </PersistQueryClientProvider>
         <ToastHost />
       </KeyboardProvider>

@@ -1,7 +1,10 @@
 import { getText, openTab, pressButton, signInWithCode } from "../support/actions";
 import { expect, test } from "../support/fixtures";
 
-test("a member exports their data, deletes the account, then keeps it", async ({ api, openApp }) => {
+test("a member exports their data, deletes the account, then keeps it", async ({
+  api,
+  openApp,
+}) => {
   const page = await openApp("wren");
   await openTab(page, "you");
   await pressButton(page, "Settings");

@@ -1,4 +1,5 @@
-import type { Page } from "@playwright/test";
+import AxeBuilder from "@axe-core/playwright";
+import { expect, type Page, test } from "@playwright/test";
 
 const VARIANTS = [
   { colorScheme: "dark", width: 320, height: 568 },
@@ -14,8 +15,7 @@ function waitForLayout(page: Page) {
   });
 }
 
-/** Saves the current state as `screenshots/<theme>-<width>/<name>.png`, in each theme and size. */
-export async function capture(page: Page, name: string) {
+async function saveScreenshots(page: Page, name: string) {
   for (const { colorScheme, width, height } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
@@ -25,4 +25,26 @@ export async function capture(page: Page, name: string) {
       style: ".dev-toggle { display: none }",
     });
   }
+}
+
+async function auditAccessibility(page: Page, name: string) {
+  await waitForLayout(page);
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .exclude(".dev-toggle")
+    .options({ resultTypes: ["violations"] })
+    .analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+  expect.soft(findings, name).toEqual([]);
+}
+
+/**
+ * Saves the current state as `screenshots/<theme>-<width>/<name>.png`, in each theme and size.
+ * In the accessibility project it runs axe on that state instead.
+ */
+export function capture(page: Page, name: string) {
+  const isAudit = test.info().project.name === "@accessibility";
+  return isAudit ? auditAccessibility(page, name) : saveScreenshots(page, name);
 }

@@ -118,7 +118,9 @@ async def test_suspended_member_stays_out_after_the_purge(harness, wren):
     await harness.advance_clock(days=14)
     code = await request_web_code(harness, wren.identifier)
 
-    response = await harness.anonymous.post("/auth/verify", json={"identifier": wren.identifier, "code": code})
+    response = await harness.anonymous.post(
+        "/auth/verify", json={"identifier": wren.identifier, "code": code}
+    )
 
     assert get_error(response) == (403, "identifier_banned")
 
@@ -126,7 +128,9 @@ async def test_suspended_member_stays_out_after_the_purge(harness, wren):
 async def test_web_page_deletes_the_account_with_a_code(harness, wren):
     code = await request_web_code(harness, " Wren@Example.com")
 
-    await harness.anonymous.post("/delete-account", data={"identifier": wren.identifier, "code": code})
+    await harness.anonymous.post(
+        "/delete-account", data={"identifier": wren.identifier, "code": code}
+    )
 
     [user] = await harness.list_rows(User)
     assert user.status == "deletionPending"
@@ -135,7 +139,9 @@ async def test_web_page_deletes_the_account_with_a_code(harness, wren):
 async def test_web_page_keeps_the_account_after_a_wrong_code(harness, wren):
     await request_web_code(harness, wren.identifier)
 
-    response = await harness.anonymous.post("/delete-account", data={"identifier": wren.identifier, "code": "0"})
+    response = await harness.anonymous.post(
+        "/delete-account", data={"identifier": wren.identifier, "code": "0"}
+    )
 
     assert "That code isn’t right" in response.text
     assert (await get_profile(wren))["status"] == "active"

@@ -12,7 +12,13 @@ from tests.support.safety import CONTACT_PHONE
 from tests.support.scenario import ADDRESS, BIRTH_DATE, MARKER, PHONE, PIN
 
 # These hold only keyed hashes, or data about staff.
-IMPERSONAL_TABLES = {"identifier_bans", "rate_limit_hits", "sign_in_challenges", "staff_members", "staff_sessions"}
+IMPERSONAL_TABLES = {
+    "identifier_bans",
+    "rate_limit_hits",
+    "sign_in_challenges",
+    "staff_members",
+    "staff_sessions",
+}
 
 
 @pytest.fixture
@@ -51,7 +57,9 @@ async def test_export_has_rows_from_every_personal_table(archive):
 async def test_export_holds_the_members_private_details(archive):
     text = json.dumps(read_sections(archive))
 
-    assert [value for value in (PHONE, BIRTH_DATE, ADDRESS, CONTACT_PHONE) if value not in text] == []
+    assert [
+        value for value in (PHONE, BIRTH_DATE, ADDRESS, CONTACT_PHONE) if value not in text
+    ] == []
 
 
 async def test_export_holds_the_members_photo_and_both_voicemails(archive):

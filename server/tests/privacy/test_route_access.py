@@ -40,7 +40,9 @@ def read_text(response):
     if response.headers.get("content-type") != "application/zip":
         return response.text
     archive = ZipFile(BytesIO(response.content))
-    return "".join(archive.read(name).decode() for name in archive.namelist() if name.endswith(".json"))
+    return "".join(
+        archive.read(name).decode() for name in archive.namelist() if name.endswith(".json")
+    )
 
 
 async def find_in_reads(viewer, ids, values):
@@ -104,9 +106,19 @@ async def test_visible_member_appears_across_the_product(scenario):
     operations = await find_in_reads(scenario.friend, scenario.ids, [MARKER])
 
     assert operations >= {
-        "GET /feed", "GET /agenda", "GET /listings", "GET /listing-responses", "GET /signals", "GET /connections", "GET /missed-calls",
-        "GET /appointments", "GET /notifications", "GET /albums/{gathering_id}/photos", "GET /gatherings/{gathering_id}/guests",
-        "GET /gatherings/{gathering_id}/announcements", "GET /gatherings/{gathering_id}/selections",
+        "GET /feed",
+        "GET /agenda",
+        "GET /listings",
+        "GET /listing-responses",
+        "GET /signals",
+        "GET /connections",
+        "GET /missed-calls",
+        "GET /appointments",
+        "GET /notifications",
+        "GET /albums/{gathering_id}/photos",
+        "GET /gatherings/{gathering_id}/guests",
+        "GET /gatherings/{gathering_id}/announcements",
+        "GET /gatherings/{gathering_id}/selections",
     }
 
 
@@ -138,7 +150,9 @@ async def delete_subject(harness, scenario):
         (delete_subject, {"GET /me/export", "GET /notifications"}),
     ],
 )
-async def test_hidden_member_is_absent_from_every_route(harness, scenario, hide_subject, expected_operations):
+async def test_hidden_member_is_absent_from_every_route(
+    harness, scenario, hide_subject, expected_operations
+):
     await hide_subject(harness, scenario)
 
     operations = await find_in_reads(scenario.friend, scenario.ids, [MARKER, scenario.subject.id])
@@ -146,17 +160,24 @@ async def test_hidden_member_is_absent_from_every_route(harness, scenario, hide_
     assert operations == expected_operations
 
 
-@pytest.mark.parametrize("hide_subject", [block_friend, block_subject, suspend_subject, delete_subject])
+@pytest.mark.parametrize(
+    "hide_subject", [block_friend, block_subject, suspend_subject, delete_subject]
+)
 async def test_hidden_members_files_are_unreachable(harness, scenario, hide_subject):
     ids = {name: values[0] for name, values in scenario.ids.items()}
     paths = ["/albums/{gathering_id}/photos/{photo_id}/image", "/voicemails/{voicemail_id}/audio"]
 
     await hide_subject(harness, scenario)
 
-    assert [(await scenario.friend.get(path.format(**ids))).status_code for path in paths] == [404, 404]
+    assert [(await scenario.friend.get(path.format(**ids))).status_code for path in paths] == [
+        404,
+        404,
+    ]
 
 
-@pytest.mark.parametrize("hide_subject", [block_friend, block_subject, suspend_subject, delete_subject])
+@pytest.mark.parametrize(
+    "hide_subject", [block_friend, block_subject, suspend_subject, delete_subject]
+)
 async def test_hidden_member_causes_no_event(harness, scenario, hide_subject):
     await hide_subject(harness, scenario)
     await list_nearby_signals(scenario.friend)
@@ -182,4 +203,6 @@ async def test_server_logs_hold_nothing_private(harness, scenario, caplog):
     # httpx is the test's own client.
     log = "\n".join(record.getMessage() for record in caplog.records if record.name != "httpx")
     assert "was not delivered" in log
-    assert [value for value in [*PRIVATE_VALUES, MARKER, scenario.subject.token] if value in log] == []
+    assert [
+        value for value in [*PRIVATE_VALUES, MARKER, scenario.subject.token] if value in log
+    ] == []

@@ -27,7 +27,9 @@ BODIES = {
     "PUT /gatherings/{gathering_id}/invite": {"json": RULES_ACCEPTANCE},
     "PUT /gatherings/{gathering_id}/rules-acceptance": {"json": RULES_ACCEPTANCE},
     "POST /gatherings/{gathering_id}/announcements": {"json": {"body": "Hello"}},
-    "POST /gatherings/{gathering_id}/duplicate": {"json": {"gathering": {**GATHERING, "startDate": "2027-04-01"}, "invitesPastGuests": True}},
+    "POST /gatherings/{gathering_id}/duplicate": {
+        "json": {"gathering": {**GATHERING, "startDate": "2027-04-01"}, "invitesPastGuests": True}
+    },
     "POST /albums/{gathering_id}/photos": {"files": {"file": ("photo.jpg", create_image())}},
     "PUT /listings/{listing_id}": {"json": LISTING},
     "PUT /listings/{listing_id}/response": {"json": {"text": "Hello"}},

@@ -5,9 +5,19 @@ Every text that the subject writes contains MARKER, so that it can be found wher
 
 from dataclasses import dataclass
 
-from tests.support.albums import add_opt_in, create_attended_gathering, select_attendee, upload_photo
+from tests.support.albums import (
+    add_opt_in,
+    create_attended_gathering,
+    select_attendee,
+    upload_photo,
+)
 from tests.support.appointments import create_appointment
-from tests.support.gatherings import create_gathering, create_idempotency_header, create_request, seat_guest
+from tests.support.gatherings import (
+    create_gathering,
+    create_idempotency_header,
+    create_request,
+    seat_guest,
+)
 from tests.support.harness import ApiClient
 from tests.support.listings import create_listing, create_response
 from tests.support.moderation import create_block, create_moderator, create_report
@@ -49,7 +59,11 @@ async def add_gatherings(harness, subject, friend, bystanders):
     hosted_id = await create_gathering(subject, startDate="2027-03-01", **GATHERING_TEXT)
     invite_path = await seat_guest(subject, friend, hosted_id)
     announcement = {"body": f"{MARKER} news"}
-    await subject.post(f"/gatherings/{hosted_id}/announcements", json=announcement, headers=create_idempotency_header())
+    await subject.post(
+        f"/gatherings/{hosted_id}/announcements",
+        json=announcement,
+        headers=create_idempotency_header(),
+    )
 
     visited_id = await create_gathering(friend, startDate="2027-03-02")
     await create_request(friend, subject, visited_id)
@@ -89,7 +103,9 @@ async def add_listings(subject, friend):
 
 
 async def add_closed_safety_plan(subject):
-    plan = await create_safety_plan(subject, memberName=MARKER, startAt="2027-01-14T17:00:00Z", checkInAt="2027-01-14T18:00:00Z")
+    plan = await create_safety_plan(
+        subject, memberName=MARKER, startAt="2027-01-14T17:00:00Z", checkInAt="2027-01-14T18:00:00Z"
+    )
     await post_plan_action(subject, plan, "alert")
     await post_plan_action(subject, plan, "check-in")
     return {"plan_id": [plan["id"]]}

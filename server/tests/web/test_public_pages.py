@@ -1,7 +1,9 @@
 import pytest
 
 
-@pytest.mark.parametrize("path", ["/terms", "/privacy", "/child-safety", "/support", "/delete-account"])
+@pytest.mark.parametrize(
+    "path", ["/terms", "/privacy", "/child-safety", "/support", "/delete-account"]
+)
 async def test_public_page_names_the_operator(harness, path):
     response = await harness.anonymous.get(path)
 

@@ -15,5 +15,13 @@ export function createCrashReporter(hasFirebase: boolean): CrashReporter {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- importing it throws in a build that does not link Firebase
   const firebase: typeof Crashlytics = require("@react-native-firebase/crashlytics");
   const crashlytics = firebase.getCrashlytics();
+  // Crashlytics has now installed its handler for uncaught errors, which would send the message.
+  const reportUncaughtError = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((thrown: unknown, isFatal) =>
+    reportUncaughtError(
+      thrown instanceof Error ? removeMessage(thrown) : new Error(typeof thrown),
+      isFatal,
+    ),
+  );
   return { recordError: (error) => firebase.recordError(crashlytics, removeMessage(error)) };
 }

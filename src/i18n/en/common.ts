@@ -35,6 +35,10 @@ export const common = {
     title: "No longer available",
     message: "It may have been removed, or it isn’t open to you.",
   },
+  crash: {
+    title: "The light went out",
+    message: "Something went wrong on this screen. A safety timer keeps running on our server.",
+  },
   discard: {
     title: "Leave without saving?",
     message: "What you typed will be lost.",

@@ -1,0 +1,69 @@
+/** The loading, error and offline states of each list, with nothing cached. */
+import type { Page, Route } from "@playwright/test";
+
+import { getText, openTab, pressButton } from "../support/actions";
+import { capture } from "../support/capture";
+import { test } from "../support/fixtures";
+
+const STATES = {
+  loading: { answer: () => {}, locate: (page: Page) => page.getByRole("progressbar").first() },
+  error: {
+    answer: (route: Route) =>
+      route.fulfill({ status: 500, headers: { "Access-Control-Allow-Origin": "*" } }),
+    locate: (page: Page) => getText(page, "That didn’t load"),
+  },
+  offline: {
+    answer: (route: Route) => route.abort(),
+    locate: (page: Page) => getText(page, "You’re offline"),
+  },
+};
+
+const TABS = {
+  feed: "gatherings",
+  listings: "personals",
+  agenda: "plans",
+  connections: "people",
+  responses: "replies",
+  voicemail: "answering machine",
+};
+const PROFILE_LINKS = { inbox: /^Notices/, "my-listings": "My listings" };
+
+for (const [state, { answer, locate }] of Object.entries(STATES)) {
+  test(`lists in the ${state} state`, async ({ api, openApp }) => {
+    const page = await openApp();
+    const isAccountRequest = (url: URL) => ["/me", "/localities/nearest"].includes(url.pathname);
+    await page.route((url) => url.origin === api.url && !isAccountRequest(url), answer);
+    const { token } = await api.signIn("wren");
+    await page.evaluate((token) => sessionStorage.setItem("session-token", token), token);
+    await page.reload();
+
+    for (const [name, tab] of Object.entries(TABS)) {
+      await openTab(page, tab);
+      await locate(page).waitFor();
+      await capture(page, `${name}-${state}`);
+    }
+    await openTab(page, "you");
+    for (const [name, link] of Object.entries(PROFILE_LINKS)) {
+      await pressButton(page, link);
+      await locate(page).waitFor();
+      await capture(page, `${name}-${state}`);
+      await pressButton(page, "Back");
+    }
+  });
+}
+
+test("the saved paper, and choosing an area", async ({ openApp }) => {
+  const page = await openApp("wren", { locationPermission: "undetermined" });
+  await getText(page, "Where shall we look?").waitFor();
+  await capture(page, "area-prompt");
+  await pressButton(page, "Use my location");
+  await pressButton(page, /^Change area/);
+  await page.getByLabel("City or neighbourhood").fill("Portland");
+  await getText(page, "Oregon").waitFor();
+  await capture(page, "area");
+  await pressButton(page, "Back");
+  await getText(page, "Long-table soup night").waitFor();
+  await page.context().setOffline(true);
+  await getText(page, /^Offline$/).waitFor();
+  await capture(page, "feed-saved");
+});

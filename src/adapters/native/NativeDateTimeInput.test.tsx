@@ -1,0 +1,35 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+import { pressButton, renderScreen } from "@/testing/renderScreen";
+
+import { NativeDateTimeInput } from "./NativeDateTimeInput";
+
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+async function pickDate(date: Date) {
+  if (Platform.OS === "android") {
+    jest.mocked(DateTimePickerAndroid.open).mock.calls[0][0].onValueChange({}, date);
+    return;
+  }
+  fireEvent(screen.UNSAFE_getByType(DateTimePicker), "valueChange", {}, date);
+  await pressButton("Done");
+}
+
+test.each([
+  ["date", "2027-07-10"],
+  ["time", "19:05"],
+] as const)("a picked %s is reported as wall-clock text", async (mode, expected) => {
+  const onChange = jest.fn();
+  renderScreen(() => <NativeDateTimeInput mode={mode} label="When" value="" onChange={onChange} />);
+  await pressButton("When, Choose");
+
+  await pickDate(new Date(2027, 6, 10, 19, 5));
+
+  expect(onChange).toHaveBeenCalledWith(expected);
+});
