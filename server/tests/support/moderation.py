@@ -2,9 +2,35 @@ import re
 
 from porchlight.moderation.models import Report
 from porchlight.moderation.staff import grant_access
-from tests.support.gatherings import create_idempotency_header
+from porchlight.relationships.schemas import TargetType
+from tests.support.albums import create_attended_gathering, upload_photo
+from tests.support.gatherings import create_gathering, create_idempotency_header
+from tests.support.listings import create_listing, create_response
+from tests.support.signals import start_signal
+from tests.support.voicemails import create_voicemail
 
 CSRF_FIELD = re.compile(r'name="csrf_token" value="(\w+)"')
+TARGET_TYPES = [target_type.value for target_type in TargetType]
+
+
+async def create_target(harness, target_type, *, owner, viewer):
+    """Return the id of something by `owner` that `viewer` can see."""
+    match target_type:
+        case "user":
+            return owner.id
+        case "signal":
+            return await start_signal(owner)
+        case "listing":
+            return await create_listing(owner)
+        case "listingResponse":
+            return await create_response(viewer, owner, await create_listing(viewer))
+        case "gathering":
+            return await create_gathering(owner)
+        case "photo":
+            gathering_id = await create_attended_gathering(viewer, owner)
+            return (await upload_photo(owner, gathering_id))["id"]
+        case "voicemail":
+            return await create_voicemail(harness, owner, viewer)
 
 
 async def post_block(member, target_id, target_type="user"):

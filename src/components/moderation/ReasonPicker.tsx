@@ -6,10 +6,13 @@ import { StyleSheet } from "react-native-unistyles";
 import { type ReportReason, reportReasonValues } from "@/services/generated/api";
 import { radius, sizes, spacing } from "@/theme/tokens";
 
+import { Callout } from "../ui/Callout";
 import { Card, Divider } from "../ui/Card";
 import { SpringPressable } from "../ui/SpringPressable";
 import { Column } from "../ui/Stack";
 import { Text } from "../ui/Text";
+
+const URGENT_REASONS: ReportReason[] = ["threat", "childSafety"];
 
 interface ReasonPickerProps {
   value: ReportReason | undefined;
@@ -40,6 +43,11 @@ export function ReasonPicker({ value, onChange }: ReasonPickerProps) {
                 </Text>
               </Column>
             </SpringPressable>
+            {reason === value && URGENT_REASONS.includes(reason) && (
+              <View style={styles.advice}>
+                <Callout tone="danger" icon="phone" message={t("moderation.report.emergency")} />
+              </View>
+            )}
           </Fragment>
         ))}
       </View>
@@ -56,6 +64,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  advice: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   indicator: (isSelected: boolean) => ({
     width: 22,
     height: 22,

@@ -7,21 +7,18 @@ import type { ReportSubject } from "@/hooks/moderation/useReportMenu";
 import { useSendReport } from "@/hooks/moderation/useSendReport";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
-import { type ReportReason, reportReasonValues } from "@/services/generated/api";
+import { reportReasonValues } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
 import { useIsOffline } from "@/stores/connectivity.store";
 import { createTextSchema } from "@/utils/validation";
 
 import { ReasonPicker } from "./ReasonPicker";
 import { Button } from "../ui/Button";
-import { Callout } from "../ui/Callout";
 import { Checkbox } from "../ui/Checkbox";
 import { FormError, FormTextField } from "../ui/FormFields";
 import { ScrollBody } from "../ui/ScrollBody";
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
-
-const URGENT_REASONS: ReportReason[] = ["threat", "childSafety"];
 
 const formSchema = z.object({
   reason: z.enum(reportReasonValues),
@@ -82,9 +79,6 @@ export function ReportForm({ subject, canBlock, onSent }: ReportFormProps) {
       <Section title={t("moderation.report.reason")}>
         <ReasonPicker value={reason.value} onChange={reason.onChange} />
       </Section>
-      {URGENT_REASONS.includes(reason.value) && (
-        <Callout tone="danger" icon="phone" message={t("moderation.report.emergency")} />
-      )}
       <FormTextField
         control={control}
         name="details"

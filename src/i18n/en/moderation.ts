@@ -35,7 +35,7 @@ export const moderation = {
       voicemail: "Report {{alias}}’s message",
     },
     intro:
-      "A moderator will see a copy of what you’re reporting. {{alias}} won’t learn who sent it.",
+      "A moderator will see a copy of what you’re reporting. We won’t tell {{alias}} who sent it.",
     reason: "What’s wrong?",
     reasons: {
       threat: { label: "Threats or danger", hint: "Violence, stalking or self-harm" },

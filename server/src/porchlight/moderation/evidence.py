@@ -4,18 +4,20 @@ import asyncio
 from pathlib import PurePosixPath
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, func, select
+from sqlalchemy import Select, SQLColumnExpression, func, or_, select
 
 from porchlight.albums.models import AlbumPhoto
+from porchlight.appointments.models import Appointment
+from porchlight.connections.models import Connection
 from porchlight.core.context import Context
 from porchlight.core.errors import NotFoundError
-from porchlight.gatherings.models import Gathering, Invite
+from porchlight.gatherings.models import SEATED_STATES, Announcement, Gathering, Invite
 from porchlight.listings.models import Listing, ListingResponse
 from porchlight.relationships.schemas import TargetReference, TargetType
 from porchlight.users.models import User
 from porchlight.voicemails.models import Voicemail
 
-MAX_REQUEST_NOTE_COUNT = 5
+MAX_MESSAGE_COUNT = 5
 
 
 def join_paragraphs(*parts: SQLColumnExpression[str]) -> SQLColumnExpression[str]:
@@ -51,21 +53,57 @@ def select_request_notes(guest_id: UUID, host_id: UUID) -> Select[str]:
         .join(Gathering, Gathering.id == Invite.gathering_id)
         .where(Invite.user_id == guest_id, Gathering.host_id == host_id, Invite.note != "")
         .order_by(Invite.requested_at.desc())
-        .limit(MAX_REQUEST_NOTE_COUNT)
     )
 
 
+def select_appointment_notes(proposer_id: UUID, recipient_id: UUID) -> Select[str]:
+    return (
+        select(Appointment.note)
+        .join(Connection, Connection.id == Appointment.connection_id)
+        .where(
+            Appointment.proposer_id == proposer_id,
+            or_(Connection.user_a_id == recipient_id, Connection.user_b_id == recipient_id),
+            Appointment.note != "",
+        )
+        .order_by(Appointment.created_at.desc())
+    )
+
+
+def select_announcements(gathering_id: UUID, guest_id: UUID) -> Select[str]:
+    return (
+        select(Announcement.body)
+        .join(Invite, Invite.gathering_id == Announcement.gathering_id)
+        .where(
+            Announcement.gathering_id == gathering_id,
+            Invite.user_id == guest_id,
+            Invite.state.in_(SEATED_STATES),
+        )
+        .order_by(Announcement.created_at.desc())
+    )
+
+
+def select_received_messages(target: TargetReference, reporter_id: UUID) -> dict[str, Select[str]]:
+    """Select, by label, text sent to the reporter that is not a target type of its own."""
+    if target.target_type == TargetType.USER:
+        return {
+            "Note on an invite request": select_request_notes(target.target_id, reporter_id),
+            "Note on a call or meeting": select_appointment_notes(target.target_id, reporter_id),
+        }
+    if target.target_type == TargetType.GATHERING:
+        return {"Announcement": select_announcements(target.target_id, reporter_id)}
+    return {}
+
+
 async def capture_text(context: Context, target: TargetReference, reporter_id: UUID) -> str:
-    """A member's text includes the notes on their requests to the reporter's gatherings."""
     if target.target_type not in TEXT_SOURCES:
         return ""
     id_column, text = TEXT_SOURCES[target.target_type]
     paragraphs = list(
         await context.session.scalars(select(text).where(id_column == target.target_id))
     )
-    if target.target_type == TargetType.USER:
-        notes = await context.session.scalars(select_request_notes(target.target_id, reporter_id))
-        paragraphs += [f"Note on an invite request: {note}" for note in notes]
+    for label, statement in select_received_messages(target, reporter_id).items():
+        messages = await context.session.scalars(statement.limit(MAX_MESSAGE_COUNT))
+        paragraphs += [f"{label}: {message}" for message in messages]
     return "\n\n".join(paragraphs)
 
 

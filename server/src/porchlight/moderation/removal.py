@@ -7,7 +7,7 @@ from sqlalchemy import delete, update
 
 from porchlight.albums.service import remove_photo
 from porchlight.core.context import Context
-from porchlight.gatherings.models import Gathering
+from porchlight.gatherings.models import Announcement, Gathering
 from porchlight.gatherings.service import cancel_gathering
 from porchlight.listings.models import ListingResponse
 from porchlight.listings.service import remove_listing
@@ -37,8 +37,12 @@ async def remove_gathering(context: Context, gathering_id: UUID) -> None:
         await cancel_gathering(context, gathering)
     gathering.title = REMOVED_TITLE
     gathering.description = ""
+    gathering.arrival_instructions = ""
     gathering.rules = [REPLACEMENT_RULE]
     gathering.neighbourhood = get_locality(gathering.locality_id).name
+    await context.session.execute(
+        delete(Announcement).where(Announcement.gathering_id == gathering_id)
+    )
 
 
 CONTENT_REMOVERS: dict[TargetType, Callable[[Context, UUID], Awaitable[None]]] = {

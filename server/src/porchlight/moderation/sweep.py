@@ -4,12 +4,12 @@ Each run reads all public text, so it finds edits and newly added terms alike.
 """
 
 import unicodedata
-from collections.abc import Sequence
+from collections.abc import AsyncIterator, Sequence
 from typing import Any
 from uuid import UUID
 
 import regex
-from sqlalchemy import Select, SQLColumnExpression, exists, select
+from sqlalchemy import Select, SQLColumnExpression, select
 
 from porchlight.core.context import Context
 from porchlight.gatherings.models import IS_LISTED, Gathering
@@ -46,13 +46,7 @@ def compile_terms(terms: Sequence[str]) -> regex.Pattern[str] | None:
 def select_candidates(
     id_column: SQLColumnExpression[UUID], text: SQLColumnExpression[str]
 ) -> CandidateSelect:
-    """Leave out text that an earlier run has queued, unless it has been edited since."""
-    is_queued = exists().where(
-        Report.target_id == id_column, Report.reason.is_(None), Report.evidence_text == text
-    )
-    return select(id_column, text, User.id, User.alias).where(
-        User.status == UserStatus.ACTIVE, ~is_queued
-    )
+    return select(id_column, text, User.id, User.alias).where(User.status == UserStatus.ACTIVE)
 
 
 def select_public_text(context: Context) -> dict[TargetType, CandidateSelect]:
@@ -67,17 +61,14 @@ def select_public_text(context: Context) -> dict[TargetType, CandidateSelect]:
     }
 
 
-async def sweep_public_text(context: Context) -> None:
-    pattern = compile_terms(context.settings.moderation_terms)
-    if pattern is None:
-        return
-    await context.acquire_lock("moderation_sweep")
+async def find_matches(context: Context, pattern: regex.Pattern[str]) -> AsyncIterator[Report]:
+    """Yield an unsaved report for each public text that matches `pattern`."""
     for target_type, statement in select_public_text(context).items():
         rows = await context.session.stream(statement.execution_options(yield_per=BATCH_SIZE))
-        async for target_id, text, owner_id, alias in rows:
-            if matched_terms := sorted(set(pattern.findall(normalize_text(text)))):
-                context.session.add(
-                    Report(
+        async for batch in rows.partitions():
+            for target_id, text, owner_id, alias in batch:
+                if matched_terms := sorted(set(pattern.findall(normalize_text(text)))):
+                    yield Report(
                         reported_user_id=owner_id,
                         target_type=target_type,
                         target_id=target_id,
@@ -87,4 +78,18 @@ async def sweep_public_text(context: Context) -> None:
                         evidence_text=text,
                         created_at=context.now,
                     )
-                )
+
+
+async def sweep_public_text(context: Context) -> None:
+    """Text that an earlier run queued is queued again only after an edit."""
+    pattern = compile_terms(context.settings.moderation_terms)
+    if pattern is None:
+        return
+    await context.acquire_lock("moderation_sweep")
+    earlier_matches = await context.session.execute(
+        select(Report.target_id, Report.evidence_text).where(Report.reason.is_(None))
+    )
+    queued_texts = {(target_id, text) for target_id, text in earlier_matches}
+    async for report in find_matches(context, pattern):
+        if (report.target_id, report.evidence_text) not in queued_texts:
+            context.session.add(report)

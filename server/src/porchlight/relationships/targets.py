@@ -11,7 +11,7 @@ from sqlalchemy import Select, and_, or_, select
 from porchlight.albums.models import AlbumPhoto
 from porchlight.core.context import Context
 from porchlight.core.errors import NotFoundError
-from porchlight.gatherings.access import is_attendee
+from porchlight.gatherings.access import has_access_grant, is_attendee
 from porchlight.gatherings.models import Gathering, GatheringVisibility, Invite
 from porchlight.listings.models import Listing, ListingResponse
 from porchlight.relationships.errors import OwnTargetError
@@ -39,11 +39,15 @@ def select_owner_id(viewer_id: UUID, target: TargetReference) -> Select[UUID | N
                 .where(ListingResponse.id == target_id, Listing.owner_id == viewer_id)
             )
         case TargetType.GATHERING:
-            is_public = Gathering.visibility == GatheringVisibility.PUBLIC
+            is_reachable = or_(
+                Gathering.visibility == GatheringVisibility.PUBLIC,
+                Invite.id.is_not(None),
+                has_access_grant(Gathering.id, viewer_id),
+            )
             return (
                 select(Gathering.host_id)
                 .outerjoin(Invite, is_own_invite)
-                .where(Gathering.id == target_id, or_(is_public, Invite.id.is_not(None)))
+                .where(Gathering.id == target_id, is_reachable)
             )
         case TargetType.PHOTO:
             return (

@@ -11,6 +11,7 @@ from porchlight.moderation.console.decisions import Decision, Outcome
 from porchlight.moderation.console.errors import MissingRecordError
 from porchlight.moderation.console.pages import render_staff_page
 from porchlight.moderation.console.sessions import CSRF_PROTECTION, CurrentStaff
+from porchlight.moderation.models import Severity
 from porchlight.relationships.schemas import TargetType
 from porchlight.web.templating import PAGE_HEADERS
 
@@ -30,7 +31,9 @@ async def show_report_queue(
 ) -> Response:
     """`outcome` is that of the decision that led here, for a confirmation."""
     queue = await queries.load_page(context, queries.select_queue(), page)
-    return render_staff_page(context, principal, "queue", queue=queue, outcome=outcome)
+    return render_staff_page(
+        context, principal, "queue", queue=queue, outcome=outcome, urgent_severity=Severity.URGENT
+    )
 
 
 @router.get("/reports/{report_id}")
@@ -40,13 +43,17 @@ async def show_report(
     report = await queries.get_report(context, report_id)
     newest = await queries.get_newest_in_group(context, report)
     user_id = newest.reported_user_id
+    history = await queries.load_history(context, user_id) if user_id else None
+    if history:
+        # The page names the reporters.
+        decisions.check_not_own_account(principal.staff, history.member)
     return render_staff_page(
         context,
         principal,
         "report",
         newest=newest,
         group=await queries.load_page(context, queries.select_group(report), page),
-        history=await queries.load_history(context, user_id) if user_id else None,
+        history=history,
         max_message_length=MAX_MESSAGE_LENGTH,
     )
 

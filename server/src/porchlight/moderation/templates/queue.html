@@ -22,6 +22,7 @@
   {% set report = row.Report %}
   {% set path = "/console/reports/" ~ report.id %}
   {% set name = macros.TARGET_LABELS[report.target_type] ~ " · " ~ report.evidence_alias %}
+  {% set excerpt = report.details or report.evidence_text | replace("\n\n", " · ") %}
   <li class="card">
     <div class="summary">
       <div class="inline">
@@ -30,12 +31,17 @@
         <small>{{ macros.render_count(row.report_count, "report") }} · {{ format_age(row.opened_at) }}</small>
       </div>
       <h2><a href="{{ path }}">{{ name }}</a></h2>
-      <p class="excerpt">{{ (report.evidence_text or report.details) | truncate(200) }}</p>
+      <p class="excerpt">{{ excerpt | truncate(200) }}</p>
     </div>
     <form class="inline" method="post" action="{{ path }}/resolve">
       {{ macros.render_csrf_field(csrf_token) }}
       <input type="hidden" name="page" value="{{ queue.number }}" />
+      {# An urgent item cannot be dismissed unread. #}
+      {% if row.severity == urgent_severity %}
+      <a class="button compact neutral" href="{{ path }}" aria-label="Review: {{ name }}">Review</a>
+      {% else %}
       <button class="button compact neutral" name="outcome" value="dismiss" aria-label="Dismiss: {{ name }}">Dismiss</button>
+      {% endif %}
       {% if report.reported_user_id %}
       <a class="button compact secondary" href="{{ path }}#message" aria-label="Warn: {{ name }}">Warn</a>
       <a class="button compact danger" href="{{ path }}#message" aria-label="Suspend: {{ name }}">Suspend</a>
