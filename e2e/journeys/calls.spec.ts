@@ -1,4 +1,11 @@
-import { getButton, getText, openGathering, openTab, pressButton, readDevice } from "../support/actions";
+import {
+  getButton,
+  getText,
+  openGathering,
+  openTab,
+  pressButton,
+  readDevice,
+} from "../support/actions";
 import { dialConnection, getCallTimer, startCall } from "../support/calls";
 import { expect, test } from "../support/fixtures";
 

@@ -4,6 +4,7 @@ const fixedColors = {
   onAccent: "#23201B",
   night: "#12110D",
   nightSurface: "#2E2B24",
+  nightTranslucent: "rgba(245, 239, 226, 0.12)",
   onNight: "#F5EFE2",
   onNightMuted: "#C9C0AC",
   nightDangerContainer: "#3C211A",

@@ -12,7 +12,6 @@ from porchlight.auth import router as auth_router
 from porchlight.calls import availability_router
 from porchlight.calls import handlers as calls_handlers
 from porchlight.calls import jobs as calls_jobs
-from porchlight.calls import router as calls_router
 from porchlight.connections import router as connections_router
 from porchlight.data_export import router as data_export_router
 from porchlight.gatherings import router as gatherings_router
@@ -43,7 +42,6 @@ ROUTERS = [
     appointments_router.router,
     auth_router.router,
     availability_router.router,
-    calls_router.router,
     connections_router.router,
     data_export_router.router,
     gatherings_router.router,

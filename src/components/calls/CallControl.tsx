@@ -19,7 +19,13 @@ interface CallControlProps {
   isOn?: boolean;
 }
 
-export function CallControl({ icon, label, onPress, tone = "night", isOn }: CallControlProps) {
+export function CallControl({
+  icon,
+  label,
+  onPress,
+  tone = "nightTranslucent",
+  isOn,
+}: CallControlProps) {
   const shownTone = isOn ? "nightSelected" : tone;
   return (
     <SpringPressable

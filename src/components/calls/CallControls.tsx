@@ -28,7 +28,7 @@ function IncomingControls() {
       />
       <CallControl
         icon="phone"
-        tone="accent"
+        tone="answer"
         label={t("calls.controls.accept")}
         onPress={() => void acceptCall()}
       />
@@ -86,7 +86,11 @@ function FinishedControls({ call }: { call: Call }) {
           onPress={() => void getAdapters().system.openAppSettings()}
         />
       )}
-      <Button tone="night" label={t("calls.controls.close")} onPress={dismissFinishedCall} />
+      <Button
+        tone="nightTranslucent"
+        label={t("calls.controls.close")}
+        onPress={dismissFinishedCall}
+      />
     </Column>
   );
 }

@@ -23,7 +23,7 @@ const DISMISS_DISTANCE = 100;
 const ROOT_STYLE = { flex: 1, justifyContent: "flex-end" } as const;
 const SHRINK = { flexShrink: 1 };
 
-/** A bottom sheet, open while it is rendered. It hides while a call or another screen covers its own. */
+/** A bottom sheet, open while it is rendered and no other screen, such as a call, covers its own. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();

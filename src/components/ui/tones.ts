@@ -12,6 +12,7 @@ export const tones = {
   plain: { background: "transparent", foreground: "primary" },
   plainMuted: { background: "transparent", foreground: "textMuted" },
   night: { background: "nightSurface", foreground: "onNight" },
+  nightTranslucent: { background: "nightTranslucent", foreground: "onNight" },
   nightDanger: { background: "nightDangerContainer", foreground: "nightDanger" },
   nightPlain: { background: "transparent", foreground: "onNightMuted" },
   nightSelected: { background: "onNight", foreground: "night" },

@@ -28,7 +28,7 @@ export const calls = {
   },
   hints: {
     outgoing: "It rings only while they have Porchlight open. If not, you can leave a message.",
-    ended: "You talked for {{duration}}.",
+    ended: "It lasted {{duration}}.",
     muted: "You’re muted.",
     reconnecting: "The line dropped. We’ll keep trying for 15 seconds.",
     interrupted: "On hold: your phone is using the microphone for something else.",
@@ -39,7 +39,8 @@ export const calls = {
   },
   microphonePrompt: {
     title: "Let {{alias}} hear you",
-    message: "Porchlight uses the microphone only while you talk. Calls are never recorded.",
+    message:
+      "Porchlight uses the microphone only for calls and voice messages. Calls are never recorded.",
     confirm: "Continue",
   },
   activity: {

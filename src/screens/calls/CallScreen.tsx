@@ -63,7 +63,7 @@ export function CallScreen({ navigation }: ScreenProps<"Call">) {
         <Row gap="sm">
           <IconButton
             icon="chevron-down"
-            tone="night"
+            tone="nightTranslucent"
             label={t("calls.minimize")}
             onPress={navigation.goBack}
           />
@@ -75,7 +75,7 @@ export function CallScreen({ navigation }: ScreenProps<"Call">) {
           </Row>
           <IconButton
             icon="shield"
-            tone="night"
+            tone="nightTranslucent"
             label={t("common.safetyKit")}
             onPress={() => navigation.navigate("SafetyKit")}
           />
