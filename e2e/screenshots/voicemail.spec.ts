@@ -10,6 +10,7 @@ test("the answering machine and call times", async ({ openApp }) => {
   await pressButton(page, "Play message from juniper");
   await getText(page, /^0:0\d$/).waitFor();
   await pressButton(page, "Pause message from juniper");
+  await page.mouse.wheel(0, 200);
   await capture(page, "voicemail-playback");
   await page.getByRole("radio", { name: "scheduled" }).click();
   await capture(page, "voicemail-scheduled");

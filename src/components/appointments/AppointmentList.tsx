@@ -5,6 +5,7 @@ import { useServerNow } from "@/hooks/useServerNow";
 import type { AppointmentDetail } from "@/services/generated/api";
 
 import { AppointmentCard } from "./AppointmentCard";
+import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
 import { Button } from "../ui/Button";
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
@@ -37,6 +38,7 @@ export function AppointmentList({ connectionId }: { connectionId?: string }) {
 
   const appointments = query.data.filter((appointment) => isCurrent(appointment, now));
   if (appointments.length === 0) return null;
+  const hasReminders = appointments.some(({ state }) => state === "accepted");
   return (
     <Section title={t("appointments.sectionTitle")}>
       {appointments.map((appointment) => (
@@ -50,6 +52,7 @@ export function AppointmentList({ connectionId }: { connectionId?: string }) {
           onPress={() => void query.fetchNextPage()}
         />
       )}
+      {hasReminders && <NotificationPermissionCard />}
     </Section>
   );
 }

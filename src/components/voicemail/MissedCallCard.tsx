@@ -30,7 +30,7 @@ export function MissedCallCard({ call }: { call: MissedCall }) {
   const deleteCall = useDeleteMissedCall();
   return (
     <Card padding="md">
-      <MemberRow alias={caller.alias} detail={`${t("voicemail.missedCall")} · ${callTime}`}>
+      <MemberRow alias={caller.alias} detail={`${t("voicemail.missedCall")}\n${callTime}`}>
         <Row gap="none">
           <ReportMenuButton
             targetType="user"
