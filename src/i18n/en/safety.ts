@@ -23,7 +23,7 @@ export const safety = {
     offline:
       "You can still check in, or ask for help by text. Adding time and cancelling need a connection.",
     queued:
-      "Your check-in is saved, and goes as soon as you’re connected. Until then {{contactName}} may still be alerted.",
+      "Your check-in is saved. Keep the app open and it goes once you’re connected. Until then {{contactName}} may still be alerted.",
     textContact: "Text {{contactName}} yourself",
     safeMessage: "I’m safe. If Porchlight texts you about my check-in, it’s only my connection.",
   },
@@ -39,8 +39,8 @@ export const safety = {
     tag: "alerted",
     callContact: "Call {{contactName}}",
     helpMessage: "I need your help. My plan: {{description}}, at {{location}}. {{url}}",
-    action: "Alert now",
-    actionLabel: "Alert now: text {{contactName}}",
+    action: "Alert",
+    actionLabel: "Alert {{contactName}} now",
     confirmTitle: "Alert {{contactName}} now?",
     confirmMessage: "We’ll text them your plan and say you’re asking for help.",
     confirm: "Send the alert",

@@ -55,7 +55,7 @@ test("an alert that the gateway refuses is shown", async () => {
 
 test("an alert that cannot reach the server falls back to the SMS composer", async () => {
   renderKit(createSafetyPlan());
-  await pressButton(/^Alert now/);
+  await pressButton("Alert Sam now");
 
   await pressButton("Send the alert");
 
@@ -72,7 +72,7 @@ test("asking for help withdraws a queued check-in", async () => {
   useSafetyStore.setState({ queuedCheckInPlanId: "plan" });
   renderKit(createSafetyPlan());
 
-  await pressButton(/^Alert now/);
+  await pressButton("Alert Sam now");
 
   expect(useSafetyStore.getState().queuedCheckInPlanId).toBeNull();
 });
