@@ -32,6 +32,20 @@ test("a guest uploads photos, and the host deletes one", async ({ openApp }) => 
   await expect(getText(host, "13 photos")).toBeVisible();
 });
 
+test("the viewer moves by swipe and by button", async ({ openApp }) => {
+  const page = await openApp("wren");
+  const getPhoto = (name: string) => page.getByRole("img", { name });
+  await openPastAlbum(page, "Harvest supper");
+  await pressButton(page, "Photo 8, by marigold");
+
+  await getPhoto("Photo 8, by marigold").hover();
+  await page.mouse.wheel(-390, 0);
+  await expect(getText(page, "7 of 12")).toBeVisible();
+  await pressButton(page, "Previous photo");
+
+  await expect(getPhoto("Photo 6, by noor")).toBeInViewport({ ratio: 0.9 });
+});
+
 test("two attendees who pick each other are connected", async ({ openApp }) => {
   const wren = await openApp("wren");
   await openAttendeeSelection(wren, "Harvest supper");

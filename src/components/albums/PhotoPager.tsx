@@ -65,7 +65,7 @@ function PageList({
       })}
       initialScrollIndex={initialIndex}
       initialNumToRender={1}
-      windowSize={3}
+      windowSize={5}
       onScroll={reportSettledPage}
       onMomentumScrollEnd={reportSettledPage}
     />

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Image } from "expo-image";
 
 import { getAdapters } from "@/adapters/adapters";
@@ -31,6 +31,12 @@ function deferEncoding() {
   let resolveEncoding = (_uri: string) => {};
   jest.mocked(encodePhoto).mockReturnValue(new Promise((resolve) => (resolveEncoding = resolve)));
   return () => act(async () => resolveEncoding("file:///a.jpg"));
+}
+
+/** The upload changes the store after the press has resolved, so it needs `act` of its own. */
+async function pressAndFlush(name: string) {
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }
 
 beforeEach(() => {
@@ -87,17 +93,19 @@ test("each picked photo is uploaded", async () => {
   fakeServer.reply(UPLOAD_ROUTE, createPhoto("new"));
   renderAlbum();
 
-  await pressButton("Add photos");
+  await pressAndFlush("Add photos");
 
-  await waitFor(() => expect(fakeServer.listRequests(UPLOAD_ROUTE)).toHaveLength(2));
-  await screen.findByRole("button", { name: "Add photos" });
+  await waitFor(() => {
+    expect(fakeServer.listRequests(UPLOAD_ROUTE)).toHaveLength(2);
+    expect(screen.queryByText(/^Uploading/)).toBeNull();
+  });
 });
 
 test("the temporary files of a finished upload are deleted", async () => {
   fakeServer.reply(UPLOAD_ROUTE, createPhoto("new"));
   renderAlbum();
 
-  await pressButton("Add photos");
+  await pressAndFlush("Add photos");
 
   const { removeTemporaryFile } = getAdapters().files;
   await waitFor(() => expect(removeTemporaryFile).toHaveBeenCalledWith("file:///a.heic"));
@@ -107,7 +115,7 @@ test("the temporary files of a finished upload are deleted", async () => {
 test("an upload fails after three retries", async () => {
   renderAlbum();
 
-  await pressButton("Add photos");
+  await pressAndFlush("Add photos");
 
   expect(await screen.findByText("Couldn't upload")).toBeOnTheScreen();
   expect(fakeServer.listRequests(UPLOAD_ROUTE)).toHaveLength(4);
@@ -115,11 +123,11 @@ test("an upload fails after three retries", async () => {
 
 test("a failed upload can be sent again", async () => {
   renderAlbum();
-  await pressButton("Add photos");
+  await pressAndFlush("Add photos");
   await screen.findByText("Couldn't upload");
   fakeServer.reply(UPLOAD_ROUTE, createPhoto("new"));
 
-  await pressButton("Try again");
+  await pressAndFlush("Try again");
 
   await screen.findByRole("button", { name: "Add photos" });
   expect(screen.queryByText("Couldn't upload")).toBeNull();
@@ -129,7 +137,7 @@ test("a refused photo shows the reason and is not retried", async () => {
   fakeServer.refuse(UPLOAD_ROUTE, { code: "photo_pixel_limit" });
   renderAlbum();
 
-  await pressButton("Add photos");
+  await pressAndFlush("Add photos");
 
   expect(await screen.findByText(/larger than 50 megapixels/)).toBeOnTheScreen();
   expect(fakeServer.listRequests(UPLOAD_ROUTE)).toHaveLength(1);
@@ -138,7 +146,7 @@ test("a refused photo shows the reason and is not retried", async () => {
 test("a stopped upload is not sent", async () => {
   const finishEncoding = deferEncoding();
   renderAlbum();
-  await pressButton("Add photos");
+  await pressAndFlush("Add photos");
 
   await pressButton("Stop uploading");
   await finishEncoding();
@@ -149,7 +157,7 @@ test("a stopped upload is not sent", async () => {
 test("signing out discards waiting uploads", async () => {
   const finishEncoding = deferEncoding();
   renderAlbum();
-  await pressButton("Add photos");
+  await pressAndFlush("Add photos");
   await screen.findByText("Uploading 1 photo");
 
   await act(() => endSession(null));
