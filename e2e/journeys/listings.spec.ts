@@ -1,4 +1,11 @@
-import { fillField, getButton, getText, openTab, pressButton, readDevice } from "../support/actions";
+import {
+  fillField,
+  getButton,
+  getText,
+  openTab,
+  pressButton,
+  readDevice,
+} from "../support/actions";
 import { expect, test } from "../support/fixtures";
 
 test("an accepted response to a new listing connects two members", async ({ openApp }) => {

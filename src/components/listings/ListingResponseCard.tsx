@@ -6,7 +6,7 @@ import type { ReceivedListingResponse } from "@/services/generated/api";
 import { showDialog } from "@/stores/dialog.store";
 import { showToast } from "@/stores/toast.store";
 
-import { AgeLabel } from "./ListingOverline";
+import { AgeLabel } from "./AgeLabel";
 import { ReportMenuButton } from "../moderation/ReportMenuButton";
 import { Button } from "../ui/Button";
 import { Card, Divider } from "../ui/Card";

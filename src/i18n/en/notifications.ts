@@ -5,7 +5,7 @@ export const notifications = {
   retention: "Notices are kept for 30 days.",
   empty: {
     title: "All quiet",
-    message: "Replies, seats and changes of plan land here. Nothing else does.",
+    message: "Replies, seats and changes of plan will land here.",
     action: "Read the paper",
   },
   permission: {

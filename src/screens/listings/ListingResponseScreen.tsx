@@ -45,12 +45,6 @@ function ResponseForm({ listing }: { listing: PublicListing }) {
 
   return (
     <ScrollBody footer={footer}>
-      <Card>
-        <Text variant="heading">{listing.headline}</Text>
-        <Text variant="prose" color="textMuted">
-          {listing.body}
-        </Text>
-      </Card>
       <FormTextField
         control={form.control}
         name="text"
@@ -62,6 +56,12 @@ function ResponseForm({ listing }: { listing: PublicListing }) {
         multiline
         autoFocus
       />
+      <Card>
+        <Text variant="heading">{listing.headline}</Text>
+        <Text variant="prose" color="textMuted">
+          {listing.body}
+        </Text>
+      </Card>
     </ScrollBody>
   );
 }
