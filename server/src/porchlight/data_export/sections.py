@@ -38,7 +38,7 @@ def select_section(
     columns = [
         column
         for column in inspect(model).columns
-        if column.name not in omit and not column.references(User.__table__.c.id)
+        if column.name not in omit and not column.references(inspect(User).columns.id)
     ]
     return model.__tablename__, select(*columns).where(*conditions)
 
