@@ -1,5 +1,6 @@
 import pytest
 
+from porchlight.gatherings.invitations import INVITATION_LIMIT
 from tests.support.gatherings import (
     GATHERING,
     HIDDEN_REASONS,
@@ -69,6 +70,14 @@ async def test_invitees_show_who_is_invited(
 
     states = {row["profile"]["alias"]: row["isInvited"] for row in invitees}
     assert states == {"wren": True, "otto": False}
+
+
+async def test_invitation_past_the_daily_limit_is_refused(harness, host, invitee_path):
+    async with harness.runtime.open_context() as context:
+        for _ in range(INVITATION_LIMIT.max_count):
+            INVITATION_LIMIT.record(context, host.id)
+
+    assert get_error(await host.put(invitee_path)) == (429, "invitation_limit")
 
 
 async def test_only_a_connection_can_be_invited(host, otto, gathering_id):

@@ -11,6 +11,7 @@ import { getGatheringStatus, getGatheringTitle } from "@/components/gatherings/g
 import { HostTools } from "@/components/gatherings/HostTools";
 import { HouseRules } from "@/components/gatherings/HouseRules";
 import { LatestAnnouncement } from "@/components/gatherings/LatestAnnouncement";
+import { NotificationPermissionCard } from "@/components/notifications/NotificationPermissionCard";
 import { Avatar } from "@/components/ui/Avatar";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { QueryView } from "@/components/ui/QueryView";
@@ -77,6 +78,7 @@ function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
         {gathering.venue && !gathering.isHost && <LatestAnnouncement gatheringId={gatheringId} />}
         <GatheringFacts gathering={gathering} />
         {!isAttendanceFirst && <AttendanceSection gathering={gathering} />}
+        {(status === "requested" || status === "approved") && <NotificationPermissionCard />}
         {host && (
           <Section title={t("gatherings.detail.rules")}>
             <HouseRules rules={gathering.rules} />
