@@ -6,6 +6,8 @@ import { join } from "node:path";
 
 const OUTPUT_DIRECTORY = "dist";
 const MAX_BYTECODE_BYTES = 8 * 1024 * 1024;
+// Hermes ships no compiler for Linux on Arm, where the JavaScript is checked instead.
+const HAS_HERMES_COMPILER = process.platform !== "linux" || process.arch === "x64";
 const DEV_SOURCE_PATTERN = /^\/?(dev|e2e|src\/testing)\//;
 const DEV_STRINGS = ["/dev/sessions", "wren@example.com", "localhost:8000"];
 
@@ -56,6 +58,7 @@ function checkBundles(): void {
     "--source-maps",
     "--output-dir",
     OUTPUT_DIRECTORY,
+    ...(HAS_HERMES_COMPILER ? [] : ["--no-bytecode"]),
   );
   const { fileMetadata } = readJson(join(OUTPUT_DIRECTORY, "metadata.json"));
   for (const platform of ["ios", "android"]) {
@@ -77,7 +80,7 @@ function checkBundles(): void {
       [],
     );
     assert(size < MAX_BYTECODE_BYTES, `${platform}: size=${size} exceeds ${MAX_BYTECODE_BYTES}`);
-    console.log(`${platform}: ${(size / 2 ** 20).toFixed(2)} MB of bytecode, no dev code`);
+    console.log(`${platform}: ${(size / 2 ** 20).toFixed(2)} MB, no dev code`);
   }
 }
 
