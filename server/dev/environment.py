@@ -20,6 +20,8 @@ from porchlight.realtime.server import create_socket_server
 def create_dev_settings(database_url: str, public_url: str, media_directory: Path) -> Settings:
     return Settings(
         database_url=database_url,
+        # A development machine stalls under builds and parallel tests.
+        database_timeout_seconds=120,
         secret_key=SecretStr("development-secret-key-for-local-use-only"),
         public_url=public_url,
         media_directory=media_directory,

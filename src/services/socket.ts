@@ -9,8 +9,11 @@ import { refetchQueries } from "./queryClient";
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const MAX_RECONNECTION_DELAY_MS = 10_000;
+const HANDSHAKE_RETRY_DELAY_MS = 3_000;
+const UNAVAILABLE: ErrorCode = "unavailable";
 
 let sharedSocket: Socket | undefined;
+let handshakeRetryTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** One socket serves every session, so listeners can be added before it connects. */
 export function getSocket(): Socket {
@@ -29,12 +32,25 @@ function createSocket(): Socket {
     refetchQueries();
   });
   socket.on("disconnect", () => useConnectivityStore.setState({ isSocketConnected: false }));
-  socket.on("connect_error", () => {
-    // An inactive socket was refused and stops retrying. The refetch then ends a revoked session.
-    if (socket.active) useConnectivityStore.setState({ isServerUnreachable: true });
-    else refetchQueries();
+  socket.on("connect_error", (error) => {
+    if (socket.active) {
+      useConnectivityStore.setState({ isServerUnreachable: true });
+    } else if (error.message === UNAVAILABLE) {
+      useConnectivityStore.setState({ isServerUnreachable: true });
+      scheduleHandshakeRetry(socket);
+    } else {
+      // The token was refused. The refetch ends a revoked session.
+      refetchQueries();
+    }
   });
   return socket;
+}
+
+/** socket.io never retries a refused handshake. The jitter spreads the apps' return. */
+function scheduleHandshakeRetry(socket: Socket): void {
+  clearTimeout(handshakeRetryTimer);
+  const delayMs = HANDSHAKE_RETRY_DELAY_MS * (1 + Math.random());
+  handshakeRetryTimer = setTimeout(() => socket.connect(), delayMs);
 }
 
 /** Returns the function that disconnects. */
@@ -42,7 +58,10 @@ export function connectSocket(token: string): () => void {
   const socket = getSocket();
   socket.auth = { token };
   socket.connect();
-  return () => socket.disconnect();
+  return () => {
+    clearTimeout(handshakeRetryTimer);
+    socket.disconnect();
+  };
 }
 
 /** Returns the function that unsubscribes. */

@@ -1,3 +1,4 @@
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -7,6 +8,7 @@ from fastapi.staticfiles import StaticFiles
 from porchlight.adapters.interfaces import Adapters
 from porchlight.calls.relay import AudioRelay
 from porchlight.core.body_limit import BodyLimitMiddleware
+from porchlight.core.cache_control import NoStoreMiddleware
 from porchlight.core.context import Runtime
 from porchlight.core.error_handlers import ErrorResponse, register_error_handlers
 from porchlight.core.jobs import create_scheduler
@@ -14,7 +16,10 @@ from porchlight.core.settings import Settings
 from porchlight.features import JOBS, ROUTERS, SOCKET_REGISTRATIONS, UPLOAD_LIMITS
 from porchlight.localities.catalogue import load_localities
 from porchlight.moderation.console.pages import register_console_error_handler
+from porchlight.users.upload_authentication import UploadAuthenticationMiddleware
 from porchlight.web.templating import STATIC_DIRECTORY
+
+logger = logging.getLogger(__name__)
 
 
 @asynccontextmanager
@@ -23,6 +28,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     load_localities()
     scheduler = create_scheduler(runtime, JOBS)
     scheduler.start()
+    logger.info("scheduler started, job_count=%d", len(JOBS))
     yield
     scheduler.shutdown()
     await runtime.engine.dispose()
@@ -38,7 +44,10 @@ def create_api() -> FastAPI:
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
     )
+    # The middleware that is added last runs first.
+    api.add_middleware(UploadAuthenticationMiddleware, path_suffixes=UPLOAD_LIMITS.keys())
     api.add_middleware(BodyLimitMiddleware, upload_limits=UPLOAD_LIMITS)
+    api.add_middleware(NoStoreMiddleware, cacheable_prefix="/static/")
     register_error_handlers(api)
     register_console_error_handler(api)
     for router in ROUTERS:

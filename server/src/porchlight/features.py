@@ -13,6 +13,8 @@ from porchlight.calls import availability_router
 from porchlight.calls import handlers as calls_handlers
 from porchlight.calls import jobs as calls_jobs
 from porchlight.connections import router as connections_router
+from porchlight.core.jobs import Job
+from porchlight.core.media_cleanup import delete_orphaned_files
 from porchlight.data_export import router as data_export_router
 from porchlight.gatherings import router as gatherings_router
 from porchlight.health import router as health_router
@@ -71,6 +73,7 @@ JOBS = [
     *safety_jobs.JOBS,
     *signals_jobs.JOBS,
     *voicemails_jobs.JOBS,
+    Job(delete_orphaned_files, interval_seconds=6 * 3600),
     *outbox_jobs.JOBS,
 ]
 

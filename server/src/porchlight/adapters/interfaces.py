@@ -1,7 +1,8 @@
 """What an entry point hands to `create_app`."""
 
-from collections.abc import Mapping
+from collections.abc import Container, Mapping
 from dataclasses import dataclass
+from datetime import timedelta
 from pathlib import Path
 from typing import Protocol
 from uuid import UUID
@@ -35,6 +36,9 @@ class MediaStorage(Protocol):
     async def write(self, key: str, content: bytes) -> None: ...
 
     async def delete(self, key: str) -> None: ...
+
+    async def delete_unreferenced(self, referenced_keys: Container[str], min_age: timedelta) -> int:
+        """Delete every other file that is at least `min_age` old, and return their count."""
 
     def get_path(self, key: str) -> Path: ...
 

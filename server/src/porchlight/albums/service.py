@@ -93,17 +93,21 @@ async def get_photo(
 
 
 async def store_photo(context: Context, photo: AlbumPhoto, encoded: EncodedPhoto) -> None:
-    """Write the files and commit the row. After a failure, neither exists."""
+    """Write the files and commit the row.
+
+    The files outlive a failed commit, which may have been applied before the connection broke.
+    `delete_orphaned_files` removes them if it was not.
+    """
     storage = context.adapters.media_storage
     try:
         await storage.write(photo.image_key, encoded.image)
         await storage.write(photo.thumbnail_key, encoded.thumbnail)
-        context.session.add(photo)
-        await context.commit()
     except Exception:
         await storage.delete(photo.image_key)
         await storage.delete(photo.thumbnail_key)
         raise
+    context.session.add(photo)
+    await context.commit()
 
 
 async def add_photo(

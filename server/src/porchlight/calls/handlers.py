@@ -1,3 +1,5 @@
+from contextlib import suppress
+
 from porchlight.calls import signalling
 from porchlight.calls.events import (
     AcceptCallRequest,
@@ -8,6 +10,7 @@ from porchlight.calls.events import (
 )
 from porchlight.calls.sockets import detach_socket
 from porchlight.core.context import Runtime
+from porchlight.core.errors import UnavailableError
 from porchlight.realtime.handlers import register_event_handler
 
 
@@ -19,7 +22,9 @@ def register_handlers(runtime: Runtime) -> None:
     register_event_handler(runtime, SyncCallRequest, signalling.sync_call)
 
     async def handle_disconnect(socket_id: str, _reason: str) -> None:
-        async with runtime.open_context() as context:
-            await detach_socket(context, socket_id)
+        # An exception would leave the socket in its rooms. The lease expires in any case.
+        with suppress(UnavailableError):
+            async with runtime.open_context() as context:
+                await detach_socket(context, socket_id)
 
     runtime.adapters.socket_server.on("disconnect", handle_disconnect)

@@ -11,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 
 from porchlight.adapters.interfaces import Adapters
 from porchlight.core.database import create_engine
+from porchlight.core.outages import translate_outages
 from porchlight.core.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -53,16 +54,22 @@ class Runtime:
     def __init__(self, settings: Settings, adapters: Adapters) -> None:
         self.settings = settings
         self.adapters = adapters
-        self.engine = create_engine(settings.database_url)
+        self.engine = create_engine(settings.database_url, settings.database_timeout_seconds)
         self._create_session = async_sessionmaker(self.engine, expire_on_commit=False)
+        self.job_deadlines: dict[str, float] = {}
+        """By job name, the monotonic time at which a scheduled job counts as stalled."""
 
     @asynccontextmanager
     async def open_context(self) -> AsyncIterator[Context]:
-        """Commit when the block exits normally, and roll back when it raises."""
-        async with self._create_session() as session:
-            context = Context(session, self.settings, self.adapters)
-            yield context
-            await context.commit()
+        """Commit when the block exits normally, and roll back when it raises.
+
+        Raises UnavailableError for a database or disk outage.
+        """
+        with translate_outages():
+            async with self._create_session() as session:
+                context = Context(session, self.settings, self.adapters)
+                yield context
+                await context.commit()
 
 
 async def open_request_context(request: Request) -> AsyncIterator[Context]:

@@ -41,8 +41,14 @@ def get_asyncpg_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+asyncpg")
 
 
-def create_engine(database_url: str) -> AsyncEngine:
-    # hide_parameters keeps personal data out of the text of database errors.
+def create_engine(database_url: str, timeout_seconds: float | None = None) -> AsyncEngine:
+    """`timeout_seconds` bounds each of: the wait for the pool, a connect, and a statement."""
     return create_async_engine(
-        get_asyncpg_url(database_url), pool_size=5, max_overflow=10, hide_parameters=True
+        get_asyncpg_url(database_url),
+        pool_size=5,
+        max_overflow=10,
+        pool_timeout=timeout_seconds,
+        connect_args={"timeout": timeout_seconds, "command_timeout": timeout_seconds},
+        # Keeps personal data out of the text of database errors.
+        hide_parameters=True,
     )

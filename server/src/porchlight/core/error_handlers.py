@@ -1,12 +1,22 @@
 """Turns exceptions into the one JSON error format."""
 
-from fastapi import FastAPI, Request
+import logging
+
+from fastapi import FastAPI, Request, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
-from porchlight.core.errors import ApiError, InvalidInputError, PayloadTooLargeError
+from porchlight.core.errors import (
+    ApiError,
+    InvalidInputError,
+    PayloadTooLargeError,
+    UnavailableError,
+)
+from porchlight.core.outages import is_outage
 from porchlight.core.schemas import Schema
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorResponse(Schema):
@@ -37,6 +47,14 @@ def register_error_handlers(app: FastAPI) -> None:
         return create_error_response(
             InvalidInputError(f"{field or 'body'}: {first_error['msg']}", field=field or None)
         )
+
+    @app.exception_handler(status.HTTP_400_BAD_REQUEST)
+    async def handle_unreadable_body(_request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI also answers 400 when the disk fills up while it spools an upload.
+        if is_outage(error.__cause__):
+            logger.warning("request body could not be spooled", exc_info=error.__cause__)
+            return create_error_response(UnavailableError("request body could not be spooled"))
+        return create_error_response(InvalidInputError("request body could not be parsed"))
 
     @app.exception_handler(PayloadTooLargeError.status_code)
     async def handle_oversized_body(_request: Request, error: HTTPException) -> JSONResponse:

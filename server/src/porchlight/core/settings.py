@@ -1,8 +1,9 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
+from typing import Annotated
 
-from pydantic import Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings
 
 
@@ -16,8 +17,9 @@ class ListenerSettings(BaseSettings):
 
 
 class Settings(DatabaseSettings):
+    database_timeout_seconds: float = Field(default=5, gt=0)
     secret_key: SecretStr = Field(min_length=32)
-    public_url: str
+    public_url: Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
     media_directory: Path
     operator_name: str
     operator_address: str

@@ -1,7 +1,8 @@
 import logging
 from datetime import timedelta
+from time import monotonic
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, or_, select, update
 
 from porchlight.adapters.interfaces import DeliveryError
 from porchlight.core.context import Context
@@ -13,22 +14,38 @@ logger = logging.getLogger(__name__)
 
 RETRY_DELAY_STEP = timedelta(seconds=10)
 MAX_RETRY_DELAY = timedelta(minutes=2)
-RETENTION = timedelta(days=3)
+RETRY_WINDOW = timedelta(days=7)
+SENT_RETENTION = timedelta(days=3)
+# An erased row tells a safety plan, which is kept for 30 days, that its alert was never sent.
+UNSENT_RETENTION = timedelta(days=31)
+# Ends a run behind a hanging server before the health check counts it as stalled.
+MAX_RUN_SECONDS = 20
+
+IS_EMAIL = OutboxMessage.recipient.contains("@")
 
 
-async def claim_due_message(context: Context) -> OutboxMessage | None:
+async def claim_due_message(
+    context: Context, has_channel: ColumnElement[bool]
+) -> OutboxMessage | None:
+    """New messages come first, so that a backlog of retries cannot delay an alert."""
     return await context.session.scalar(
         select(OutboxMessage)
-        .where(OutboxMessage.sent_at.is_(None), OutboxMessage.next_attempt_at <= context.now)
-        .order_by(OutboxMessage.next_attempt_at)
+        .where(
+            has_channel,
+            OutboxMessage.sent_at.is_(None),
+            OutboxMessage.next_attempt_at <= context.now,
+            OutboxMessage.created_at > context.now - RETRY_WINDOW,
+        )
+        .order_by(OutboxMessage.failure_count, OutboxMessage.next_attempt_at)
         .limit(1)
         .with_for_update(skip_locked=True)
     )
 
 
-async def send_due_messages(context: Context) -> None:
+async def send_due_messages(context: Context, has_channel: ColumnElement[bool]) -> None:
     """Commit after each message, so that a crash repeats at most the one in flight."""
-    while message := await claim_due_message(context):
+    deadline = monotonic() + MAX_RUN_SECONDS
+    while monotonic() < deadline and (message := await claim_due_message(context, has_channel)):
         try:
             await deliver_message(
                 context,
@@ -47,13 +64,44 @@ async def send_due_messages(context: Context) -> None:
         await context.commit()
 
 
-async def delete_sent_messages(context: Context) -> None:
+async def send_due_emails(context: Context) -> None:
+    await send_due_messages(context, IS_EMAIL)
+
+
+async def send_due_sms(context: Context) -> None:
+    await send_due_messages(context, ~IS_EMAIL)
+
+
+async def erase_undeliverable_messages(context: Context) -> None:
+    message_ids = await context.session.scalars(
+        update(OutboxMessage)
+        .where(
+            OutboxMessage.sent_at.is_(None),
+            OutboxMessage.created_at <= context.now - RETRY_WINDOW,
+            OutboxMessage.recipient != "",
+        )
+        .values(recipient="", subject="", body="")
+        .returning(OutboxMessage.id)
+    )
+    for message_id in message_ids:
+        logger.error("message_id=%s was abandoned after window=%s", message_id, RETRY_WINDOW)
+
+
+async def delete_old_messages(context: Context) -> None:
     await context.session.execute(
-        delete(OutboxMessage).where(OutboxMessage.sent_at < context.now - RETENTION)
+        delete(OutboxMessage).where(
+            or_(
+                OutboxMessage.sent_at < context.now - SENT_RETENTION,
+                OutboxMessage.created_at < context.now - UNSENT_RETENTION,
+            )
+        )
     )
 
 
+# One job per channel, so that a hanging mail server cannot delay a safety alert's SMS.
 JOBS = [
-    Job(send_due_messages, interval_seconds=2),
-    Job(delete_sent_messages, interval_seconds=3600),
+    Job(send_due_sms, interval_seconds=2),
+    Job(send_due_emails, interval_seconds=2),
+    Job(erase_undeliverable_messages, interval_seconds=3600),
+    Job(delete_old_messages, interval_seconds=3600),
 ]

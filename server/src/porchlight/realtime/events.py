@@ -7,6 +7,8 @@ from uuid import UUID
 from porchlight.core.context import Context
 from porchlight.core.schemas import Schema
 
+SESSION_ROOM_PREFIX = "session:"
+
 
 class ServerEvent(Schema):
     event_name: ClassVar[str]
@@ -39,7 +41,7 @@ def get_user_room(user_id: UUID) -> str:
 
 
 def get_session_room(session_id: UUID) -> str:
-    return f"session:{session_id}"
+    return f"{SESSION_ROOM_PREFIX}{session_id}"
 
 
 def emit_to_room(context: Context, room: str, event: ServerEvent) -> None:

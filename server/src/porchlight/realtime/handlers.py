@@ -7,7 +7,12 @@ from pydantic import ValidationError
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 
 from porchlight.core.context import Context, Runtime
-from porchlight.core.errors import ApiError, InvalidInputError, UnauthenticatedError
+from porchlight.core.errors import (
+    ApiError,
+    InvalidInputError,
+    UnauthenticatedError,
+    UnavailableError,
+)
 from porchlight.core.schemas import Schema
 from porchlight.realtime.events import ClientEvent, get_session_room, get_user_room
 from porchlight.users.dependencies import get_active_user, get_user_of_any_status
@@ -32,6 +37,8 @@ def register_handshake(runtime: Runtime) -> None:
             async with runtime.open_context() as context:
                 principal = await authenticate_token(context, token)
                 user = await get_user_of_any_status(principal)
+        except UnavailableError as error:
+            raise HandshakeRefusedError(error.code) from error
         except (ValidationError, ApiError) as error:
             raise HandshakeRefusedError(UnauthenticatedError.code) from error
         await socket_server.save_session(socket_id, {"token": token})

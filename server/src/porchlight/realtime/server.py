@@ -1,6 +1,9 @@
+import logging
+
 import socketio
 
 from porchlight.core.settings import Settings
+from porchlight.realtime.managers import RedisSessionManager, SessionManager
 
 MAX_MESSAGE_BYTES = 16 * 1024
 
@@ -8,9 +11,9 @@ MAX_MESSAGE_BYTES = 16 * 1024
 def create_socket_server(settings: Settings) -> socketio.AsyncServer:
     return socketio.AsyncServer(
         async_mode="asgi",
-        client_manager=socketio.AsyncRedisManager(settings.redis_url)
+        client_manager=RedisSessionManager(settings.redis_url)
         if settings.redis_url
-        else None,
+        else SessionManager(),
         transports=["websocket"],
         # The handshake carries a bearer token and no cookie, so its Origin proves nothing.
         cors_allowed_origins=[],
@@ -20,4 +23,7 @@ def create_socket_server(settings: Settings) -> socketio.AsyncServer:
         ping_timeout=10,
         # Handles each socket's events in the order they were sent.
         async_handlers=False,
+        # By default each library attaches a plain-text handler of its own.
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
