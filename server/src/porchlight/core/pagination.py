@@ -3,7 +3,7 @@
 import base64
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
@@ -72,8 +72,9 @@ def encode_cursor(sort_key: SortKey) -> str:
 
 def decode_cursor(cursor: str) -> SortKey:
     try:
-        return sort_key_adapter.validate_json(base64.urlsafe_b64decode(cursor))
-    except ValueError as error:
+        instant, row_id = sort_key_adapter.validate_json(base64.urlsafe_b64decode(cursor))
+        return instant.astimezone(UTC), row_id
+    except (ValueError, OverflowError) as error:
         raise InvalidInputError("cursor is not a nextCursor value", field="cursor") from error
 
 
