@@ -110,7 +110,9 @@ async def test_each_overdue_plan_alerts_its_contact_once(harness, sms_gateway):
         return sms_gateway.requests.qsize() >= 2
 
     async def are_all_sent():
-        return sum(bool(row.sent_at) for row in await harness.list_rows(OutboxMessage)) >= PLAN_COUNT
+        return (
+            sum(bool(row.sent_at) for row in await harness.list_rows(OutboxMessage)) >= PLAN_COUNT
+        )
 
     await wait_until(are_both_processes_sending)
     sms_gateway.is_replying.set()

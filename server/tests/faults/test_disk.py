@@ -9,8 +9,8 @@ import pytest
 from porchlight.core.media_cleanup import MIN_ORPHAN_AGE
 from tests.support.albums import create_attended_gathering, list_media_files, post_photo
 from tests.support.harness import get_error
-from tests.support.scenario import create_scenario
 from tests.support.moderation import create_report
+from tests.support.scenario import create_scenario
 from tests.support.voicemails import create_voicemail, insert_call, upload_voicemail
 
 

@@ -161,7 +161,9 @@ async def test_bad_or_unknown_id_gets_no_server_error(wren):
     assert list_failures(responses) == []
 
 
-@pytest.mark.parametrize("path", ["/voicemails", f"/albums/{uuid4()}/photos"], ids=["audio", "photo"])
+@pytest.mark.parametrize(
+    "path", ["/voicemails", f"/albums/{uuid4()}/photos"], ids=["audio", "photo"]
+)
 async def test_malformed_multipart_body_gets_no_server_error(wren, path):
     part = b'--x\r\nContent-Disposition: form-data; name="%s"\r\n\r\n\xff\x00\r\n--x--\r\n'
     responses = [
@@ -194,7 +196,9 @@ async def test_bad_page_address_gets_no_server_error(harness, wren, otto):
     prefixes += [f"/console{path}?page=" for path in console_paths]
 
     responses = [
-        await send_body(browser.client, "GET", prefix + quote(value, "", None, "surrogatepass"), b"")
+        await send_body(
+            browser.client, "GET", prefix + quote(value, "", None, "surrogatepass"), b""
+        )
         for prefix in prefixes
         for value in BAD_PARAMETERS
     ]
