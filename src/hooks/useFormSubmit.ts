@@ -1,6 +1,7 @@
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 
 import { ApiError, describeError } from "@/services/errors";
+import { useRef } from "react";
 
 /**
  * Validates, then runs `submit`. A server error appears beside the field that it names, or else
@@ -10,7 +11,8 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   submit: (values: Output) => Promise<unknown>,
 ): () => void {
-  const isFormField = (field: unknown): field is Path<Input> =>
+  const isInFlight = useRef(false);
+const isFormField = (field: unknown): field is Path<Input> =>
     typeof field === "string" && field in form.getValues();
 
   const handleSubmit = form.handleSubmit(async (values) => {
@@ -25,5 +27,10 @@ export function useFormSubmit<Input extends FieldValues, Output>(
       );
     }
   });
-  return () => void handleSubmit();
+  // A busy button is disabled, but the keyboard's return key is not.
+return () => {
+if (isInFlight.current) return;
+isInFlight.current = true;
+void handleSubmit().finally(() => { isInFlight.current = false; });
+};
 }

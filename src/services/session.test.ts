@@ -6,6 +6,7 @@ import { fakeServer } from "@/testing/fakeServer";
 import { profileApi } from "./profile.api";
 import { queryClient } from "./queryClient";
 import { endSession, startSession } from "./session";
+import { showDialog, useDialogStore } from "@/stores/dialog.store";
 
 test("ending a session removes everything that was stored or scheduled", async () => {
   const { secureStorage, notifications, files } = getAdapters();
@@ -20,6 +21,14 @@ test("ending a session removes everything that was stored or scheduled", async (
   expect(useAreaStore.getState().radiusKm).toBe(5);
   expect(notifications.cancelAll).toHaveBeenCalled();
   expect(files.removeAllDownloads).toHaveBeenCalled();
+});
+
+test("ending a session closes the open dialog", async () => {
+showDialog({ title: "Block juniper?", actions: [] });
+
+await endSession("revoked");
+
+expect(useDialogStore.getState().dialog).toBeNull();
 });
 
 test("a refused token ends the session", async () => {

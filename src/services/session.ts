@@ -3,6 +3,7 @@ import { loadPersistedStores, resetPersistedStores } from "@/stores/persistence"
 import { type SessionEndReason, useSessionStore } from "@/stores/session.store";
 
 import { persistOptions, queryClient } from "./queryClient";
+import { closeDialog } from "@/stores/dialog.store";
 
 const TOKEN_KEY = "session-token";
 
@@ -24,7 +25,8 @@ export async function startSession(token: string): Promise<void> {
 export async function endSession(endReason: SessionEndReason | null): Promise<void> {
   const { secureStorage, notifications, files } = getAdapters();
   useSessionStore.setState({ token: null, endReason });
-  queryClient.clear();
+  closeDialog();
+queryClient.clear();
   resetPersistedStores();
   await Promise.all([
     secureStorage.removeItem(TOKEN_KEY),

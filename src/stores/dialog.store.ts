@@ -22,3 +22,7 @@ export const useDialogStore = create<{ dialog: Dialog | null }>(() => ({ dialog:
 export function showDialog(dialog: Dialog): void {
   useDialogStore.setState({ dialog });
 }
+
+export function closeDialog(): void {
+ useDialogStore.setState({ dialog: null });
+}

@@ -1,9 +1,12 @@
+import type { GatheringDetail } from "@/services/generated/api";
+
 import { useMuteStore } from "./mute.store";
 import { createPersistedStore } from "./persistence";
 
 /** A copy of what the mode's screen shows, so that it needs no network. */
 export interface PhoneAwaySession {
-  title: string;
+  gatheringId: string;
+title: string;
   endAt: string;
   timeZone: string;
   emergencyNumber: string | null;
@@ -13,6 +16,12 @@ export const usePhoneAwayStore = createPersistedStore<{ session: PhoneAwaySessio
   "phone-away",
   { session: null },
 );
+
+export function createPhoneAwaySession(gathering: GatheringDetail): PhoneAwaySession {
+const { id, title, endAt, timeZone, venue } = gathering;
+const emergencyNumber = venue?.locality.emergencyNumber ?? null;
+return { gatheringId: id, title, endAt, timeZone, emergencyNumber };
+}
 
 export function startPhoneAway(session: PhoneAwaySession): void {
   usePhoneAwayStore.setState({ session });

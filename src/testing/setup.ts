@@ -41,6 +41,9 @@ setUpTests();
 initializeTranslations();
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
+// FlashList sets state in an animation frame, after the render that a test has wrapped in `act`.
+const scheduleFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) => scheduleFrame((time) => act(() => callback(time)));
 // The cache's long garbage-collection timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),

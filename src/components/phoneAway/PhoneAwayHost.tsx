@@ -3,9 +3,18 @@ import { useEffect } from "react";
 import { useServerNow } from "@/hooks/useServerNow";
 import { navigationRef } from "@/navigation/stack";
 import { getServerNow } from "@/stores/clock.store";
-import { endPhoneAway, usePhoneAwayStore } from "@/stores/phoneAway.store";
+import { createPhoneAwaySession, endPhoneAway, startPhoneAway, usePhoneAwayStore } from "@/stores/phoneAway.store";
+import type { PublicGathering } from "@/services/generated/api";
+import { isAccessError } from "@/services/errors";
+import { useGathering } from "@/hooks/gatherings/useGatherings";
+import { isSeated } from "@/components/gatherings/attendance";
+import { isClosed } from "@/components/gatherings/gatheringStatus";
 
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
+
+function isAttending(gathering: PublicGathering): boolean {
+return !isClosed(gathering) && (gathering.isHost || isSeated(gathering));
+}
 
 function ExpiryTimer({ endAt }: { endAt: string }) {
   const hasEnded = useServerNow(EXPIRY_CHECK_INTERVAL_MS) >= Date.parse(endAt);
@@ -17,14 +26,32 @@ function ExpiryTimer({ endAt }: { endAt: string }) {
   return null;
 }
 
+/** Applies a new end time, a cancellation or a lost seat. Offline, the stored session stands. */
+function GatheringSync({ gatheringId }: { gatheringId: string }) {
+const { data, error, isSuccess, isFetchedAfterMount } = useGathering(gatheringId);
+// A list's cached copy may be older than the session.
+const gathering = isSuccess && isFetchedAfterMount ? data : undefined;
+const isHidden = isAccessError(error);
+
+useEffect(() => {
+if (isHidden || (gathering && !isAttending(gathering))) endPhoneAway();
+else if (gathering && usePhoneAwayStore.getState().session) {
+startPhoneAway(createPhoneAwaySession(gathering));
+}
+}, [gathering, isHidden]);
+
+return null;
+}
+
 /** Reopens phone-away mode after a restart, and ends it when the gathering ends. */
 export function PhoneAwayHost() {
-  const endAt = usePhoneAwayStore((state) => state.session?.endAt);
+  const activeSession = usePhoneAwayStore((state) => state.session);
 
   useEffect(() => {
     const { session } = usePhoneAwayStore.getState();
     if (session && getServerNow() < Date.parse(session.endAt)) navigationRef.navigate("PhoneAway");
   }, []);
 
-  return endAt ? <ExpiryTimer endAt={endAt} /> : null;
+  if (!activeSession) return null;
+return (<><ExpiryTimer endAt={activeSession.endAt} /><GatheringSync gatheringId={activeSession.gatheringId} /></>);
 }

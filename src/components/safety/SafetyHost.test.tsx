@@ -14,7 +14,10 @@ import { SafetyHost } from "./SafetyHost";
 
 const CALL_ROUTE = expect.objectContaining({ name: "SimulatedCall" });
 
-afterEach(() => focusManager.setFocused(undefined));
+afterEach(() => {
+focusManager.setFocused(undefined);
+jest.useRealTimers();
+});
 
 test("the check-in reminder is scheduled in phone-away mode too", async () => {
   useMuteStore.setState({ mutedUntil: Infinity });
@@ -41,7 +44,8 @@ test("the reminder is cancelled once no plan is open", async () => {
 });
 
 test("a check-in queued before a restart is sent", async () => {
-  useSafetyStore.setState({ queuedCheckInPlanId: "plan" });
+  jest.useFakeTimers();
+useSafetyStore.setState({ queuedCheckInPlanId: "plan" });
   fakeServer.reply("POST /safety-plans/plan/check-in", createSafetyPlan({ state: "checkedIn" }));
 
   renderScreen(SafetyHost);
@@ -51,7 +55,8 @@ test("a check-in queued before a restart is sent", async () => {
 });
 
 test("a due call opens the call screen in place of its notification", async () => {
-  useSimulatedCallStore.setState({ ringAt: Date.now() + 500 });
+  jest.useFakeTimers();
+useSimulatedCallStore.setState({ ringAt: Date.now() + 500 });
 
   const { onNavigate } = renderScreen(SafetyHost);
 

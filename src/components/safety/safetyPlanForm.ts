@@ -1,5 +1,4 @@
 import { addDays, addHours, parseISO } from "date-fns";
-import { getLocales } from "expo-localization";
 import { z } from "zod";
 
 import type { SafetyParams } from "@/navigation/params/safety";
@@ -7,6 +6,7 @@ import type { SafetyPlanInput } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
 import { formatDate, formatTime } from "@/utils/dates";
 import { chosenValueSchema, createTextSchema } from "@/utils/validation";
+import { getDeviceCountry } from "@/utils/locale";
 
 const fieldLimits = limits.SafetyPlanInput;
 const DEFAULT_DURATION_HOURS = 2;
@@ -53,6 +53,6 @@ export function convertToPlanInput({
     ...values,
     startAt: parseISO(`${startDate}T${startTime}`).toISOString(),
     checkInAt: addDays(parseISO(`${startDate}T${checkInTime}`), dayOffset).toISOString(),
-    region: getLocales()[0].regionCode,
+    region: getDeviceCountry() ?? null,
   };
 }

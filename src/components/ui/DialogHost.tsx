@@ -1,14 +1,12 @@
 import { useTranslation } from "react-i18next";
 
-import { type DialogAction, useDialogStore } from "@/stores/dialog.store";
+import { closeDialog, type DialogAction, useDialogStore } from "@/stores/dialog.store";
 
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 
-function closeDialog() {
-  useDialogStore.setState({ dialog: null });
-}
+
 
 function runAction(action: DialogAction) {
   closeDialog();

@@ -17,9 +17,9 @@ export function useAppointments(connectionId?: string) {
 }
 
 export function useProposeAppointment() {
-  const idempotencyKey = useIdempotencyKey();
+  const getIdempotencyKey = useIdempotencyKey();
   return useMutation({
-    mutationFn: (input: AppointmentInput) => appointmentsApi.propose(input, idempotencyKey),
+    mutationFn: (input: AppointmentInput) => appointmentsApi.propose(input, getIdempotencyKey(input)),
     meta: { showsErrorInline: true },
   });
 }

@@ -1,13 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
-import { getLocales } from "expo-localization";
 
 import { authApi } from "@/services/auth.api";
 import { endSession, startSession } from "@/services/session";
+import { getDeviceCountry } from "@/utils/locale";
 
-/** The API takes a country. A locale can instead name a region such as "419", Latin America. */
-export function getDeviceCountry(): string | undefined {
-  return getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0];
-}
+
 
 export function useRequestCode() {
   return useMutation({

@@ -14,12 +14,12 @@ interface SaveTarget {
 
 /** Creates a gathering when neither id is given. */
 export function useSaveGathering({ gatheringId, sourceId }: SaveTarget) {
-  const idempotencyKey = useIdempotencyKey();
+  const getIdempotencyKey = useIdempotencyKey();
   return useMutation({
     mutationFn(input: GatheringDuplicateInput) {
       if (gatheringId) return gatheringsApi.update(gatheringId, input.gathering);
-      if (sourceId) return gatheringsApi.duplicate(sourceId, input, idempotencyKey);
-      return gatheringsApi.create(input.gathering, idempotencyKey);
+      if (sourceId) return gatheringsApi.duplicate(sourceId, input, getIdempotencyKey(input));
+      return gatheringsApi.create(input.gathering, getIdempotencyKey(input));
     },
     meta: { showsErrorInline: true },
   });

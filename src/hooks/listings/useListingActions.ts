@@ -10,9 +10,9 @@ import { useIdempotencyKey } from "../useIdempotencyKey";
 export type ListingAction = "pause" | "resume" | "renew" | "delete";
 
 export function useCreateListing() {
-  const idempotencyKey = useIdempotencyKey();
+  const getIdempotencyKey = useIdempotencyKey();
   return useMutation({
-    mutationFn: (listing: NewListing) => listingsApi.create(listing, idempotencyKey),
+    mutationFn: (listing: NewListing) => listingsApi.create(listing, getIdempotencyKey(listing)),
     meta: { showsErrorInline: true },
   });
 }

@@ -6,9 +6,9 @@ import { moderationApi } from "@/services/moderation.api";
 import { useIdempotencyKey } from "../useIdempotencyKey";
 
 export function useSendReport() {
-  const idempotencyKey = useIdempotencyKey();
+  const getIdempotencyKey = useIdempotencyKey();
   return useMutation({
-    mutationFn: (input: ReportInput) => moderationApi.report(input, idempotencyKey),
+    mutationFn: (input: ReportInput) => moderationApi.report(input, getIdempotencyKey(input)),
     meta: { showsErrorInline: true },
   });
 }

@@ -16,12 +16,12 @@ import { useIdempotencyKey } from "../useIdempotencyKey";
 const EXTENSION_MS = milliseconds({ minutes: 30 });
 
 export function useCreateSafetyPlan() {
-  const idempotencyKey = useIdempotencyKey();
+  const getIdempotencyKey = useIdempotencyKey();
   return useMutation({
     async mutationFn(input: SafetyPlanInput) {
       // Asked first, because the reminder is scheduled as soon as the plan is in the cache.
       await getAdapters().notifications.requestPermission();
-      return safetyApi.createPlan(input, idempotencyKey);
+      return safetyApi.createPlan(input, getIdempotencyKey(input));
     },
     onSuccess(plan) {
       const { contactName, contactPhone, memberName } = plan;

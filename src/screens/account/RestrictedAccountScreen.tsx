@@ -14,6 +14,7 @@ import { useProfile } from "@/hooks/profile/useAccount";
 import { useHasOpenSafetyPlan } from "@/hooks/safety/useHasOpenSafetyPlan";
 import type { ScreenProps } from "@/navigation/params";
 import { formatDate } from "@/utils/dates";
+import { useRestrictedAccountCleanup } from "@/hooks/account/useRestrictedAccountCleanup";
 
 function DeletionNotice({ purgeAt }: { purgeAt: string }) {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function RestrictedAccountScreen({ navigation }: ScreenProps<"RestrictedA
   const { t } = useTranslation();
   const profile = useProfile();
   const hasOpenPlan = useHasOpenSafetyPlan();
+useRestrictedAccountCleanup();
   if (!profile) return null;
 
   return (

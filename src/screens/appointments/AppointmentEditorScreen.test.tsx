@@ -52,3 +52,11 @@ test("a refusal shows the reason and keeps the note", async () => {
   expect(await screen.findByText("That time has already passed.")).toBeOnTheScreen();
   expect(screen.getByDisplayValue("After work?")).toBeOnTheScreen();
 });
+
+test("the connection can be reported and blocked", async () => {
+await renderEditorWithTime("call");
+
+await pressButton("More options, juniper");
+
+expect(screen.getByRole("button", { name: "Block juniper" })).toBeOnTheScreen();
+});

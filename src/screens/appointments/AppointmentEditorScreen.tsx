@@ -26,6 +26,7 @@ import type { AppointmentKind } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
 import { useIsOffline } from "@/stores/connectivity.store";
 import { showToast } from "@/stores/toast.store";
+import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 
 interface AppointmentFormProps {
   connectionId: string;
@@ -109,8 +110,10 @@ export function AppointmentEditorScreen({ route }: ScreenProps<"AppointmentEdito
   const { t } = useTranslation();
   const { connectionId, kind } = route.params;
   const connection = useConnection(connectionId);
+const member = connection.data?.profile;
+const action = member && (<ReportMenuButton targetType="user" targetId={member.id} alias={member.alias} tone="surface" />);
   return (
-    <Screen title={t(`appointments.editor.title.${kind}`)}>
+    <Screen title={t(`appointments.editor.title.${kind}`)} action={action}>
       <QueryView query={connection}>
         {({ profile }) => (
           <AppointmentForm connectionId={connectionId} alias={profile.alias} kind={kind} />

@@ -45,3 +45,11 @@ test("a guest has no form", async () => {
   expect(await screen.findByText("Nothing announced yet")).toBeOnTheScreen();
   expect(screen.queryByLabelText(FIELD_LABEL)).toBeNull();
 });
+
+test("the host can be reported and blocked", async () => {
+renderAnnouncements({ isHost: false });
+
+await pressButton("More options, marigold");
+
+expect(screen.getByRole("button", { name: "Block marigold" })).toBeOnTheScreen();
+});

@@ -9,6 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { useAnnouncements } from "@/hooks/gatherings/useAnnouncements";
 import { useGathering } from "@/hooks/gatherings/useGatherings";
 import type { ScreenProps } from "@/navigation/params";
+import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 
 export function AnnouncementsScreen({ route }: ScreenProps<"Announcements">) {
   const { t } = useTranslation();
@@ -16,9 +17,10 @@ export function AnnouncementsScreen({ route }: ScreenProps<"Announcements">) {
   const gathering = useGathering(gatheringId).data;
   const announcements = useAnnouncements(gatheringId);
   const canAnnounce = gathering && getGatheringStatus(gathering) === "hosting";
+const action = gathering?.host && !gathering.isHost && (<ReportMenuButton targetType="gathering" targetId={gatheringId} alias={gathering.host.alias} tone="surface" />);
 
   return (
-    <Screen title={t("hosting.announcements.title")}>
+    <Screen title={t("hosting.announcements.title")} action={action}>
       <PagedList
         query={announcements}
         getKey={({ id }) => id}

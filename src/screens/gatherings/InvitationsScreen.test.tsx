@@ -48,3 +48,9 @@ test("an invited connection is marked", async () => {
 
   expect(await screen.findByText("invited")).toBeOnTheScreen();
 });
+
+test("the connection can be reported and blocked", async () => {
+await pressButton("More options, wren");
+
+expect(screen.getByRole("button", { name: "Block wren" })).toBeOnTheScreen();
+});

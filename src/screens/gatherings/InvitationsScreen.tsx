@@ -15,6 +15,8 @@ import { useInviteConnection, useInvitees, useInviteLink } from "@/hooks/gatheri
 import type { ScreenProps } from "@/navigation/params";
 import type { Invitee } from "@/services/generated/api";
 import { useIsOffline } from "@/stores/connectivity.store";
+import { Row } from "@/components/ui/Stack";
+import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 
 function InviteeCard({ gatheringId, invitee }: { gatheringId: string; invitee: Invitee }) {
   const { t } = useTranslation();
@@ -24,7 +26,7 @@ function InviteeCard({ gatheringId, invitee }: { gatheringId: string; invitee: I
   return (
     <Card padding="md">
       <MemberRow alias={alias} interests={publicInterests}>
-        {invitee.isInvited ? (
+        <Row gap="none">{invitee.isInvited ? (
           <Tag label={t("hosting.invitations.invited")} icon="check" />
         ) : (
           <Button
@@ -37,7 +39,7 @@ function InviteeCard({ gatheringId, invitee }: { gatheringId: string; invitee: I
             onPress={() => invite.mutate()}
           />
         )}
-      </MemberRow>
+      <ReportMenuButton targetType="user" targetId={id} alias={alias} /></Row></MemberRow>
     </Card>
   );
 }

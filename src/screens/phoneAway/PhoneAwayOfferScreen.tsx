@@ -16,7 +16,7 @@ import { useGathering } from "@/hooks/gatherings/useGatherings";
 import { useServerNow } from "@/hooks/useServerNow";
 import type { ScreenProps } from "@/navigation/params";
 import type { GatheringDetail } from "@/services/generated/api";
-import { startPhoneAway } from "@/stores/phoneAway.store";
+import { createPhoneAwaySession, startPhoneAway } from "@/stores/phoneAway.store";
 import { showToast } from "@/stores/toast.store";
 import { formatTime } from "@/utils/dates";
 
@@ -103,9 +103,8 @@ export function PhoneAwayOfferScreen({ route, navigation }: ScreenProps<"PhoneAw
   const { t } = useTranslation();
   const query = useGathering(route.params.gatheringId);
 
-  function acceptOffer({ title, endAt, timeZone, venue }: GatheringDetail) {
-    const emergencyNumber = venue?.locality.emergencyNumber ?? null;
-    startPhoneAway({ title, endAt, timeZone, emergencyNumber });
+  function acceptOffer(gathering: GatheringDetail) {
+startPhoneAway(createPhoneAwaySession(gathering));
     navigation.replace("PhoneAway");
   }
 

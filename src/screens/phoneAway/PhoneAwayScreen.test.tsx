@@ -13,7 +13,8 @@ function renderMode(emergencyNumber: string | null = "999") {
   const locality = { ...KREUZBERG, emergencyNumber: "911" };
   useAreaStore.setState({ area: { geohash: "u33d9j", locality, source: "typed" } });
   startPhoneAway({
-    title: "Soup night",
+    gatheringId: "soup",
+title: "Soup night",
     endAt: "2099-07-10T20:00:00Z",
     timeZone: "Europe/Berlin",
     emergencyNumber,
