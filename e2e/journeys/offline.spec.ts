@@ -1,17 +1,16 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, getText, openGathering, openTab, pressButton } from "../support/actions";
+import {
+  getButton,
+  getText,
+  openGathering,
+  openTab,
+  pressButton,
+  waitUntilCached,
+} from "../support/actions";
 import { expect, test } from "../support/fixtures";
 
 test.describe("offline", { tag: "@offline" }, () => {
-  /** The cache is written at most once a second. */
-  function waitUntilCached(page: Page, text: string) {
-    return page.waitForFunction(
-      (text) => sessionStorage.getItem("query-cache")?.includes(text),
-      text,
-    );
-  }
-
   /** Restarts the app with the server out of reach. Returns the function that brings it back. */
   async function restartWithoutServer(page: Page, apiUrl: string) {
     let isReachable = false;

@@ -1,7 +1,14 @@
 import { tz } from "@date-fns/tz";
 import { addMinutes, format } from "date-fns";
 
-import { fillField, getButton, getText, pressButton, readDevice } from "../support/actions";
+import {
+  fillField,
+  getButton,
+  getText,
+  pressButton,
+  readDevice,
+  waitUntilCached,
+} from "../support/actions";
 import { expect, test } from "../support/fixtures";
 import {
   CONTACT_PHONE,
@@ -68,7 +75,7 @@ test(
     await pressButton(page, "Turn on phone-away mode");
     await expect(getText(page, "You’re here.")).toBeVisible();
     // The query cache is written at most once a second.
-    await page.waitForFunction(() => sessionStorage.getItem("query-cache")?.includes('"account"'));
+    await waitUntilCached(page, '"account"');
     await page.route(`${api.url}/**`, (route) => route.abort());
     await page.reload();
 

@@ -48,6 +48,14 @@ export function readDevice(page: Page): Promise<PreviewState> {
   return page.evaluate(() => JSON.parse(sessionStorage.getItem("preview") ?? "").state);
 }
 
+/** The cache is written at most once a second. */
+export function waitUntilCached(page: Page, text: string) {
+  return page.waitForFunction(
+    (text) => sessionStorage.getItem("query-cache")?.includes(text),
+    text,
+  );
+}
+
 export async function signInWithCode(page: Page, api: ApiClient, identifier: string) {
   await fillField(page, "E-mail or phone", identifier);
   await pressButton(page, "Send me a code");

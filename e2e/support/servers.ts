@@ -7,6 +7,7 @@ import { expect } from "@playwright/test";
 async function findFreePort() {
   const server = createServer().listen(0, "127.0.0.1");
   await once(server, "listening");
+  // A listening TCP server's address is never a string or null.
   const { port } = server.address() as AddressInfo;
   await once(server.close(), "close");
   return port;

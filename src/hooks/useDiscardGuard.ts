@@ -4,20 +4,17 @@ import { useTranslation } from "react-i18next";
 import { showDialog } from "@/stores/dialog.store";
 
 /** Asks before the member leaves a form with unsaved changes. Submitting may navigate freely. */
-export function useDiscardGuard({
-  isDirty,
-  isSubmitting,
-}: {
-  isDirty: boolean;
-  isSubmitting: boolean;
-}): void {
+export function useDiscardGuard(
+  { isDirty, isSubmitting = false }: { isDirty: boolean; isSubmitting?: boolean },
+  textKey: "common.discard" | "voicemail.record.discard" = "common.discard",
+): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
   usePreventRemove(isDirty && !isSubmitting, ({ data }) =>
     showDialog({
-      title: t("common.discard.title"),
-      message: t("common.discard.message"),
+      title: t(`${textKey}.title`),
+      message: t(`${textKey}.message`),
       actions: [
         {
           label: t("common.discard.confirm"),
@@ -25,7 +22,7 @@ export function useDiscardGuard({
           onPress: () => navigation.dispatch(data.action),
         },
       ],
-      dismissLabel: t("common.discard.keep"),
+      dismissLabel: t(`${textKey}.keep`),
     }),
   );
 }

@@ -1,7 +1,7 @@
+import { useRef } from "react";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
 
 import { ApiError, describeError } from "@/services/errors";
-import { useRef } from "react";
 
 /**
  * Validates, then runs `submit`. A server error appears beside the field that it names, or else
@@ -12,7 +12,7 @@ export function useFormSubmit<Input extends FieldValues, Output>(
   submit: (values: Output) => Promise<unknown>,
 ): () => void {
   const isInFlight = useRef(false);
-const isFormField = (field: unknown): field is Path<Input> =>
+  const isFormField = (field: unknown): field is Path<Input> =>
     typeof field === "string" && field in form.getValues();
 
   const handleSubmit = form.handleSubmit(async (values) => {
@@ -28,9 +28,11 @@ const isFormField = (field: unknown): field is Path<Input> =>
     }
   });
   // A busy button is disabled, but the keyboard's return key is not.
-return () => {
-if (isInFlight.current) return;
-isInFlight.current = true;
-void handleSubmit().finally(() => { isInFlight.current = false; });
-};
+  return () => {
+    if (isInFlight.current) return;
+    isInFlight.current = true;
+    void handleSubmit().finally(() => {
+      isInFlight.current = false;
+    });
+  };
 }

@@ -1,12 +1,12 @@
 import { getAdapters } from "@/adapters/adapters";
 import { useAreaStore } from "@/stores/area.store";
+import { showDialog, useDialogStore } from "@/stores/dialog.store";
 import { useSessionStore } from "@/stores/session.store";
 import { fakeServer } from "@/testing/fakeServer";
 
 import { profileApi } from "./profile.api";
 import { queryClient } from "./queryClient";
 import { endSession, startSession } from "./session";
-import { showDialog, useDialogStore } from "@/stores/dialog.store";
 
 test("ending a session removes everything that was stored or scheduled", async () => {
   const { secureStorage, notifications, files } = getAdapters();
@@ -24,11 +24,11 @@ test("ending a session removes everything that was stored or scheduled", async (
 });
 
 test("ending a session closes the open dialog", async () => {
-showDialog({ title: "Block juniper?", actions: [] });
+  showDialog({ title: "Block juniper?", actions: [] });
 
-await endSession("revoked");
+  await endSession("revoked");
 
-expect(useDialogStore.getState().dialog).toBeNull();
+  expect(useDialogStore.getState().dialog).toBeNull();
 });
 
 test("a refused token ends the session", async () => {

@@ -1,9 +1,9 @@
 import { getAdapters } from "@/adapters/adapters";
+import { closeDialog } from "@/stores/dialog.store";
 import { loadPersistedStores, resetPersistedStores } from "@/stores/persistence";
 import { type SessionEndReason, useSessionStore } from "@/stores/session.store";
 
 import { persistOptions, queryClient } from "./queryClient";
-import { closeDialog } from "@/stores/dialog.store";
 
 const TOKEN_KEY = "session-token";
 
@@ -26,7 +26,7 @@ export async function endSession(endReason: SessionEndReason | null): Promise<vo
   const { secureStorage, notifications, files } = getAdapters();
   useSessionStore.setState({ token: null, endReason });
   closeDialog();
-queryClient.clear();
+  queryClient.clear();
   resetPersistedStores();
   await Promise.all([
     secureStorage.removeItem(TOKEN_KEY),

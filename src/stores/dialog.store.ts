@@ -24,5 +24,5 @@ export function showDialog(dialog: Dialog): void {
 }
 
 export function closeDialog(): void {
- useDialogStore.setState({ dialog: null });
+  useDialogStore.setState({ dialog: null });
 }

@@ -6,7 +6,7 @@ import { createPersistedStore } from "./persistence";
 /** A copy of what the mode's screen shows, so that it needs no network. */
 export interface PhoneAwaySession {
   gatheringId: string;
-title: string;
+  title: string;
   endAt: string;
   timeZone: string;
   emergencyNumber: string | null;
@@ -18,9 +18,9 @@ export const usePhoneAwayStore = createPersistedStore<{ session: PhoneAwaySessio
 );
 
 export function createPhoneAwaySession(gathering: GatheringDetail): PhoneAwaySession {
-const { id, title, endAt, timeZone, venue } = gathering;
-const emergencyNumber = venue?.locality.emergencyNumber ?? null;
-return { gatheringId: id, title, endAt, timeZone, emergencyNumber };
+  const { id, title, endAt, timeZone, venue } = gathering;
+  const emergencyNumber = venue?.locality.emergencyNumber ?? null;
+  return { gatheringId: id, title, endAt, timeZone, emergencyNumber };
 }
 
 export function startPhoneAway(session: PhoneAwaySession): void {

@@ -24,6 +24,7 @@ export function renderScreen(component: ComponentType<never>, params?: object) {
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen
             name="Subject"
+            // A screen declares its own route params, which this untyped navigator does not know.
             component={component as ComponentType}
             initialParams={params}
           />

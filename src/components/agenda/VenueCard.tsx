@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { getAdapters } from "@/adapters/adapters";
 import type { MappedGathering } from "@/hooks/agenda/useMappedGatherings";
-import { showToast } from "@/stores/toast.store";
+import { openDirections } from "@/services/directions";
 import { radius } from "@/theme/tokens";
 import { formatDate } from "@/utils/dates";
 
@@ -27,12 +27,6 @@ export function VenueCard({ item: { gathering, venue } }: { item: MappedGatherin
   const day = formatDate(gathering.startAt, "EEE d MMM", gathering.timeZone);
   const when = `${day} · ${formatStartTime(gathering)}`;
   const isApproximate = !venue.pin && getAdapters().Map !== null;
-
-  function openDirections() {
-    getAdapters()
-      .system.openDirections(`${venue.address}, ${venue.locality.name}`, venue.pin)
-      .catch(() => showToast(t("agenda.map.directionsFailed"), "error"));
-  }
 
   return (
     <Card padding="md">
@@ -68,7 +62,7 @@ export function VenueCard({ item: { gathering, venue } }: { item: MappedGatherin
           icon="navigation"
           tone="secondary"
           label={t("agenda.map.directionsTo", { title })}
-          onPress={openDirections}
+          onPress={() => openDirections(venue)}
         />
       </Row>
     </Card>

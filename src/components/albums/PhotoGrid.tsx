@@ -1,16 +1,16 @@
 import { FlashList } from "@shopify/flash-list";
-import { memo, type ReactElement, useState } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { NextPageButton } from "@/components/ui/NextPageButton";
+import { useListLoading } from "@/hooks/useListLoading";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import type { Photo } from "@/services/generated/api";
-import { useIsOffline } from "@/stores/connectivity.store";
 import { radius, spacing } from "@/theme/tokens";
 
 import { PhotoImage } from "./PhotoImage";
-import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 import { SpringPressable } from "../ui/SpringPressable";
 
@@ -53,28 +53,7 @@ interface PhotoGridProps {
 
 /** A virtualized grid of thumbnails that loads the next page two screens ahead. */
 export function PhotoGrid({ query, header, empty, onOpen }: PhotoGridProps) {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshGrid() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
-
-  const footer = (
-    <Button
-      label={t("common.showMore")}
-      tone="plain"
-      isBusy={query.isFetchingNextPage}
-      onPress={loadNextPage}
-    />
-  );
+  const loadingProps = useListLoading(query);
 
   return (
     <FlashList
@@ -84,12 +63,10 @@ export function PhotoGrid({ query, header, empty, onOpen }: PhotoGridProps) {
       renderItem={({ item, index }) => <PhotoCell photo={item} index={index} onOpen={onOpen} />}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
-      ListFooterComponent={query.hasNextPage ? footer : null}
+      ListFooterComponent={<NextPageButton query={query} />}
       contentContainerStyle={CONTENT_STYLE}
       maintainVisibleContentPosition={SHOW_PREPENDED_ROWS}
-      refreshing={isRefreshing && !isOffline}
-      onRefresh={refreshGrid}
-      onEndReached={loadNextPage}
+      {...loadingProps}
       onEndReachedThreshold={2}
     />
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { NextPageButton } from "@/components/ui/NextPageButton";
 import { useAppointments } from "@/hooks/appointments/useAppointments";
 import { useServerNow } from "@/hooks/useServerNow";
 import type { AppointmentDetail } from "@/services/generated/api";
@@ -44,14 +45,7 @@ export function AppointmentList({ connectionId }: { connectionId?: string }) {
       {appointments.map((appointment) => (
         <AppointmentCard key={appointment.id} appointment={appointment} />
       ))}
-      {query.hasNextPage && (
-        <Button
-          label={t("common.showMore")}
-          tone="plain"
-          isBusy={query.isFetchingNextPage}
-          onPress={() => void query.fetchNextPage()}
-        />
-      )}
+      <NextPageButton query={query} />
       {hasReminders && <NotificationPermissionCard />}
     </Section>
   );

@@ -5,12 +5,12 @@ import { AccessibilityInfo, Keyboard } from "react-native";
 import { navigationRef } from "@/navigation/stack";
 import { subscribeToCalls } from "@/services/calls/events";
 import { useCallStore } from "@/stores/call.store";
-import { useDialogStore } from "@/stores/dialog.store";
+import { closeDialog } from "@/stores/dialog.store";
 
 function openCallScreen() {
   if (!navigationRef.isReady()) return;
   Keyboard.dismiss();
-  useDialogStore.setState({ dialog: null });
+  closeDialog();
   navigationRef.navigate("Call");
 }
 

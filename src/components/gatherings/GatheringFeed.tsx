@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { WidenRadiusButton } from "@/components/area/WidenRadiusButton";
 import { useFeed } from "@/hooks/gatherings/useGatherings";
 import { useServerNow } from "@/hooks/useServerNow";
 import type { PublicGathering, RadiusKm } from "@/services/generated/api";
-import { useAreaStore } from "@/stores/area.store";
 import { formatRelativeDay } from "@/utils/dates";
 
 import { FeedCard } from "./FeedCard";
@@ -16,8 +16,6 @@ import { FloatingButton } from "../ui/FloatingButton";
 import { PagedList } from "../ui/PagedList";
 import { Section } from "../ui/Section";
 import { Column } from "../ui/Stack";
-
-const MAX_RADIUS_KM = 25;
 
 export function GatheringFeed({ geohash, radiusKm }: { geohash: string; radiusKm: RadiusKm }) {
   const { t } = useTranslation();
@@ -33,13 +31,7 @@ export function GatheringFeed({ geohash, radiusKm }: { geohash: string; radiusKm
   const empty = (
     <EmptyState scene="porch" title={t("feed.empty.title")} message={t("feed.empty.message")}>
       <Button label={t("feed.host")} onPress={openEditor} />
-      {radiusKm < MAX_RADIUS_KM && (
-        <Button
-          label={t("feed.empty.widen", { radiusKm: MAX_RADIUS_KM })}
-          tone="plain"
-          onPress={() => useAreaStore.setState({ radiusKm: MAX_RADIUS_KM })}
-        />
-      )}
+      <WidenRadiusButton />
     </EmptyState>
   );
 

@@ -123,6 +123,28 @@ function CheckInAction({ gathering }: FooterProps) {
   );
 }
 
+function PastHostActions({ gathering: { id: gatheringId, state } }: FooterProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Button
+        label={t("hosting.duplicate.action")}
+        icon="repeat"
+        onPress={() => navigation.navigate("GatheringEditor", { sourceId: gatheringId })}
+      />
+      {state === "ended" && (
+        <Button
+          label={t("gatherings.detail.manage")}
+          tone="plainMuted"
+          isCompact
+          onPress={() => navigation.navigate("GuestList", { gatheringId })}
+        />
+      )}
+    </>
+  );
+}
+
 /** The viewer's standing at a gathering, and the next step. */
 export function GatheringFooter({ gathering }: FooterProps) {
   const { t } = useTranslation();
@@ -190,21 +212,7 @@ export function GatheringFooter({ gathering }: FooterProps) {
       return (
         <>
           <Callout message={t(`gatherings.detail.${status}`)} />
-          {gathering.isHost && (
-            <Button
-              label={t("hosting.duplicate.action")}
-              icon="repeat"
-              onPress={() => navigation.navigate("GatheringEditor", { sourceId: gatheringId })}
-            />
-          )}
-          {gathering.isHost && status === "ended" && (
-            <Button
-              label={t("gatherings.detail.manage")}
-              tone="plainMuted"
-              isCompact
-              onPress={() => navigation.navigate("GuestList", { gatheringId })}
-            />
-          )}
+          {gathering.isHost && <PastHostActions gathering={gathering} />}
         </>
       );
   }

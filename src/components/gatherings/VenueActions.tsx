@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { getAdapters } from "@/adapters/adapters";
 import { useCalendarExport } from "@/hooks/gatherings/useCalendarExport";
+import { openDirections } from "@/services/directions";
 import type { Venue } from "@/services/generated/api";
 import { useIsOffline } from "@/stores/connectivity.store";
-import { showToast } from "@/stores/toast.store";
 
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Stack";
@@ -14,12 +13,6 @@ export function VenueActions({ gatheringId, venue }: { gatheringId: string; venu
   const isOffline = useIsOffline();
   const calendarExport = useCalendarExport(gatheringId);
 
-  function openDirections() {
-    getAdapters()
-      .system.openDirections(`${venue.address}, ${venue.locality.name}`, venue.pin)
-      .catch(() => showToast(t("gatherings.detail.noMapsApp"), "error"));
-  }
-
   return (
     <Row gap="sm" isWrapping>
       <Button
@@ -27,7 +20,7 @@ export function VenueActions({ gatheringId, venue }: { gatheringId: string; venu
         icon="navigation"
         tone="secondary"
         isCompact
-        onPress={openDirections}
+        onPress={() => openDirections(venue)}
       />
       <Button
         label={t("gatherings.detail.addToCalendar")}

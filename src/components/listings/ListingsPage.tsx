@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { WidenRadiusButton } from "@/components/area/WidenRadiusButton";
 import { useListings } from "@/hooks/listings/useListings";
 import type { Interest, ListingKind } from "@/services/generated/api";
 import { useAreaStore } from "@/stores/area.store";
@@ -13,8 +14,6 @@ import { EmptyState } from "../ui/EmptyState";
 import { FloatingButton } from "../ui/FloatingButton";
 import { PagedList } from "../ui/PagedList";
 import { Column } from "../ui/Stack";
-
-const MAX_RADIUS_KM = 25;
 
 function AreaListings({ kind, geohash }: { kind: ListingKind; geohash: string }) {
   const { t } = useTranslation();
@@ -37,13 +36,7 @@ function AreaListings({ kind, geohash }: { kind: ListingKind; geohash: string })
       ) : (
         <Button label={t("listings.write")} onPress={openComposer} />
       )}
-      {radiusKm < MAX_RADIUS_KM && (
-        <Button
-          label={t("feed.empty.widen", { radiusKm: MAX_RADIUS_KM })}
-          tone="plain"
-          onPress={() => useAreaStore.setState({ radiusKm: MAX_RADIUS_KM })}
-        />
-      )}
+      <WidenRadiusButton />
     </EmptyState>
   );
 

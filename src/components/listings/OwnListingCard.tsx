@@ -28,19 +28,10 @@ const STATE_ACTIONS: Record<ListingState, ListingAction[]> = {
   expired: ["renew"],
 };
 
-export function OwnListingCard({ listing }: { listing: OwnListing }) {
+function ListingActions({ listing: { id, headline, state } }: { listing: OwnListing }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, headline, state, pendingResponseCount } = listing;
   const change = useListingAction(id);
-
-  function openResponses() {
-    navigation.navigate(
-      "Tabs",
-      { screen: "Connections", params: { page: "responses" } },
-      { pop: true },
-    );
-  }
 
   function confirmDeletion() {
     showDialog({
@@ -54,6 +45,52 @@ export function OwnListingCard({ listing }: { listing: OwnListing }) {
         },
       ],
     });
+  }
+
+  return (
+    <Row gap="sm" justify="space-between" isWrapping>
+      <Row gap="sm">
+        {STATE_ACTIONS[state].map((action) => (
+          <Button
+            key={action}
+            label={t(`listings.own.actions.${action}`)}
+            accessibilityLabel={`${t(`listings.own.actions.${action}`)}, ${headline}`}
+            tone="secondary"
+            isCompact
+            isBusy={change.isPending && change.variables === action}
+            onPress={() => change.mutate(action)}
+          />
+        ))}
+      </Row>
+      <Row gap="none">
+        <IconButton
+          icon="edit-2"
+          tone="plainMuted"
+          label={`${t("listings.edit")}, ${headline}`}
+          onPress={() => navigation.navigate("ListingEditor", { listingId: id })}
+        />
+        <IconButton
+          icon="trash-2"
+          tone="plainMuted"
+          label={`${t("listings.own.actions.delete")}, ${headline}`}
+          onPress={confirmDeletion}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+export function OwnListingCard({ listing }: { listing: OwnListing }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { headline, state, pendingResponseCount } = listing;
+
+  function openResponses() {
+    navigation.navigate(
+      "Tabs",
+      { screen: "Connections", params: { page: "responses" } },
+      { pop: true },
+    );
   }
 
   return (
@@ -82,35 +119,7 @@ export function OwnListingCard({ listing }: { listing: OwnListing }) {
         />
       )}
       <Divider />
-      <Row gap="sm" justify="space-between" isWrapping>
-        <Row gap="sm">
-          {STATE_ACTIONS[state].map((action) => (
-            <Button
-              key={action}
-              label={t(`listings.own.actions.${action}`)}
-              accessibilityLabel={`${t(`listings.own.actions.${action}`)}, ${headline}`}
-              tone="secondary"
-              isCompact
-              isBusy={change.isPending && change.variables === action}
-              onPress={() => change.mutate(action)}
-            />
-          ))}
-        </Row>
-        <Row gap="none">
-          <IconButton
-            icon="edit-2"
-            tone="plainMuted"
-            label={`${t("listings.edit")}, ${headline}`}
-            onPress={() => navigation.navigate("ListingEditor", { listingId: id })}
-          />
-          <IconButton
-            icon="trash-2"
-            tone="plainMuted"
-            label={`${t("listings.own.actions.delete")}, ${headline}`}
-            onPress={confirmDeletion}
-          />
-        </Row>
-      </Row>
+      <ListingActions listing={listing} />
     </Card>
   );
 }

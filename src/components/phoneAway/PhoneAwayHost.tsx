@@ -1,19 +1,24 @@
 import { useEffect } from "react";
 
-import { useServerNow } from "@/hooks/useServerNow";
-import { navigationRef } from "@/navigation/stack";
-import { getServerNow } from "@/stores/clock.store";
-import { createPhoneAwaySession, endPhoneAway, startPhoneAway, usePhoneAwayStore } from "@/stores/phoneAway.store";
-import type { PublicGathering } from "@/services/generated/api";
-import { isAccessError } from "@/services/errors";
-import { useGathering } from "@/hooks/gatherings/useGatherings";
 import { isSeated } from "@/components/gatherings/attendance";
 import { isClosed } from "@/components/gatherings/gatheringStatus";
+import { useGathering } from "@/hooks/gatherings/useGatherings";
+import { useServerNow } from "@/hooks/useServerNow";
+import { navigationRef } from "@/navigation/stack";
+import { isAccessError } from "@/services/errors";
+import type { PublicGathering } from "@/services/generated/api";
+import { getServerNow } from "@/stores/clock.store";
+import {
+  createPhoneAwaySession,
+  endPhoneAway,
+  startPhoneAway,
+  usePhoneAwayStore,
+} from "@/stores/phoneAway.store";
 
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
 
 function isAttending(gathering: PublicGathering): boolean {
-return !isClosed(gathering) && (gathering.isHost || isSeated(gathering));
+  return !isClosed(gathering) && (gathering.isHost || isSeated(gathering));
 }
 
 function ExpiryTimer({ endAt }: { endAt: string }) {
@@ -28,19 +33,19 @@ function ExpiryTimer({ endAt }: { endAt: string }) {
 
 /** Applies a new end time, a cancellation or a lost seat. Offline, the stored session stands. */
 function GatheringSync({ gatheringId }: { gatheringId: string }) {
-const { data, error, isSuccess, isFetchedAfterMount } = useGathering(gatheringId);
-// A list's cached copy may be older than the session.
-const gathering = isSuccess && isFetchedAfterMount ? data : undefined;
-const isHidden = isAccessError(error);
+  const { data, error, isSuccess, isFetchedAfterMount } = useGathering(gatheringId);
+  // A list's cached copy may be older than the session.
+  const gathering = isSuccess && isFetchedAfterMount ? data : undefined;
+  const isHidden = isAccessError(error);
 
-useEffect(() => {
-if (isHidden || (gathering && !isAttending(gathering))) endPhoneAway();
-else if (gathering && usePhoneAwayStore.getState().session) {
-startPhoneAway(createPhoneAwaySession(gathering));
-}
-}, [gathering, isHidden]);
+  useEffect(() => {
+    if (isHidden || (gathering && !isAttending(gathering))) endPhoneAway();
+    else if (gathering && usePhoneAwayStore.getState().session) {
+      startPhoneAway(createPhoneAwaySession(gathering));
+    }
+  }, [gathering, isHidden]);
 
-return null;
+  return null;
 }
 
 /** Reopens phone-away mode after a restart, and ends it when the gathering ends. */
@@ -53,5 +58,10 @@ export function PhoneAwayHost() {
   }, []);
 
   if (!activeSession) return null;
-return (<><ExpiryTimer endAt={activeSession.endAt} /><GatheringSync gatheringId={activeSession.gatheringId} /></>);
+  return (
+    <>
+      <ExpiryTimer endAt={activeSession.endAt} />
+      <GatheringSync gatheringId={activeSession.gatheringId} />
+    </>
+  );
 }

@@ -15,8 +15,8 @@ import { SafetyHost } from "./SafetyHost";
 const CALL_ROUTE = expect.objectContaining({ name: "SimulatedCall" });
 
 afterEach(() => {
-focusManager.setFocused(undefined);
-jest.useRealTimers();
+  focusManager.setFocused(undefined);
+  jest.useRealTimers();
 });
 
 test("the check-in reminder is scheduled in phone-away mode too", async () => {
@@ -45,7 +45,7 @@ test("the reminder is cancelled once no plan is open", async () => {
 
 test("a check-in queued before a restart is sent", async () => {
   jest.useFakeTimers();
-useSafetyStore.setState({ queuedCheckInPlanId: "plan" });
+  useSafetyStore.setState({ queuedCheckInPlanId: "plan" });
   fakeServer.reply("POST /safety-plans/plan/check-in", createSafetyPlan({ state: "checkedIn" }));
 
   renderScreen(SafetyHost);
@@ -56,7 +56,7 @@ useSafetyStore.setState({ queuedCheckInPlanId: "plan" });
 
 test("a due call opens the call screen in place of its notification", async () => {
   jest.useFakeTimers();
-useSimulatedCallStore.setState({ ringAt: Date.now() + 500 });
+  useSimulatedCallStore.setState({ ringAt: Date.now() + 500 });
 
   const { onNavigate } = renderScreen(SafetyHost);
 

@@ -5,8 +5,8 @@ import type { SafetyParams } from "@/navigation/params/safety";
 import type { SafetyPlanInput } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
 import { formatDate, formatTime } from "@/utils/dates";
-import { chosenValueSchema, createTextSchema } from "@/utils/validation";
 import { getDeviceCountry } from "@/utils/locale";
+import { chosenValueSchema, createTextSchema } from "@/utils/validation";
 
 const fieldLimits = limits.SafetyPlanInput;
 const DEFAULT_DURATION_HOURS = 2;

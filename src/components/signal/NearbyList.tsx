@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 
+import { NextPageButton } from "@/components/ui/NextPageButton";
 import { useNearbySignals } from "@/hooks/signal/useNearbySignals";
 import { useServerNow } from "@/hooks/useServerNow";
 import { describeError } from "@/services/errors";
 import { showDialog } from "@/stores/dialog.store";
 import { sizes, spacing } from "@/theme/tokens";
 
-import { NextPageButton } from "./NextPageButton";
 import { SignalCard } from "./SignalCard";
 import { EXPIRY_CHECK_INTERVAL_MS, isUnexpired } from "./signalExpiry";
 import { SignalNotice } from "./SignalNotice";

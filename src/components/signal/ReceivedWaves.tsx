@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { NextPageButton } from "@/components/ui/NextPageButton";
 import { useReceivedWaves } from "@/hooks/signal/useWaves";
 import { useServerNow } from "@/hooks/useServerNow";
 
-import { NextPageButton } from "./NextPageButton";
 import { SignalCard } from "./SignalCard";
 import { EXPIRY_CHECK_INTERVAL_MS, isUnexpired } from "./signalExpiry";
 import { Section } from "../ui/Section";

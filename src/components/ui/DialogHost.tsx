@@ -6,8 +6,6 @@ import { Button } from "./Button";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
 
-
-
 function runAction(action: DialogAction) {
   closeDialog();
   action.onPress();

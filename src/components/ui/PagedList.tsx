@@ -1,14 +1,13 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
+import { type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useListLoading } from "@/hooks/useListLoading";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
-import { useIsOffline } from "@/stores/connectivity.store";
 import { spacing } from "@/theme/tokens";
 
-import { Button } from "./Button";
+import { NextPageButton } from "./NextPageButton";
 import { QueryView } from "./QueryView";
 
 interface PagedListProps<Item> {
@@ -34,30 +33,11 @@ export function PagedList<Item>({
   footer,
   empty,
 }: PagedListProps<Item>) {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-  }
+  const loadingProps = useListLoading(query);
 
   const listFooter = (
     <View style={styles.group}>
-      {query.hasNextPage && (
-        <Button
-          label={t("common.showMore")}
-          tone="plain"
-          isBusy={query.isFetchingNextPage}
-          onPress={loadNextPage}
-        />
-      )}
+      <NextPageButton query={query} />
       {footer}
     </View>
   );
@@ -77,9 +57,7 @@ export function PagedList<Item>({
           contentContainerStyle={CONTENT_STYLE}
           maintainVisibleContentPosition={SHOW_PREPENDED_ROWS}
           keyboardShouldPersistTaps="handled"
-          refreshing={isRefreshing && !isOffline}
-          onRefresh={refreshList}
-          onEndReached={loadNextPage}
+          {...loadingProps}
         />
       )}
     </QueryView>

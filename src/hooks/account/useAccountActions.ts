@@ -1,9 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { getAdapters } from "@/adapters/adapters";
 import { accountApi } from "@/services/account.api";
-import { ApiError } from "@/services/errors";
-import { getApiUrl, getAuthHeaders } from "@/services/http";
+import { shareDownload } from "@/services/downloads";
 import { endSession } from "@/services/session";
 
 const EXPORT_FILE_NAME = "porchlight-export.zip";
@@ -29,13 +27,7 @@ export function useSignOutOtherDevices() {
 
 export function useExportData() {
   return useMutation({
-    async mutationFn() {
-      const { files } = getAdapters();
-      await files
-        .download(getApiUrl("/me/export"), getAuthHeaders(), EXPORT_FILE_NAME)
-        .catch(() => Promise.reject(new ApiError("network")));
-      await files.share(EXPORT_FILE_NAME, "application/zip");
-    },
+    mutationFn: () => shareDownload("/me/export", EXPORT_FILE_NAME, "application/zip"),
     meta: { skipsRefetch: true },
   });
 }

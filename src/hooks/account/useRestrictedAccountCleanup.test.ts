@@ -7,12 +7,17 @@ import { useRestrictedAccountCleanup } from "./useRestrictedAccountCleanup";
 
 test("only the safety plan's reminders stay scheduled", async () => {
   const { notifications } = getAdapters();
-  jest.mocked(notifications.listScheduledIds).mockResolvedValue(["gathering:soup", "appointment:call", "safety:due"]);
+  jest
+    .mocked(notifications.listScheduledIds)
+    .mockResolvedValue(["gathering:soup", "appointment:call", "safety:due"]);
 
   renderHook(useRestrictedAccountCleanup);
 
   await waitFor(() =>
-    expect(jest.mocked(notifications.cancel).mock.calls).toEqual([["gathering:soup"], ["appointment:call"]]),
+    expect(jest.mocked(notifications.cancel).mock.calls).toEqual([
+      ["gathering:soup"],
+      ["appointment:call"],
+    ]),
   );
 });
 

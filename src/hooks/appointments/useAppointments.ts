@@ -19,7 +19,8 @@ export function useAppointments(connectionId?: string) {
 export function useProposeAppointment() {
   const getIdempotencyKey = useIdempotencyKey();
   return useMutation({
-    mutationFn: (input: AppointmentInput) => appointmentsApi.propose(input, getIdempotencyKey(input)),
+    mutationFn: (input: AppointmentInput) =>
+      appointmentsApi.propose(input, getIdempotencyKey(input)),
     meta: { showsErrorInline: true },
   });
 }

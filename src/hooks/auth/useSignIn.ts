@@ -4,8 +4,6 @@ import { authApi } from "@/services/auth.api";
 import { endSession, startSession } from "@/services/session";
 import { getDeviceCountry } from "@/utils/locale";
 
-
-
 export function useRequestCode() {
   return useMutation({
     mutationFn: (identifier: string) =>

@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
+import { useIdempotencyKey } from "@/hooks/useIdempotencyKey";
 import { gatheringsApi } from "@/services/gatherings.api";
 
 import { usePagedQuery } from "../usePagedQuery";
-import { useIdempotencyKey } from "@/hooks/useIdempotencyKey";
 
 /** Never persisted, because an announcement may contain the address. */
 export function useAnnouncements(id: string) {
@@ -16,11 +16,12 @@ export function useAnnouncements(id: string) {
 
 export function useCreateAnnouncement(id: string) {
   const getIdempotencyKey = useIdempotencyKey();
-// The form outlives a submission, and the host may send the same text again.
-const [sentCount, setSentCount] = useState(0);
-return useMutation({
-mutationFn: (body: string) => gatheringsApi.createAnnouncement(id, body, getIdempotencyKey({ body, sentCount })),
-onSuccess: () => setSentCount(sentCount + 1),
+  // The form outlives a submission, and the host may send the same text again.
+  const [sentCount, setSentCount] = useState(0);
+  return useMutation({
+    mutationFn: (body: string) =>
+      gatheringsApi.createAnnouncement(id, body, getIdempotencyKey({ body, sentCount })),
+    onSuccess: () => setSentCount(sentCount + 1),
     meta: { showsErrorInline: true },
   });
 }

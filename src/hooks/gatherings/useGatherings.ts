@@ -1,5 +1,6 @@
-import { type InfiniteData, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 
+import { findCachedItem } from "@/hooks/pagedCache";
 import { gatheringsApi } from "@/services/gatherings.api";
 import type {
   AgendaSection,
@@ -7,9 +8,8 @@ import type {
   PublicGathering,
   RadiusKm,
 } from "@/services/generated/api";
-import { queryClient } from "@/services/queryClient";
 
-import { flattenPages, type Page, usePagedQuery } from "../usePagedQuery";
+import { usePagedQuery } from "../usePagedQuery";
 
 const gatheringKeys = {
   feeds: ["feed"],
@@ -37,20 +37,10 @@ export function useAgenda(section: AgendaSection) {
   });
 }
 
-function findInLists<Item extends { id: string }>(
-  queryKey: string[],
-  id: string,
-): Item | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
-    .flatMap(([, data]) => (data ? flattenPages(data) : []))
-    .find((item) => item.id === id);
-}
-
 function findCachedGathering(id: string): GatheringDetail | undefined {
-  const fromFeed = findInLists<PublicGathering>(gatheringKeys.feeds, id);
+  const fromFeed = findCachedItem<PublicGathering>(gatheringKeys.feeds, id);
   return (
-    findInLists<GatheringDetail>(gatheringKeys.agendas, id) ??
+    findCachedItem<GatheringDetail>(gatheringKeys.agendas, id) ??
     (fromFeed && {
       ...fromFeed,
       venue: null,

@@ -1,10 +1,10 @@
-import { type InfiniteData, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 
+import { findCachedItem } from "@/hooks/pagedCache";
 import type { ListingResponseState, PublicListing } from "@/services/generated/api";
 import { listingsApi, type ListingSearch } from "@/services/listings.api";
-import { queryClient } from "@/services/queryClient";
 
-import { flattenPages, type Page, usePagedQuery } from "../usePagedQuery";
+import { usePagedQuery } from "../usePagedQuery";
 
 const listingKeys = {
   searches: ["listings"],
@@ -23,19 +23,12 @@ export function useListings(search: ListingSearch) {
   });
 }
 
-function findCachedListing(id: string): PublicListing | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<PublicListing>>>({ queryKey: listingKeys.searches })
-    .flatMap(([, data]) => (data ? flattenPages(data) : []))
-    .find((listing) => listing.id === id);
-}
-
 /** Starts from a list's copy, so that it opens at once and offline. */
 export function useListing(id: string) {
   return useQuery({
     queryKey: listingKeys.detail(id),
     queryFn: () => listingsApi.get(id),
-    initialData: () => findCachedListing(id),
+    initialData: () => findCachedItem<PublicListing>(listingKeys.searches, id),
     staleTime: 0,
     gcTime: 0,
   });

@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 
+import { replaceCachedItem } from "@/hooks/pagedCache";
 import type { NearbySignal } from "@/services/generated/api";
 import { signalsApi } from "@/services/signals.api";
 
-import { replaceCachedItem } from "./replaceCachedItem";
 import { readDeviceCell } from "./useOwnSignal";
 import { flattenPages } from "../usePagedQuery";
 import { useSocketEvent } from "../useSocketEvent";

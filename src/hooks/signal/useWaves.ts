@@ -1,11 +1,11 @@
 import { useMutation } from "@tanstack/react-query";
 import { t } from "i18next";
 
+import { replaceCachedItem } from "@/hooks/pagedCache";
 import type { NearbySignal, WaveLine } from "@/services/generated/api";
 import { signalsApi } from "@/services/signals.api";
 import { showToast } from "@/stores/toast.store";
 
-import { replaceCachedItem } from "./replaceCachedItem";
 import { usePagedQuery } from "../usePagedQuery";
 import { useSocketEvent } from "../useSocketEvent";
 

@@ -10,7 +10,7 @@ export const agenda = {
     hint_other: "{{count}} gatherings ahead. Tap a pin.",
     showAll: "Show all gatherings",
     directionsTo: "Directions to {{title}}",
-    directionsFailed: "We couldn’t open a maps app on this phone.",
+
     approximate: "The pin is approximate",
     unavailable: "The map isn’t available on this phone, so here are the addresses.",
     empty: {

@@ -10,11 +10,11 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { useCancelDeletion } from "@/hooks/account/useAccountActions";
+import { useRestrictedAccountCleanup } from "@/hooks/account/useRestrictedAccountCleanup";
 import { useProfile } from "@/hooks/profile/useAccount";
 import { useHasOpenSafetyPlan } from "@/hooks/safety/useHasOpenSafetyPlan";
 import type { ScreenProps } from "@/navigation/params";
 import { formatDate } from "@/utils/dates";
-import { useRestrictedAccountCleanup } from "@/hooks/account/useRestrictedAccountCleanup";
 
 function DeletionNotice({ purgeAt }: { purgeAt: string }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ export function RestrictedAccountScreen({ navigation }: ScreenProps<"RestrictedA
   const { t } = useTranslation();
   const profile = useProfile();
   const hasOpenPlan = useHasOpenSafetyPlan();
-useRestrictedAccountCleanup();
+  useRestrictedAccountCleanup();
   if (!profile) return null;
 
   return (

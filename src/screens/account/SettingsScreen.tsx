@@ -25,13 +25,9 @@ const WEB_PAGES = [
   { name: "childSafety", path: "/child-safety", icon: "shield" },
 ] as const;
 
-export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+function OtherDevicesRow() {
   const { t } = useTranslation();
-  const profile = useProfile();
-  const themeChoice = useThemeStore((state) => state.choice);
   const signOutOtherDevices = useSignOutOtherDevices();
-  const openWebPage = useOpenWebPage();
-  if (!profile) return null;
 
   function confirmSigningOutOthers() {
     const onSuccess = () => showToast(t("account.settings.otherDevicesDone"));
@@ -47,6 +43,23 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
       ],
     });
   }
+
+  return (
+    <ListRow
+      icon="smartphone"
+      title={t("account.settings.otherDevices")}
+      onPress={confirmSigningOutOthers}
+    />
+  );
+}
+
+export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const themeChoice = useThemeStore((state) => state.choice);
+
+  const openWebPage = useOpenWebPage();
+  if (!profile) return null;
 
   return (
     <Screen title={t("account.settings.title")}>
@@ -86,11 +99,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
         </Section>
         <Section title={t("account.settings.data")}>
           <Card>
-            <ListRow
-              icon="smartphone"
-              title={t("account.settings.otherDevices")}
-              onPress={confirmSigningOutOthers}
-            />
+            <OtherDevicesRow />
             <AccountActions />
           </Card>
         </Section>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -42,30 +43,45 @@ function PhotoCredit({ photo }: { photo: Photo }) {
   );
 }
 
-export function PhotoScreen({ route, navigation }: ScreenProps<"Photo">) {
+interface PhotoFooterProps {
+  photo: Photo;
+  index: number;
+  count: number;
+  onIndexChange: (index: number) => void;
+}
+
+function PhotoFooter({ photo, index, count, onIndexChange }: PhotoFooterProps) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  return (
+    <Row gap="sm" style={styles.bar}>
+      <PhotoCredit photo={photo} />
+      <IconButton
+        icon="chevron-left"
+        tone="night"
+        label={t("albums.viewer.previous")}
+        isDisabled={index === 0}
+        onPress={() => onIndexChange(index - 1)}
+      />
+      <IconButton
+        icon="chevron-right"
+        tone="night"
+        label={t("albums.viewer.next")}
+        isDisabled={index === count - 1}
+        onPress={() => onIndexChange(index + 1)}
+      />
+    </Row>
+  );
+}
+
+interface DeletePhotoButtonProps {
+  photoId: string;
+  deletion: ReturnType<typeof useDeletePhoto>;
+}
+
+function DeletePhotoButton({ photoId, deletion }: DeletePhotoButtonProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
-  const { gatheringId } = route.params;
-  const { data, error, hasNextPage, isFetching, isPending, fetchNextPage } =
-    useAlbumPhotos(gatheringId);
-  const photoCount = useAlbumSummary(gatheringId).data?.photoCount ?? 0;
-  const deletion = useDeletePhoto(gatheringId);
-  // An id, not an index: new photos are inserted at the start while the viewer is open.
-  const [photoId, setPhotoId] = useState(route.params.photoId);
-
-  const photos = isAccessError(error) ? [] : (data ?? []);
-  const index = photos.findIndex(({ id }) => id === photoId);
-  const photo = photos[index];
-  // A missing photo may only have been pushed past the loaded pages by newer ones.
-  const isNearEnd = !photo || photos.length - index <= PREFETCH_PHOTO_COUNT;
-  const shouldLoadMore = hasNextPage && isNearEnd && !isFetching && !error && !deletion.isSuccess;
-
-  useEffect(() => {
-    if (shouldLoadMore) void fetchNextPage();
-  }, [shouldLoadMore, fetchNextPage]);
-
-  const showPhotoAt = (nextIndex: number) => setPhotoId(photos[nextIndex]?.id ?? photoId);
 
   function closeAfterDeletion() {
     showToast(t("albums.viewer.deleted"));
@@ -87,6 +103,42 @@ export function PhotoScreen({ route, navigation }: ScreenProps<"Photo">) {
     });
   }
 
+  return (
+    <IconButton
+      icon="trash-2"
+      tone="night"
+      label={t("albums.viewer.delete")}
+      isDisabled={isOffline || deletion.isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}
+
+export function PhotoScreen({ route, navigation }: ScreenProps<"Photo">) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  const { gatheringId } = route.params;
+  const { data, error, hasNextPage, isFetching, isPending, fetchNextPage } =
+    useAlbumPhotos(gatheringId);
+  const photoCount = useAlbumSummary(gatheringId).data?.photoCount ?? 0;
+  const deletion = useDeletePhoto(gatheringId);
+  // An id, not an index: new photos are inserted at the start while the viewer is open.
+  const [photoId, setPhotoId] = useState(route.params.photoId);
+
+  const photos = isAccessError(error) ? [] : (data ?? []);
+  const index = photos.findIndex(({ id }) => id === photoId);
+  const photo = photos[index];
+  // A missing photo may only have been pushed past the loaded pages by newer ones.
+  const isNearEnd = !photo || photos.length - index <= PREFETCH_PHOTO_COUNT;
+  const shouldLoadMore = hasNextPage && isNearEnd && !isFetching && !error && !deletion.isSuccess;
+
+  useEffect(() => {
+    if (shouldLoadMore) void fetchNextPage();
+  }, [shouldLoadMore, fetchNextPage]);
+
+  const showPhotoAt = (nextIndex: number) => setPhotoId(photos[nextIndex]?.id ?? photoId);
+
   const total = Math.max(photoCount, photos.length);
   return (
     <View style={styles.screen(insets.top, insets.bottom)}>
@@ -100,15 +152,7 @@ export function PhotoScreen({ route, navigation }: ScreenProps<"Photo">) {
             </Text>
           )}
         </Column>
-        {photo?.canDelete && (
-          <IconButton
-            icon="trash-2"
-            tone="night"
-            label={t("albums.viewer.delete")}
-            isDisabled={isOffline || deletion.isPending}
-            onPress={confirmDeletion}
-          />
-        )}
+        {photo?.canDelete && <DeletePhotoButton photoId={photo.id} deletion={deletion} />}
         {photo && !photo.isOwn && (
           <ReportMenuButton
             targetType="photo"
@@ -122,23 +166,12 @@ export function PhotoScreen({ route, navigation }: ScreenProps<"Photo">) {
       {photo ? (
         <>
           <PhotoPager photos={photos} index={index} onIndexChange={showPhotoAt} />
-          <Row gap="sm" style={styles.bar}>
-            <PhotoCredit photo={photo} />
-            <IconButton
-              icon="chevron-left"
-              tone="night"
-              label={t("albums.viewer.previous")}
-              isDisabled={index === 0}
-              onPress={() => showPhotoAt(index - 1)}
-            />
-            <IconButton
-              icon="chevron-right"
-              tone="night"
-              label={t("albums.viewer.next")}
-              isDisabled={index === photos.length - 1}
-              onPress={() => showPhotoAt(index + 1)}
-            />
-          </Row>
+          <PhotoFooter
+            photo={photo}
+            index={index}
+            count={photos.length}
+            onIndexChange={showPhotoAt}
+          />
         </>
       ) : (
         <Column justify="center" isFlexible>

@@ -54,9 +54,9 @@ test("a refusal shows the reason and keeps the note", async () => {
 });
 
 test("the connection can be reported and blocked", async () => {
-await renderEditorWithTime("call");
+  await renderEditorWithTime("call");
 
-await pressButton("More options, juniper");
+  await pressButton("More options, juniper");
 
-expect(screen.getByRole("button", { name: "Block juniper" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Block juniper" })).toBeOnTheScreen();
 });

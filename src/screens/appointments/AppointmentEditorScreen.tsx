@@ -7,6 +7,7 @@ import {
   createAppointmentSchema,
   EMPTY_APPOINTMENT_FORM,
 } from "@/components/appointments/appointmentForm";
+import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { Callout } from "@/components/ui/Callout";
@@ -26,7 +27,6 @@ import type { AppointmentKind } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
 import { useIsOffline } from "@/stores/connectivity.store";
 import { showToast } from "@/stores/toast.store";
-import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 
 interface AppointmentFormProps {
   connectionId: string;
@@ -110,8 +110,10 @@ export function AppointmentEditorScreen({ route }: ScreenProps<"AppointmentEdito
   const { t } = useTranslation();
   const { connectionId, kind } = route.params;
   const connection = useConnection(connectionId);
-const member = connection.data?.profile;
-const action = member && (<ReportMenuButton targetType="user" targetId={member.id} alias={member.alias} tone="surface" />);
+  const member = connection.data?.profile;
+  const action = member && (
+    <ReportMenuButton targetType="user" targetId={member.id} alias={member.alias} tone="surface" />
+  );
   return (
     <Screen title={t(`appointments.editor.title.${kind}`)} action={action}>
       <QueryView query={connection}>

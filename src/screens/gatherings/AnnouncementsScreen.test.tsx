@@ -47,9 +47,9 @@ test("a guest has no form", async () => {
 });
 
 test("the host can be reported and blocked", async () => {
-renderAnnouncements({ isHost: false });
+  renderAnnouncements({ isHost: false });
 
-await pressButton("More options, marigold");
+  await pressButton("More options, marigold");
 
-expect(screen.getByRole("button", { name: "Block marigold" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Block marigold" })).toBeOnTheScreen();
 });

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { AnnouncementCard } from "@/components/gatherings/AnnouncementCard";
 import { AnnouncementForm } from "@/components/gatherings/AnnouncementForm";
 import { getGatheringStatus } from "@/components/gatherings/gatheringStatus";
+import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PagedList } from "@/components/ui/PagedList";
 import { Screen } from "@/components/ui/Screen";
 import { useAnnouncements } from "@/hooks/gatherings/useAnnouncements";
 import { useGathering } from "@/hooks/gatherings/useGatherings";
 import type { ScreenProps } from "@/navigation/params";
-import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 
 export function AnnouncementsScreen({ route }: ScreenProps<"Announcements">) {
   const { t } = useTranslation();
@@ -17,7 +17,14 @@ export function AnnouncementsScreen({ route }: ScreenProps<"Announcements">) {
   const gathering = useGathering(gatheringId).data;
   const announcements = useAnnouncements(gatheringId);
   const canAnnounce = gathering && getGatheringStatus(gathering) === "hosting";
-const action = gathering?.host && !gathering.isHost && (<ReportMenuButton targetType="gathering" targetId={gatheringId} alias={gathering.host.alias} tone="surface" />);
+  const action = gathering?.host && !gathering.isHost && (
+    <ReportMenuButton
+      targetType="gathering"
+      targetId={gatheringId}
+      alias={gathering.host.alias}
+      tone="surface"
+    />
+  );
 
   return (
     <Screen title={t("hosting.announcements.title")} action={action}>

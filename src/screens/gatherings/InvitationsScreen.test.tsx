@@ -50,7 +50,7 @@ test("an invited connection is marked", async () => {
 });
 
 test("the connection can be reported and blocked", async () => {
-await pressButton("More options, wren");
+  await pressButton("More options, wren");
 
-expect(screen.getByRole("button", { name: "Block wren" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Block wren" })).toBeOnTheScreen();
 });

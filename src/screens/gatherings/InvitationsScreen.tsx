@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { InviteLinkCard } from "@/components/gatherings/InviteLinkCard";
+import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { MemberRow } from "@/components/ui/MemberRow";
@@ -8,6 +9,7 @@ import { PagedList } from "@/components/ui/PagedList";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { Section } from "@/components/ui/Section";
+import { Row } from "@/components/ui/Stack";
 import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
 import { useGathering } from "@/hooks/gatherings/useGatherings";
@@ -15,8 +17,6 @@ import { useInviteConnection, useInvitees, useInviteLink } from "@/hooks/gatheri
 import type { ScreenProps } from "@/navigation/params";
 import type { Invitee } from "@/services/generated/api";
 import { useIsOffline } from "@/stores/connectivity.store";
-import { Row } from "@/components/ui/Stack";
-import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 
 function InviteeCard({ gatheringId, invitee }: { gatheringId: string; invitee: Invitee }) {
   const { t } = useTranslation();
@@ -26,20 +26,23 @@ function InviteeCard({ gatheringId, invitee }: { gatheringId: string; invitee: I
   return (
     <Card padding="md">
       <MemberRow alias={alias} interests={publicInterests}>
-        <Row gap="none">{invitee.isInvited ? (
-          <Tag label={t("hosting.invitations.invited")} icon="check" />
-        ) : (
-          <Button
-            label={t("hosting.invitations.invite")}
-            accessibilityLabel={t("hosting.invitations.inviteMember", { alias })}
-            tone="secondary"
-            isCompact
-            isDisabled={isOffline}
-            isBusy={invite.isPending}
-            onPress={() => invite.mutate()}
-          />
-        )}
-      <ReportMenuButton targetType="user" targetId={id} alias={alias} /></Row></MemberRow>
+        <Row gap="none">
+          {invitee.isInvited ? (
+            <Tag label={t("hosting.invitations.invited")} icon="check" />
+          ) : (
+            <Button
+              label={t("hosting.invitations.invite")}
+              accessibilityLabel={t("hosting.invitations.inviteMember", { alias })}
+              tone="secondary"
+              isCompact
+              isDisabled={isOffline}
+              isBusy={invite.isPending}
+              onPress={() => invite.mutate()}
+            />
+          )}
+          <ReportMenuButton targetType="user" targetId={id} alias={alias} />
+        </Row>
+      </MemberRow>
     </Card>
   );
 }

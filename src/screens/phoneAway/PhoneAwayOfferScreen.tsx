@@ -104,7 +104,7 @@ export function PhoneAwayOfferScreen({ route, navigation }: ScreenProps<"PhoneAw
   const query = useGathering(route.params.gatheringId);
 
   function acceptOffer(gathering: GatheringDetail) {
-startPhoneAway(createPhoneAwaySession(gathering));
+    startPhoneAway(createPhoneAwaySession(gathering));
     navigation.replace("PhoneAway");
   }
 

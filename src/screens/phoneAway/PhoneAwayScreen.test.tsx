@@ -14,7 +14,7 @@ function renderMode(emergencyNumber: string | null = "999") {
   useAreaStore.setState({ area: { geohash: "u33d9j", locality, source: "typed" } });
   startPhoneAway({
     gatheringId: "soup",
-title: "Soup night",
+    title: "Soup night",
     endAt: "2099-07-10T20:00:00Z",
     timeZone: "Europe/Berlin",
     emergencyNumber,

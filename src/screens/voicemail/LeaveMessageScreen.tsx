@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,6 +12,7 @@ import { Column } from "@/components/ui/Stack";
 import { Text } from "@/components/ui/Text";
 import { RecorderPanel } from "@/components/voicemail/RecorderPanel";
 import { RecordingReview } from "@/components/voicemail/RecordingReview";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import {
   MAX_RECORDING_MS,
   type Recording,
@@ -21,29 +22,9 @@ import { useUploadVoicemail } from "@/hooks/voicemail/useVoicemails";
 import type { ScreenProps } from "@/navigation/params";
 import { describeError, isTransientError } from "@/services/errors";
 import { useIsOffline } from "@/stores/connectivity.store";
-import { showDialog } from "@/stores/dialog.store";
 import { showToast } from "@/stores/toast.store";
 
 const GROW = { flexGrow: 1 };
-
-function useUnsentRecordingGuard(hasUnsentRecording: boolean): void {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  usePreventRemove(hasUnsentRecording, ({ data }) =>
-    showDialog({
-      title: t("voicemail.record.discard.title"),
-      message: t("voicemail.record.discard.message"),
-      actions: [
-        {
-          label: t("common.discard.confirm"),
-          tone: "danger",
-          onPress: () => navigation.dispatch(data.action),
-        },
-      ],
-      dismissLabel: t("voicemail.record.discard.keep"),
-    }),
-  );
-}
 
 function StepHeading({ title, message }: { title: string; message: string }) {
   return (
@@ -68,7 +49,7 @@ function RecordStep({ alias, recorder }: RecordStepProps) {
   const { state } = recorder;
   const progress = "levels" in state ? state : null;
   const failure = state.phase === "idle" ? state.failure : undefined;
-  useUnsentRecordingGuard(progress !== null);
+  useDiscardGuard({ isDirty: progress !== null }, "voicemail.record.discard");
 
   const footer = (
     <>
@@ -129,7 +110,7 @@ function SendStep({ callId, alias, recording, onDiscard }: SendStepProps) {
   const isOffline = useIsOffline();
   const upload = useUploadVoicemail(callId);
   const { error, isSuccess } = upload;
-  useUnsentRecordingGuard(!isSuccess);
+  useDiscardGuard({ isDirty: !isSuccess }, "voicemail.record.discard");
 
   // An effect, so that the guard has been lifted by the time the screen closes.
   useEffect(() => {

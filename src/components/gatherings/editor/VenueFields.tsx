@@ -3,6 +3,7 @@ import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { getAdapters } from "@/adapters/adapters";
+import type { Coordinates } from "@/adapters/location";
 import { requestPosition } from "@/hooks/area/useArea";
 import type { Locality } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
@@ -20,6 +21,49 @@ import { Sheet } from "../../ui/Sheet";
 import { Text } from "../../ui/Text";
 import { VenueMap } from "../VenueMap";
 
+interface PinCardProps {
+  pin: Coordinates | null;
+  centre: Coordinates;
+  onChange: (pin: Coordinates | null) => void;
+}
+
+function PinCard({ pin, centre, onChange }: PinCardProps) {
+  const { t } = useTranslation();
+
+  async function pinCurrentPosition() {
+    const position = await requestPosition();
+    if (position) onChange(position);
+    else showToast(t("feed.area.noPosition"), "error");
+  }
+
+  return (
+    <Card padding="md">
+      <VenueMap pin={pin} centre={centre} onPress={onChange} />
+      {getAdapters().Map && (
+        <Text variant="caption" color="textMuted">
+          {t("gatherings.editor.pinHint")}
+        </Text>
+      )}
+      {pin ? (
+        <Button
+          label={t("gatherings.editor.removePin")}
+          tone="neutral"
+          isCompact
+          onPress={() => onChange(null)}
+        />
+      ) : (
+        <Button
+          label={t("gatherings.editor.pinHere")}
+          icon="navigation"
+          tone="secondary"
+          isCompact
+          onPress={pinCurrentPosition}
+        />
+      )}
+    </Card>
+  );
+}
+
 export function VenueFields() {
   const { t } = useTranslation();
   const { control, setValue } = useFormContext<GatheringFormValues>();
@@ -35,12 +79,6 @@ export function VenueFields() {
     pin.onChange(null);
     setValue("neighbourhood", selected.name, { shouldValidate: true });
     setIsSearchOpen(false);
-  }
-
-  async function pinCurrentPosition() {
-    const position = await requestPosition();
-    if (position) pin.onChange(position);
-    else showToast(t("feed.area.noPosition"), "error");
   }
 
   return (
@@ -77,30 +115,7 @@ export function VenueFields() {
         multiline
       />
       {locality.value && (
-        <Card padding="md">
-          <VenueMap pin={pin.value} centre={locality.value} onPress={pin.onChange} />
-          {getAdapters().Map && (
-            <Text variant="caption" color="textMuted">
-              {t("gatherings.editor.pinHint")}
-            </Text>
-          )}
-          {pin.value ? (
-            <Button
-              label={t("gatherings.editor.removePin")}
-              tone="neutral"
-              isCompact
-              onPress={() => pin.onChange(null)}
-            />
-          ) : (
-            <Button
-              label={t("gatherings.editor.pinHere")}
-              icon="navigation"
-              tone="secondary"
-              isCompact
-              onPress={pinCurrentPosition}
-            />
-          )}
-        </Card>
+        <PinCard pin={pin.value} centre={locality.value} onChange={pin.onChange} />
       )}
       {isSearchOpen && (
         <Sheet title={t("gatherings.editor.locality")} onClose={() => setIsSearchOpen(false)}>

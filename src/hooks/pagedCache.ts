@@ -2,7 +2,7 @@ import type { InfiniteData, QueryKey } from "@tanstack/react-query";
 
 import { queryClient } from "@/services/queryClient";
 
-import type { Page } from "../usePagedQuery";
+import { flattenPages, type Page } from "./usePagedQuery";
 
 /** Removes the cached item with `id` and, unless `item` is null, puts `item` first. */
 export function replaceCachedItem<Item extends { id: string }>(
@@ -21,4 +21,15 @@ export function replaceCachedItem<Item extends { id: string }>(
         }),
       },
   );
+}
+
+/** Searches every paged query whose key starts with `queryKey`. */
+export function findCachedItem<Item extends { id: string }>(
+  queryKey: QueryKey,
+  id: string,
+): Item | undefined {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
+    .flatMap(([, data]) => (data ? flattenPages(data) : []))
+    .find((item) => item.id === id);
 }
