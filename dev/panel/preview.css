@@ -1,3 +1,8 @@
+/* A multi-line input grows with its text, as it does on iOS and Android. */
+textarea {
+  field-sizing: content;
+}
+
 .dev-desk {
   display: flex;
   flex: 1;

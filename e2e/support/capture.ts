@@ -15,11 +15,19 @@ function waitForLayout(page: Page) {
   });
 }
 
+/** Icons take their colour from a React render, which follows the media query's `change` event. */
+async function applyColorScheme(page: Page, colorScheme: "light" | "dark") {
+  await page.emulateMedia({ colorScheme });
+  await waitForLayout(page);
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
+  );
+}
+
 async function saveScreenshots(page: Page, name: string) {
   for (const { colorScheme, width, height } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
-    await waitForLayout(page);
+    await applyColorScheme(page, colorScheme);
     await page.screenshot({
       path: `screenshots/${colorScheme}-${width}/${name}.png`,
       style: ".dev-toggle { display: none }",

@@ -11,7 +11,6 @@ const fixedColors = {
   nightDanger: "#F0A08C",
   answer: "#2B7A4B",
   hangUp: "#B93F28",
-  scrim: "rgba(18, 17, 13, 0.55)",
   transparent: "transparent",
 };
 
@@ -32,6 +31,7 @@ export const lightTheme = {
     onAccentContainer: "#7A5200",
     danger: "#A8402D",
     dangerContainer: "#F9E4DD",
+    scrim: "rgba(18, 17, 13, 0.55)",
   },
   shadows: {
     card: "0 1px 4px rgba(84, 62, 20, 0.08)",
@@ -56,6 +56,7 @@ export const darkTheme: typeof lightTheme = {
     onAccentContainer: "#F2C56B",
     danger: "#F0A08C",
     dangerContainer: "#3C211A",
+    scrim: "rgba(0, 0, 0, 0.75)",
   },
   shadows: { card: "0 1px 4px rgba(0, 0, 0, 0.2)", floating: "0 6px 16px rgba(0, 0, 0, 0.5)" },
 };

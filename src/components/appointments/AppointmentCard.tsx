@@ -65,15 +65,6 @@ function ProposalButtons({ appointment }: { appointment: AppointmentDetail }) {
   return (
     <Row gap="sm">
       <Button
-        label={t("appointments.accept")}
-        accessibilityLabel={`${t("appointments.accept")}: ${title}`}
-        isCompact
-        isFlexible
-        isBusy={action.isPending && action.variables === "accept"}
-        isDisabled={isOffline}
-        onPress={confirmAcceptance}
-      />
-      <Button
         label={t("appointments.decline")}
         accessibilityLabel={`${t("appointments.decline")}: ${title}`}
         tone="neutral"
@@ -82,6 +73,15 @@ function ProposalButtons({ appointment }: { appointment: AppointmentDetail }) {
         isBusy={action.isPending && action.variables === "decline"}
         isDisabled={isOffline}
         onPress={confirmDecline}
+      />
+      <Button
+        label={t("appointments.accept")}
+        accessibilityLabel={`${t("appointments.accept")}: ${title}`}
+        isCompact
+        isFlexible
+        isBusy={action.isPending && action.variables === "accept"}
+        isDisabled={isOffline}
+        onPress={confirmAcceptance}
       />
     </Row>
   );

@@ -14,7 +14,12 @@ export function describeLocality({ region, country }: Locality): string {
   return [region, country].filter(Boolean).join(", ");
 }
 
-export function LocalitySearch({ onSelect }: { onSelect: (locality: Locality) => void }) {
+interface LocalitySearchProps {
+  autoFocus?: boolean;
+  onSelect: (locality: Locality) => void;
+}
+
+export function LocalitySearch({ autoFocus, onSelect }: LocalitySearchProps) {
   const { t } = useTranslation();
   const [text, setText] = useState("");
   const query = text.trim();
@@ -27,6 +32,7 @@ export function LocalitySearch({ onSelect }: { onSelect: (locality: Locality) =>
         label={t("feed.area.search")}
         value={text}
         onChangeText={setText}
+        autoFocus={autoFocus}
         autoCorrect={false}
         returnKeyType="search"
         hint={localities?.length === 0 ? t("feed.area.noMatch") : undefined}

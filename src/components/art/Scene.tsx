@@ -2,6 +2,7 @@ import { View } from "react-native";
 import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { artColors, radius } from "@/theme/tokens";
 
 import { Porch } from "./Porch";
@@ -9,6 +10,7 @@ import { Porch } from "./Porch";
 const { apricot, brick, cream, gold, ink, moss, navy, pine, plum, sage } = artColors;
 const WIDTH = 156;
 const HEIGHT = 184;
+const COMPACT_SCALE = 0.55;
 const PORCH_SCALE = "scale(0.4)";
 
 function Room({ wall }: { wall: string }) {
@@ -143,11 +145,13 @@ const SCENES = {
 
 export type SceneName = keyof typeof SCENES;
 
-/** A small picture in an arched frame, for empty states. */
+/** A small picture in an arched frame, for empty states. It shrinks to keep the next step in view. */
 export function Scene({ name }: { name: SceneName }) {
+  const { isShort, hasLargeText } = useScreenSize();
+  const scale = isShort || hasLargeText ? COMPACT_SCALE : 1;
   return (
-    <View style={styles.arch} aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT}>
+    <View style={styles.arch(scale)} aria-hidden>
+      <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         {SCENES[name]}
       </Svg>
     </View>
@@ -155,11 +159,11 @@ export function Scene({ name }: { name: SceneName }) {
 }
 
 const styles = StyleSheet.create({
-  arch: {
+  arch: (scale: number) => ({
     overflow: "hidden",
-    borderTopLeftRadius: WIDTH / 2,
-    borderTopRightRadius: WIDTH / 2,
-    borderBottomLeftRadius: radius.md,
-    borderBottomRightRadius: radius.md,
-  },
+    borderTopLeftRadius: (WIDTH / 2) * scale,
+    borderTopRightRadius: (WIDTH / 2) * scale,
+    borderBottomLeftRadius: radius.md * scale,
+    borderBottomRightRadius: radius.md * scale,
+  }),
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useScreenSize } from "@/hooks/useScreenSize";
 import type { PublicGathering } from "@/services/generated/api";
 import { useIsOffline } from "@/stores/connectivity.store";
 import { spacing } from "@/theme/tokens";
@@ -28,6 +29,7 @@ export function FeedCard({ gathering, isFeatured, onRequest }: FeedCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const { isShort } = useScreenSize();
   const { title } = gathering;
   const status = getGatheringStatus(gathering);
   const overline = `${formatStartTime(gathering)} · ${t(`gatherings.types.${gathering.type}`)}`;
@@ -56,7 +58,7 @@ export function FeedCard({ gathering, isFeatured, onRequest }: FeedCardProps) {
         label={`${title}, ${overline}`}
         onPress={() => navigation.navigate("Gathering", { gatheringId: gathering.id })}
       >
-        <Cover gathering={gathering} height={140} />
+        <Cover gathering={gathering} height={isShort ? 88 : 140} />
         <Column gap="xs" style={styles.summary}>
           <Text variant="monoLabel" color="textMuted">
             {overline}

@@ -52,6 +52,7 @@ export function InviteRequestSheet({
         label={t("gatherings.request.note")}
         limit={limits.InviteRequest.note.maxLength}
         variant="prose"
+        isWrapping
       />
       <Checkbox
         label={t("gatherings.request.accept")}

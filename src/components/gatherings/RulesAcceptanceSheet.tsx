@@ -10,6 +10,7 @@ import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
 import { Checkbox } from "../ui/Checkbox";
 import { Sheet } from "../ui/Sheet";
+import { Text } from "../ui/Text";
 
 interface RulesAcceptanceSheetProps {
   gathering: PublicGathering;
@@ -41,6 +42,11 @@ export function RulesAcceptanceSheet({ gathering, onClose }: RulesAcceptanceShee
         isBusy={acceptRules.isPending}
         onPress={() => acceptRules.mutate(rulesVersion, { onSuccess: onClose })}
       />
+      {!isAccepted && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t("gatherings.newRules.acceptFirst")}
+        </Text>
+      )}
     </Sheet>
   );
 }

@@ -101,6 +101,7 @@ export function ListingForm({ isNew, initialValues, onSubmit, children }: Listin
       <FormTextField
         control={control}
         name="headline"
+        isWrapping
         label={t("listings.form.headline")}
         placeholder={t("listings.form.headlinePlaceholder")}
         limit={contentLimits.headline.maxLength}

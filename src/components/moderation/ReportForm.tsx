@@ -82,6 +82,7 @@ export function ReportForm({ subject, canBlock, onSent }: ReportFormProps) {
       <FormTextField
         control={control}
         name="details"
+        isWrapping
         label={t("moderation.report.details")}
         limit={limits.ReportInput.details.maxLength}
         variant="prose"

@@ -80,6 +80,7 @@ export function MeetingFields() {
         label={t("safety.editor.description")}
         placeholder={t("safety.editor.descriptionPlaceholder")}
         limit={limits.SafetyPlanInput.description.maxLength}
+        isWrapping
       />
       <FormTextField
         control={control}
@@ -87,6 +88,7 @@ export function MeetingFields() {
         label={t("safety.editor.location")}
         placeholder={t("safety.editor.locationPlaceholder")}
         limit={limits.SafetyPlanInput.location.maxLength}
+        isWrapping
       />
       <FormDateTimeField
         control={control}

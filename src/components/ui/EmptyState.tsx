@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { spacing } from "@/theme/tokens";
 
 import { Column } from "./Stack";
@@ -16,13 +17,14 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ scene, title, message, children }: EmptyStateProps) {
+  const { isShort } = useScreenSize();
   return (
-    <Column gap="lg" justify="center" style={styles.container}>
+    <Column gap={isShort ? "md" : "lg"} justify="center" style={styles.container(isShort)}>
       <Column align="center">
         <Scene name={scene} />
       </Column>
-      <Column gap="sm">
-        <Text variant="title" align="center" role="heading">
+      <Column gap="sm" align="center">
+        <Text variant="title" align="center" role="heading" style={styles.title}>
           {title}
         </Text>
         <Text color="textMuted" align="center">
@@ -35,12 +37,14 @@ export function EmptyState({ scene, title, message, children }: EmptyStateProps)
 }
 
 const styles = StyleSheet.create({
-  container: {
+  // Narrower than the message, so that a two-line title does not end on a single word.
+  title: { maxWidth: 276 },
+  container: (isShort: boolean) => ({
     flexGrow: 1,
     alignSelf: "center",
     width: "100%",
     maxWidth: 340,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
-  },
+    paddingHorizontal: isShort ? spacing.xs : spacing.lg,
+    paddingVertical: isShort ? spacing.xs : spacing.xl,
+  }),
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { radius, sizes } from "@/theme/tokens";
 
+import { Badge } from "./Badge";
 import { Icon, type IconName } from "./Icon";
 import { SpringPressable } from "./SpringPressable";
 import { Column, Row } from "./Stack";
@@ -15,6 +16,7 @@ interface ListRowProps {
   title: string;
   subtitle?: string | null;
   tone?: Tone;
+  badgeCount?: number;
   /** Makes the whole row a button, with a chevron. */
   onPress?: () => void;
   /** Shown at the end of the row. */
@@ -27,6 +29,7 @@ export function ListRow({
   title,
   subtitle,
   tone = "secondary",
+  badgeCount = 0,
   onPress,
   children,
 }: ListRowProps) {
@@ -43,13 +46,17 @@ export function ListRow({
           </Text>
         ) : null}
       </Column>
+      <Badge count={badgeCount} />
       {children}
       {onPress && <Icon name="chevron-right" size={18} color="textMuted" />}
     </Row>
   );
   if (!onPress) return content;
   return (
-    <SpringPressable label={subtitle ? `${title}, ${subtitle}` : title} onPress={onPress}>
+    <SpringPressable
+      label={[title, subtitle, badgeCount].filter(Boolean).join(", ")}
+      onPress={onPress}
+    >
       {content}
     </SpringPressable>
   );

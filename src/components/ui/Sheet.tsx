@@ -97,6 +97,7 @@ const styles = StyleSheet.create((theme) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: theme.colors.background,
+    boxShadow: `0 -1px 0 ${theme.colors.outline}`,
   },
   header: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   handle: {

@@ -18,17 +18,26 @@ export interface TextFieldProps extends Omit<
   error?: string;
   /** Shows a counter near the limit. Longer text is never cut: the form's schema refuses it. */
   limit?: number;
+  /** Wraps a long one-line value, such as a house rule. The return key adds no line break. */
+  isWrapping?: boolean;
   variant?: TextVariant;
   ref?: Ref<TextInput>;
 }
 
 const COUNTER_THRESHOLD = 0.7;
+const WRAPPING_PROPS = {
+  multiline: true,
+  submitBehavior: "blurAndSubmit",
+  returnKeyType: "done",
+} as const;
 
 export function TextField({
   label,
   hint,
   error,
   limit,
+  isWrapping = false,
+  onChangeText,
   variant = "body",
   ...inputProps
 }: TextFieldProps) {
@@ -47,6 +56,8 @@ export function TextField({
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         style={styles.input(variant, inputProps.multiline ?? false)}
+        onChangeText={(text) => onChangeText?.(isWrapping ? text.replaceAll("\n", " ") : text)}
+        {...(isWrapping && WRAPPING_PROPS)}
         {...inputProps}
       />
     </Field>

@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -13,14 +14,31 @@ interface UnderlineTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Tabs that overflow the screen scroll, and the selected one is kept in view. */
 export function UnderlineTabs<Value extends string>({
   tabs,
   value,
   onChange,
 }: UnderlineTabsProps<Value>) {
+  const scrollView = useRef<ScrollView>(null);
+  const [barWidth, setBarWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  // 0 for the first tab and 1 for the last, so that each end scrolls flush with the screen.
+  const scrollFraction = tabs.findIndex((tab) => tab.value === value) / (tabs.length - 1);
+  const scrollOffset = Math.max(0, contentWidth - barWidth) * scrollFraction;
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: scrollOffset, animated: false });
+  }, [scrollOffset]);
+
   return (
-    <View style={styles.bar}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+    <View style={styles.bar} onLayout={(event) => setBarWidth(event.nativeEvent.layout.width)}>
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={setContentWidth}
+      >
         <View role="tablist" style={styles.tabs}>
           {tabs.map(({ value: tabValue, label, badgeCount = 0 }) => (
             <SpringPressable
@@ -31,7 +49,11 @@ export function UnderlineTabs<Value extends string>({
               onPress={() => onChange(tabValue)}
               style={styles.tab(tabValue === value)}
             >
-              <Text variant="bodyStrong" color={tabValue === value ? "text" : "textMuted"}>
+              <Text
+                variant="bodyStrong"
+                color={tabValue === value ? "text" : "textMuted"}
+                maxFontSizeMultiplier={1.4}
+              >
                 {label}
               </Text>
               <Badge count={badgeCount} />
@@ -45,11 +67,13 @@ export function UnderlineTabs<Value extends string>({
 
 const styles = StyleSheet.create((theme) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: theme.colors.outline },
-  tabs: { flexDirection: "row", gap: 20, paddingHorizontal: spacing.lg },
+  tabs: { flexDirection: "row", gap: 18, paddingHorizontal: spacing.lg },
   tab: (isSelected: boolean) => ({
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
+    justifyContent: "center",
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     borderBottomWidth: 2,
     borderBottomColor: isSelected ? theme.colors.primary : "transparent",

@@ -26,7 +26,7 @@ export const common = {
   tabs: { Feed: "paper", Agenda: "plans", Signal: "signal", Connections: "people", Profile: "you" },
   offline: {
     title: "Offline",
-    banner: "Showing what was saved",
+    banner: "Saved copy. Changes have to wait.",
     emptyTitle: "You’re offline",
     emptyMessage: "This will load by itself when you’re connected again.",
     actionDisabled: "You’ll need a connection for this.",

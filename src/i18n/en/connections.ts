@@ -2,13 +2,14 @@ export const connections = {
   title: "people",
   pages: { connections: "connections", responses: "replies", voicemail: "answering machine" },
   scheduleCall: "Schedule call",
-  detailTitle: "Connection",
+  detailTitle: "connection",
   since: "Connected since {{date}}",
   sources: {
     wave: "You waved to each other",
     listing: "You met through a listing",
     gathering: "You met at a gathering",
   },
+  callsUnavailable: "Calls need a live connection. We’re trying to reconnect.",
   privacy: "Calls stay inside Porchlight. Neither of you sees the other’s number.",
   empty: {
     title: "No connections yet",

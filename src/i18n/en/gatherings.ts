@@ -76,6 +76,7 @@ export const gatherings = {
     title: "The new house rules",
     notice: "The house rules have changed. Accept them before you check in.",
     read: "Read the new rules",
+    acceptFirst: "Tick the box to accept them.",
   },
   request: {
     title: "{{alias}}’s house rules",

@@ -15,7 +15,7 @@ export const moderation = {
     done: "Unblocked",
   },
   blocked: {
-    title: "Blocked list",
+    title: "blocked list",
     intro: "You and these people can’t see or reach each other. They haven’t been told.",
     since: "Blocked {{date}}",
     unavailableAlias: "Unavailable member",
@@ -24,7 +24,7 @@ export const moderation = {
     emptyMessage: "If you ever need to, choose ⋯ beside someone’s name. They won’t be told.",
   },
   report: {
-    title: "Report",
+    title: "report",
     heading: {
       user: "Report {{alias}}",
       signal: "Report {{alias}}",

@@ -12,6 +12,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { FloatingButton } from "@/components/ui/FloatingButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { PagedList } from "@/components/ui/PagedList";
+import { Section } from "@/components/ui/Section";
 import { Tag } from "@/components/ui/Tag";
 import { UnderlineTabs } from "@/components/ui/UnderlineTabs";
 import { useAgenda } from "@/hooks/gatherings/useGatherings";
@@ -101,10 +102,13 @@ export function AgendaScreen({
         key={section}
         query={agenda}
         getKey={({ id }) => id}
-        renderItem={(gathering) => (
-          <GatheringRow gathering={gathering}>
-            <RowAccessory gathering={gathering} />
-          </GatheringRow>
+        renderItem={(gathering, previous) => (
+          <>
+            {section === "going" && !previous && <Section title={t("feed.pages.gatherings")} />}
+            <GatheringRow gathering={gathering}>
+              <RowAccessory gathering={gathering} />
+            </GatheringRow>
+          </>
         )}
         header={section === "going" && <UpcomingAppointments />}
         empty={empty}

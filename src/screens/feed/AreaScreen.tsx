@@ -30,12 +30,14 @@ export function AreaScreen({ navigation }: ScreenProps<"Area">) {
             <ListRow icon="map-pin" title={locality.name} subtitle={describeLocality(locality)} />
           </Card>
         )}
-        <Section title={t("feed.area.radius")}>
-          <RadiusControl />
-        </Section>
+        {locality && (
+          <Section title={t("feed.area.radius")}>
+            <RadiusControl />
+          </Section>
+        )}
         <Section title={t("feed.area.where")}>
-          <LocateButton onLocated={navigation.goBack} />
-          <LocalitySearch onSelect={selectLocality} />
+          {locality && <LocateButton onLocated={navigation.goBack} />}
+          <LocalitySearch autoFocus={!locality} onSelect={selectLocality} />
         </Section>
       </ScrollBody>
     </Screen>

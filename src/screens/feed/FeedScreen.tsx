@@ -14,6 +14,7 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { UnderlineTabs } from "@/components/ui/UnderlineTabs";
 import { useDeviceAreaSync } from "@/hooks/area/useArea";
+import { useLocationPermission } from "@/hooks/useLocationPermission";
 import { useServerNow } from "@/hooks/useServerNow";
 import { useAreaStore } from "@/stores/area.store";
 import { formatDate } from "@/utils/dates";
@@ -23,6 +24,7 @@ const PAGES = ["gatherings", "date", "friend"] as const;
 function AreaPrompt() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLocationBlocked = useLocationPermission() === "blocked";
   return (
     <ScrollBody>
       <EmptyState
@@ -30,12 +32,13 @@ function AreaPrompt() {
         title={t("feed.area.promptTitle")}
         message={t("feed.area.promptMessage")}
       >
-        <LocateButton />
+        {!isLocationBlocked && <LocateButton />}
         <Button
           label={t("feed.area.type")}
-          tone="plain"
+          tone={isLocationBlocked ? "primary" : "plain"}
           onPress={() => navigation.navigate("Area")}
         />
+        {isLocationBlocked && <LocateButton />}
       </EmptyState>
     </ScrollBody>
   );

@@ -78,7 +78,7 @@ function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
         {gathering.venue && !gathering.isHost && <LatestAnnouncement gatheringId={gatheringId} />}
         <GatheringFacts gathering={gathering} />
         {!isAttendanceFirst && <AttendanceSection gathering={gathering} />}
-        {(status === "requested" || status === "approved") && <NotificationPermissionCard />}
+        {["requested", "approved", "hosting"].includes(status) && <NotificationPermissionCard />}
         {host && (
           <Section title={t("gatherings.detail.rules")}>
             <HouseRules rules={gathering.rules} />

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { ProfileCard } from "@/components/profile/ProfileCard";
 import { TabLayout } from "@/components/shell/TabLayout";
-import { Badge } from "@/components/ui/Badge";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ListRow } from "@/components/ui/ListRow";
@@ -39,9 +38,8 @@ export function ProfileScreen() {
             icon="bell"
             title={t("profile.tab.notices")}
             onPress={() => navigation.navigate("Inbox")}
-          >
-            <Badge count={unreadCount} />
-          </ListRow>
+            badgeCount={unreadCount}
+          />
           <ListRow
             icon="edit-3"
             title={t("profile.tab.listings")}

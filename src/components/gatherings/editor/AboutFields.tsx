@@ -37,6 +37,7 @@ export function AboutFields({ gatheringId }: { gatheringId: string }) {
         label={t("gatherings.editor.title")}
         limit={limits.GatheringInput.title.maxLength}
         variant="heading"
+        isWrapping
       />
       <FormTextField
         control={control}

@@ -27,6 +27,7 @@ export function RuleFields() {
               label={t("gatherings.editor.rule", { number: index + 1 })}
               limit={maxLength}
               variant="prose"
+              isWrapping
             />
           </Column>
           <IconButton
