@@ -8,7 +8,7 @@ from pydantic import Field
 
 from dev.environment import DevEnvironment
 from dev.fakes import SentMessage
-from porchlight.auth.router import ClientAddress
+from porchlight.auth.dependencies import ClientAddress
 from porchlight.core.context import RequestContext
 from porchlight.core.errors import NotFoundError
 from porchlight.core.schemas import Schema

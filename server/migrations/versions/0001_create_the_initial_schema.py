@@ -328,6 +328,9 @@ def upgrade() -> None:
         op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
     )
     op.create_index(
+        op.f("ix_notifications_target_id"), "notifications", ["target_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
         ["user_id", "created_at", "id"],
@@ -1172,6 +1175,7 @@ def downgrade() -> None:
     )
     op.drop_table("outbox_messages")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_target_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")

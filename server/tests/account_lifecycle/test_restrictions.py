@@ -10,10 +10,6 @@ async def apply_action(harness, action, member, *arguments):
         await action(context, await context.session.get(User, member.id), *arguments)
 
 
-async def get_profile(member):
-    return (await member.get_json("/me"))["profile"]
-
-
 async def delete_and_sign_in(harness, member):
     await member.post("/me/deletion")
     return await harness.sign_in(member.identifier)
@@ -21,7 +17,7 @@ async def delete_and_sign_in(harness, member):
 
 async def request_web_code(harness, identifier):
     await harness.anonymous.post("/delete-account/code", data={"identifier": identifier})
-    return harness.list_messages(identifier.strip().lower())[0][:6]
+    return harness.get_latest_code(identifier.strip().lower())
 
 
 async def test_acknowledged_warning_is_cleared(harness, wren):
@@ -29,7 +25,7 @@ async def test_acknowledged_warning_is_cleared(harness, wren):
 
     await wren.delete("/me/warning")
 
-    assert (await get_profile(wren))["warningReason"] is None
+    assert (await wren.get_profile())["warningReason"] is None
 
 
 async def test_suspended_member_cannot_browse(harness, wren):
@@ -76,7 +72,7 @@ async def test_reinstated_member_is_active(harness, wren):
 
     await apply_action(harness, reinstate_user, wren)
 
-    assert (await get_profile(wren))["status"] == "active"
+    assert (await wren.get_profile())["status"] == "active"
 
 
 async def test_deletion_ends_every_session(harness, wren):
@@ -100,7 +96,7 @@ async def test_kept_account_is_not_purged(harness, wren):
     await returning.delete("/me/deletion")
     await harness.advance_clock(days=2)
 
-    assert (await get_profile(returning))["status"] == "active"
+    assert (await returning.get_profile())["status"] == "active"
 
 
 async def test_suspension_survives_deleting_and_restoring(harness, wren):
@@ -109,7 +105,7 @@ async def test_suspension_survives_deleting_and_restoring(harness, wren):
 
     await returning.delete("/me/deletion")
 
-    assert (await get_profile(returning))["status"] == "suspended"
+    assert (await returning.get_profile())["status"] == "suspended"
 
 
 async def test_suspended_member_stays_out_after_the_purge(harness, wren):
@@ -144,4 +140,27 @@ async def test_web_page_keeps_the_account_after_a_wrong_code(harness, wren):
     )
 
     assert "That code isn’t right" in response.text
-    assert (await get_profile(wren))["status"] == "active"
+    assert (await wren.get_profile())["status"] == "active"
+
+
+async def test_web_page_starts_again_after_an_open_safety_plan(harness, wren):
+    await create_safety_plan(wren)
+    code = await request_web_code(harness, wren.identifier)
+
+    response = await harness.anonymous.post(
+        "/delete-account", data={"identifier": wren.identifier, "code": code}
+    )
+
+    assert "cancel your safety plan" in response.text
+    assert "Send me a code" in response.text
+
+
+async def test_web_page_says_how_long_a_limit_lasts(harness, wren):
+    for _ in range(5):
+        await request_web_code(harness, wren.identifier)
+
+    response = await harness.anonymous.post(
+        "/delete-account/code", data={"identifier": wren.identifier}
+    )
+
+    assert "Try again in 60 minutes." in response.text

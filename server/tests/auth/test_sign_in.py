@@ -13,7 +13,7 @@ async def post_code_request(harness, identifier=EMAIL, **extra):
 
 async def request_code(harness, identifier=EMAIL, **extra):
     response = await post_code_request(harness, identifier, **extra)
-    return harness.list_messages(response.raise_for_status().json()["identifier"])[0][:6]
+    return harness.get_latest_code(response.raise_for_status().json()["identifier"])
 
 
 async def verify_code(harness, code, identifier=EMAIL, **extra):
@@ -129,6 +129,18 @@ async def test_codes_are_limited_per_client_address(harness, monkeypatch):
         429,
         "client_code_limit",
     )
+
+
+async def test_web_request_over_the_client_limit_does_not_count_for_the_identifier(
+    harness, monkeypatch
+):
+    with monkeypatch.context() as patch:
+        patch.setattr(harness.runtime.settings, "hourly_codes_per_client_address", 1)
+        await request_code(harness, "otto@example.com")
+        for _ in range(5):
+            await harness.anonymous.post("/delete-account/code", data={"identifier": EMAIL})
+
+    assert (await post_code_request(harness)).status_code == 200
 
 
 async def test_known_and_unknown_identifiers_get_the_same_reply(harness, wren):

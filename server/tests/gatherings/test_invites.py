@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from porchlight.gatherings.invites import REQUEST_LIMIT
 from tests.support.gatherings import (
     GATHERING,
     create_request,
@@ -145,3 +146,14 @@ async def test_check_in_runs_from_an_hour_before_until_the_end(
     await harness.advance_clock(minutes=minutes)
 
     assert (await wren.post(f"/gatherings/{gathering_id}/check-in")).status_code == expected_status
+
+
+@pytest.mark.parametrize(("earlier_request_count", "status_code"), [(29, 204), (30, 429)])
+async def test_requests_are_limited_to_30_a_day(
+    harness, wren, gathering_id, earlier_request_count, status_code
+):
+    async with harness.runtime.open_context() as context:
+        for _ in range(earlier_request_count):
+            REQUEST_LIMIT.record(context, wren.id)
+
+    assert (await request_invite(wren, gathering_id)).status_code == status_code

@@ -35,10 +35,6 @@ async def list_states(harness):
     return [report.state for report in await list_reports(harness)]
 
 
-async def get_profile(member):
-    return (await member.get_json("/me"))["profile"]
-
-
 async def insert_reports(harness, report_count):
     async with harness.runtime.open_context() as context:
         context.session.add_all(
@@ -142,14 +138,14 @@ async def test_report_that_arrives_during_review_stays_open(
 async def test_warning_reaches_the_member(moderator, report, otto):
     await moderator.resolve_report(report, "warn", message=MESSAGE)
 
-    profile = await get_profile(otto)
+    profile = await otto.get_profile()
     assert (profile["status"], profile["warningReason"]) == ("active", MESSAGE)
 
 
 async def test_suspension_restricts_the_member(moderator, report, otto):
     await moderator.resolve_report(report, "suspend", message=MESSAGE)
 
-    profile = await get_profile(otto)
+    profile = await otto.get_profile()
     assert (profile["status"], profile["suspensionReason"]) == ("suspended", MESSAGE)
 
 
@@ -171,7 +167,7 @@ async def test_reinstatement_lifts_the_suspension(moderator, report, otto):
 
     await moderator.submit_form(f"/members/{otto.id}/reinstate")
 
-    assert (await get_profile(otto))["status"] == "active"
+    assert (await otto.get_profile())["status"] == "active"
 
 
 async def test_active_member_cannot_be_reinstated(moderator, otto):
@@ -200,6 +196,27 @@ async def test_staff_cannot_read_who_reported_them(harness, report, otto):
     moderator = await create_moderator(harness, otto.identifier)
 
     assert (await moderator.open_page(f"/reports/{report.id}")).status_code == 403
+
+
+async def test_queue_omits_reports_about_the_moderator(harness, report, otto, sable, wren):
+    await create_report(harness, wren, sable.id)
+    moderator = await create_moderator(harness, otto.identifier)
+
+    assert await list_queue(moderator) == ["Profile · sable"]
+
+
+async def test_staff_cannot_read_their_own_history(harness, report, otto):
+    moderator = await create_moderator(harness, otto.identifier)
+
+    assert (await moderator.open_page(f"/members/{otto.id}")).status_code == 403
+
+
+async def test_staff_cannot_download_evidence_about_themselves(harness, wren, otto):
+    voicemail_id = await create_target(harness, "voicemail", owner=otto, viewer=wren)
+    report = await create_report(harness, wren, voicemail_id, "voicemail")
+    moderator = await create_moderator(harness, otto.identifier)
+
+    assert (await moderator.open_page(f"/reports/{report.id}/evidence")).status_code == 403
 
 
 async def test_audit_log_names_the_moderator_and_the_decision(moderator, report):
@@ -247,7 +264,7 @@ async def test_evidence_file_outlives_the_content(
 async def test_removal_clears_a_bio(moderator, report, otto):
     await moderator.resolve_report(report, "removeContent")
 
-    assert (await get_profile(otto))["bio"] == ""
+    assert (await otto.get_profile())["bio"] == ""
 
 
 async def test_removal_cancels_and_clears_a_gathering(harness, moderator, wren, otto):

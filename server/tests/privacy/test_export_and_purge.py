@@ -68,6 +68,13 @@ async def test_export_holds_the_members_photo_and_both_voicemails(archive):
     assert suffixes == [".jpg", ".m4a", ".m4a"]
 
 
+async def test_export_skips_a_file_that_was_just_deleted(harness, scenario):
+    for path in list_media_files(harness):
+        path.unlink()
+
+    assert (await scenario.subject.get("/me/export")).status_code == 200
+
+
 async def test_export_identifies_no_other_member(archive, scenario):
     assert scenario.friend.id not in json.dumps(read_sections(archive))
 

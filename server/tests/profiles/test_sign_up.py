@@ -13,7 +13,7 @@ async def post_sign_up(harness, identifier="lark@example.com", **overrides):
 
 async def verify_new_code(harness, identifier):
     await harness.anonymous.post("/auth/code", json={"identifier": identifier})
-    code = harness.list_messages(identifier)[0][:6]
+    code = harness.get_latest_code(identifier)
     return await harness.anonymous.post(
         "/auth/verify", json={"identifier": identifier, "code": code}
     )
@@ -69,6 +69,24 @@ async def test_lookalike_alias_is_refused_with_its_reason(harness, alias, code):
 @pytest.mark.parametrize("alias", ["Zoë", "さくら", "Наташа"])
 async def test_alias_may_use_any_script(harness, alias):
     assert (await post_sign_up(harness, alias=alias)).json()["alias"] == alias
+
+
+async def test_decomposed_alias_is_measured_and_stored_as_nfc(harness):
+    response = await post_sign_up(harness, alias="e\u0308" * 20)
+
+    assert response.json()["alias"] == "ë" * 20
+
+
+async def test_decomposed_bio_is_measured_and_stored_as_nfc(wren):
+    profile = {**PROFILE, "alias": "wren", "bio": "e\u0308" * 500}
+
+    assert (await wren.put("/me/profile", json=profile)).json()["bio"] == "ë" * 500
+
+
+async def test_decomposed_spelling_of_a_taken_alias_is_refused(harness):
+    await harness.create_member("Zoë", "zoe@example.com")
+
+    assert get_error(await post_sign_up(harness, alias="Zoe\u0308")) == (409, "alias_taken")
 
 
 async def test_bio_length_counts_code_points(harness):

@@ -111,6 +111,15 @@ async def test_a_subscription_lapses(harness, wren, otto):
     assert await socket.list_received("signal:nearby") == []
 
 
+async def test_a_subscription_lapses_before_the_job_runs(harness, wren, otto):
+    socket = await open_subscribed_socket(harness, otto)
+    harness.environment.clock.offset += SUBSCRIPTION_DURATION
+
+    await start_signal(wren)
+
+    assert await socket.list_received("signal:nearby") == []
+
+
 async def test_a_block_stops_events_in_both_directions(harness, wren, otto):
     sockets = [await open_subscribed_socket(harness, member) for member in (wren, otto)]
     await harness.insert_block(wren, otto)

@@ -33,6 +33,9 @@ class ApiClient(httpx.AsyncClient):
     async def get_items(self, path, **params):
         return (await self.get_json(path, **params))["items"]
 
+    async def get_profile(self):
+        return (await self.get_json("/me"))["profile"]
+
 
 class Harness:
     def __init__(self, environment):
@@ -84,6 +87,9 @@ class Harness:
     def list_messages(self, recipient):
         """Return bodies, newest first. `recipient` is an identifier, or a user id for pushes."""
         return [message.body for message in self.environment.message_log.list_messages(recipient)]
+
+    def get_latest_code(self, identifier):
+        return self.list_messages(identifier)[0][:6]
 
     async def list_rows(self, model):
         async with self.runtime.open_context() as context:

@@ -83,7 +83,7 @@ class ConsoleBrowser:
 
     async def sign_in(self, email):
         await self.request_code(email)
-        code = self.harness.list_messages(email)[0][:6]
+        code = self.harness.get_latest_code(email)
         response = await self.submit_form("/verify", email=email, code=code)
         await self.open_page("")
         return response

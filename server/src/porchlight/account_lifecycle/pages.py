@@ -1,14 +1,16 @@
 """Account deletion on the web, for someone who no longer has the app."""
 
-from typing import Annotated, Literal
+from typing import Literal
 
-from fastapi import APIRouter, Form
+from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 from sqlalchemy import select
 
+from porchlight.account_lifecycle.errors import OpenSafetyPlanError
 from porchlight.account_lifecycle.restrictions import DELETION_GRACE_PERIOD, request_deletion
 from porchlight.auth import codes
-from porchlight.auth.router import ClientAddress
+from porchlight.auth.dependencies import ClientAddress
+from porchlight.auth.forms import FormText, describe_code_error
 from porchlight.core.context import Context, RequestContext
 from porchlight.core.errors import ApiError
 from porchlight.core.identifiers import normalize_identifier
@@ -17,19 +19,11 @@ from porchlight.web.templating import render_page
 
 router = APIRouter(prefix="/delete-account", include_in_schema=False)
 
-FormText = Annotated[str, Form()]
 
-ERROR_SENTENCES = {
-    "invalid_email": "That e-mail address doesn’t look right.",
-    "invalid_phone": "Enter an e-mail address, or a phone number with its country code.",
-    "wrong_code": "That code isn’t right. Have another look.",
-    "code_expired": "That code has expired. Start again for a new one.",
-    "sign_in_locked": "Too many wrong codes. Try again in 15 minutes.",
-    "code_limit": "That’s five codes in an hour. Please try again later.",
-    "client_code_limit": "Too many codes were sent from this network. Please try again later.",
-    "code_not_sent": "We couldn’t send your code. Please try again.",
-    "deletion_blocked_by_safety_plan": "Check in or cancel your safety plan in the app first.",
-}
+def describe_error(error: ApiError) -> str:
+    if isinstance(error, OpenSafetyPlanError):
+        return "Check in or cancel your safety plan in the app first."
+    return describe_code_error(error)
 
 
 def render_step(
@@ -41,7 +35,7 @@ def render_step(
     values = {
         "step": step,
         "identifier": identifier,
-        "error": ERROR_SENTENCES[error.code] if error else None,
+        "error": describe_error(error) if error else None,
         "grace_days": DELETION_GRACE_PERIOD.days,
     }
     return render_page(
@@ -78,6 +72,9 @@ async def confirm_deletion(
         await codes.consume_code(context, identifier, code)
         if user := await context.session.scalar(select(User).where(User.identifier == identifier)):
             await request_deletion(context, user)
+    except OpenSafetyPlanError as error:
+        # The code is consumed, so another attempt starts with a new one.
+        return render_step(context, "identifier", identifier, error)
     except ApiError as error:
         return render_step(context, "code", identifier, error)
     return render_step(context, "done", identifier)

@@ -8,6 +8,7 @@ from sqlalchemy import select
 from porchlight.account_lifecycle.errors import OpenSafetyPlanError
 from porchlight.calls.service import end_calls_of
 from porchlight.connections.models import Connection
+from porchlight.connections.service import is_connection_of
 from porchlight.core.context import Context
 from porchlight.gatherings.departures import cancel_hosted_gatherings, release_seats
 from porchlight.realtime.events import StateChangedEvent, emit_to_user
@@ -42,11 +43,7 @@ async def update_status(context: Context, user: User) -> None:
 
 
 async def list_connected_user_ids(context: Context, user_id: UUID) -> list[UUID]:
-    connections = await context.session.scalars(
-        select(Connection).where(
-            (Connection.user_a_id == user_id) | (Connection.user_b_id == user_id)
-        )
-    )
+    connections = await context.session.scalars(select(Connection).where(is_connection_of(user_id)))
     return [connection.get_other_user_id(user_id) for connection in connections]
 
 

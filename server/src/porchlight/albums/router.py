@@ -5,20 +5,12 @@ from fastapi.responses import FileResponse
 
 from porchlight.albums import selections, service
 from porchlight.albums.schemas import AlbumSummary, Photo, SelectionOverview
-from porchlight.core.context import Context, RequestContext
+from porchlight.core.context import RequestContext
 from porchlight.core.pagination import Page, Pagination
 from porchlight.users.dependencies import CurrentUser, IdempotentRowId
+from porchlight.web.media import create_media_response
 
 router = APIRouter(tags=["albums"])
-
-
-def create_jpeg_response(context: Context, key: str) -> FileResponse:
-    # Access can end at any time, so no HTTP cache may answer in the server's place.
-    return FileResponse(
-        context.adapters.media_storage.get_path(key),
-        media_type="image/jpeg",
-        headers={"Cache-Control": "private, no-store", "X-Content-Type-Options": "nosniff"},
-    )
 
 
 @router.get("/albums/{gathering_id}")
@@ -49,7 +41,7 @@ async def download_photo(
     gathering_id: UUID, photo_id: UUID, context: RequestContext, user: CurrentUser
 ) -> FileResponse:
     _, photo = await service.get_photo(context, user, gathering_id, photo_id)
-    return create_jpeg_response(context, photo.image_key)
+    return create_media_response(context, photo.image_key)
 
 
 @router.get("/albums/{gathering_id}/photos/{photo_id}/thumbnail", response_class=FileResponse)
@@ -57,7 +49,7 @@ async def download_thumbnail(
     gathering_id: UUID, photo_id: UUID, context: RequestContext, user: CurrentUser
 ) -> FileResponse:
     _, photo = await service.get_photo(context, user, gathering_id, photo_id)
-    return create_jpeg_response(context, photo.thumbnail_key)
+    return create_media_response(context, photo.thumbnail_key)
 
 
 @router.delete("/albums/{gathering_id}/photos/{photo_id}", status_code=204)

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, delete, exists, func, or_, select
+from sqlalchemy import ColumnElement, Select, and_, delete, exists, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from porchlight.albums.access import get_attended_gathering
@@ -11,8 +11,12 @@ from porchlight.albums.errors import OptInRequiredError, SelectionClosedError
 from porchlight.albums.limits import SELECTION_WINDOW
 from porchlight.albums.models import AttendeeOptIn, AttendeeSelection
 from porchlight.albums.schemas import SelectionCandidate, SelectionOverview, SelectionPhase
-from porchlight.connections.models import Connection, ConnectionSource
-from porchlight.connections.service import connect_users, find_connection_between
+from porchlight.connections.models import ConnectionSource
+from porchlight.connections.service import (
+    connect_users,
+    find_connection_between,
+    has_connection_between,
+)
 from porchlight.core.context import Context
 from porchlight.core.errors import NotFoundError
 from porchlight.gatherings.models import Gathering, Invite, InviteState
@@ -64,10 +68,7 @@ async def list_candidates(
     context: Context, viewer: User, gathering: Gathering
 ) -> list[SelectionCandidate]:
     is_selected = exists().where(match_selection(gathering.id, viewer.id, User.id))
-    is_connected = exists().where(
-        Connection.user_a_id == func.least(User.id, viewer.id),
-        Connection.user_b_id == func.greatest(User.id, viewer.id),
-    )
+    is_connected = has_connection_between(viewer.id, User.id)
     rows = await context.session.execute(
         select_candidates(viewer.id, gathering)
         .add_columns(is_selected.label("is_selected"), is_connected.label("is_connected"))

@@ -43,11 +43,13 @@ async def lock_challenge(context: Context, identifier: str) -> SignInChallenge |
 async def send_code(context: Context, identifier: str, client_address: str) -> None:
     """Send a code directly, not through the outbox, so that only its hash is ever stored."""
     challenge = await lock_challenge(context, identifier)
-    await CODE_LIMIT.consume(context, identifier)
+    await CODE_LIMIT.check(context, identifier)
     client_limit = RateLimit(
         context.settings.hourly_codes_per_client_address, timedelta(hours=1), ClientCodeLimitError
     )
     await client_limit.consume(context, client_address)
+    # Recorded last, because a web page commits after it has caught a refusal.
+    CODE_LIMIT.record(context, identifier)
 
     if challenge is None:
         challenge = SignInChallenge(

@@ -1,8 +1,7 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Depends, Request
+from fastapi import APIRouter
 
 from porchlight.auth import codes
+from porchlight.auth.dependencies import ClientAddress
 from porchlight.auth.schemas import CodeRequest, CodeSent, SessionToken, VerifyRequest
 from porchlight.core.context import RequestContext
 from porchlight.core.identifiers import normalize_identifier
@@ -13,13 +12,6 @@ from porchlight.users.models import AuthSession
 from porchlight.users.sessions import create_session
 
 router = APIRouter(prefix="/auth", tags=["auth"])
-
-
-async def get_client_address(request: Request) -> str:
-    return request.client.host if request.client else "unix-socket"
-
-
-ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
 @router.post("/code")

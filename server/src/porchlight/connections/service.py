@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import Select, case, or_, select
+from sqlalchemy import ColumnElement, Select, and_, case, exists, func, or_, select
 
 from porchlight.connections.models import Connection, ConnectionSource
 from porchlight.connections.schemas import ConnectionDetail, serialize_connection
@@ -10,7 +10,32 @@ from porchlight.core.pagination import Page, PageRequest
 from porchlight.notifications.models import NotificationTarget
 from porchlight.notifications.service import NotificationContent, notify_user
 from porchlight.users.models import User
-from porchlight.users.visibility import get_visible_user, is_visible_to, lock_user_pair
+from porchlight.users.visibility import (
+    UserIdExpression,
+    get_visible_user,
+    is_visible_to,
+    lock_user_pair,
+)
+
+
+def is_connection_of(user_id: UUID) -> ColumnElement[bool]:
+    return or_(Connection.user_a_id == user_id, Connection.user_b_id == user_id)
+
+
+def is_connection_between(
+    first_id: UserIdExpression, second_id: UserIdExpression
+) -> ColumnElement[bool]:
+    """One id must be a column: PostgreSQL infers the type of the other from it."""
+    return and_(
+        Connection.user_a_id == func.least(first_id, second_id),
+        Connection.user_b_id == func.greatest(first_id, second_id),
+    )
+
+
+def has_connection_between(
+    first_id: UserIdExpression, second_id: UserIdExpression
+) -> ColumnElement[bool]:
+    return exists().where(is_connection_between(first_id, second_id))
 
 
 def select_connections(viewer_id: UUID) -> Select[Connection, User]:
@@ -21,10 +46,7 @@ def select_connections(viewer_id: UUID) -> Select[Connection, User]:
     return (
         select(Connection, User)
         .join(User, User.id == other_id)
-        .where(
-            or_(Connection.user_a_id == viewer_id, Connection.user_b_id == viewer_id),
-            is_visible_to(viewer_id),
-        )
+        .where(is_connection_of(viewer_id), is_visible_to(viewer_id))
     )
 
 

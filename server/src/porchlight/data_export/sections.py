@@ -7,7 +7,9 @@ from sqlalchemy import ColumnElement, Select, inspect, or_, select
 from porchlight.albums.models import AlbumPhoto, AttendeeOptIn, AttendeeSelection
 from porchlight.appointments.models import Appointment
 from porchlight.calls.models import Call, ScheduleSlot
+from porchlight.calls.service import has_participant
 from porchlight.connections.models import Connection
+from porchlight.connections.service import is_connection_of
 from porchlight.core.database import Base
 from porchlight.gatherings.models import (
     AccessGrant,
@@ -47,12 +49,11 @@ def list_sections(user: User) -> list[Section]:
     """Columns are omitted where they are secret, or would reveal what another member did."""
     user_id = user.id
     visible_ids = select(User.id).where(is_visible_to(user_id))
-    is_connected = or_(Connection.user_a_id == user_id, Connection.user_b_id == user_id)
     return [
         select_section(User, User.id == user_id),
         select_section(AuthSession, AuthSession.identifier == user.identifier, omit=("id",)),
         select_section(Block, Block.blocker_id == user_id),
-        select_section(Connection, is_connected),
+        select_section(Connection, is_connection_of(user_id)),
         select_section(Gathering, Gathering.host_id == user_id),
         select_section(Announcement, Announcement.author_id == user_id),
         select_section(Invite, Invite.user_id == user_id),
@@ -69,7 +70,7 @@ def list_sections(user: User) -> list[Section]:
         select_section(ScheduleSlot, ScheduleSlot.user_id == user_id),
         select_section(
             Call,
-            or_(Call.caller_id == user_id, Call.callee_id == user_id),
+            has_participant(user_id),
             omit=(
                 "state",
                 "caller_socket_id",

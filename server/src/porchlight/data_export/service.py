@@ -1,5 +1,6 @@
 import asyncio
 from collections.abc import Mapping
+from contextlib import suppress
 from pathlib import Path
 from tempfile import TemporaryFile
 from typing import IO, Any
@@ -22,7 +23,9 @@ def write_archive(sections: Mapping[str, Rows], media_paths: Mapping[str, Path])
         for name, rows in sections.items():
             archive.writestr(f"{name}.json", to_json(rows, indent=2), ZIP_DEFLATED)
         for key, path in media_paths.items():
-            archive.write(path, key)
+            # The other member or a moderator can delete a file after its row was read.
+            with suppress(FileNotFoundError):
+                archive.write(path, key)
     file.seek(0)
     return file
 

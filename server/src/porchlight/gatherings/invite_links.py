@@ -30,6 +30,7 @@ from porchlight.gatherings.models import (
 from porchlight.gatherings.schemas import InviteLink
 from porchlight.users.models import User, UserStatus
 from porchlight.users.visibility import is_visible_to
+from porchlight.web.urls import create_public_url
 
 WRONG_CODE_LIMIT = RateLimit(30, timedelta(days=1), InviteCodeLimitError)
 
@@ -40,7 +41,7 @@ async def get_invite_link(context: Context, viewer: User, gathering_id: UUID) ->
     if gathering.visibility == GatheringVisibility.INVITE:
         check_is_host(gathering, viewer)
     code = format_invite_code(gathering.invite_code)
-    return InviteLink(code=code, url=f"{context.settings.public_url.rstrip('/')}/invite/{code}")
+    return InviteLink(code=code, url=create_public_url(context, f"/invite/{code}"))
 
 
 async def rotate_invite_code(context: Context, gathering: Gathering) -> None:

@@ -4,11 +4,12 @@ import asyncio
 from pathlib import PurePosixPath
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, func, or_, select
+from sqlalchemy import Select, SQLColumnExpression, func, select
 
 from porchlight.albums.models import AlbumPhoto
 from porchlight.appointments.models import Appointment
 from porchlight.connections.models import Connection
+from porchlight.connections.service import is_connection_of
 from porchlight.core.context import Context
 from porchlight.core.errors import NotFoundError
 from porchlight.gatherings.models import SEATED_STATES, Announcement, Gathering, Invite
@@ -62,7 +63,7 @@ def select_appointment_notes(proposer_id: UUID, recipient_id: UUID) -> Select[st
         .join(Connection, Connection.id == Appointment.connection_id)
         .where(
             Appointment.proposer_id == proposer_id,
-            or_(Connection.user_a_id == recipient_id, Connection.user_b_id == recipient_id),
+            is_connection_of(recipient_id),
             Appointment.note != "",
         )
         .order_by(Appointment.created_at.desc())

@@ -34,6 +34,6 @@ class Notification(Base):
     title: Mapped[str]
     body: Mapped[str]
     target: Mapped[NotificationTarget]
-    target_id: Mapped[UUID | None]
+    target_id: Mapped[UUID | None] = mapped_column(index=True)
     read_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,8 +1,9 @@
+import unicodedata
 from datetime import date, datetime
 from typing import Annotated, Literal, Self
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import AfterValidator, BeforeValidator, Field, model_validator
 
 from porchlight.core.schemas import Schema, limit_text
 from porchlight.users.interests import Interest
@@ -23,6 +24,11 @@ def check_distinct(interests: list[Interest]) -> list[Interest]:
     return interests
 
 
+def normalize_to_nfc(value: object) -> object:
+    """Run before the length check: some keyboards send an accented letter as two code points."""
+    return unicodedata.normalize("NFC", value) if isinstance(value, str) else value
+
+
 DistinctInterests = Annotated[list[Interest], AfterValidator(check_distinct)]
 
 
@@ -35,8 +41,8 @@ class AgeCheck(TimeZoneInput):
 
 
 class ProfileInput(Schema):
-    alias: Annotated[str, limit_text(20, min_length=3)]
-    bio: Annotated[str, limit_text(500, min_length=0)]
+    alias: Annotated[str, limit_text(20, min_length=3), BeforeValidator(normalize_to_nfc)]
+    bio: Annotated[str, limit_text(500, min_length=0), BeforeValidator(normalize_to_nfc)]
     interests: DistinctInterests = Field(min_length=2, max_length=6)
     public_interests: DistinctInterests = Field(min_length=2, max_length=2)
 

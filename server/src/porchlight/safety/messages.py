@@ -6,12 +6,13 @@ from zoneinfo import ZoneInfo
 
 from porchlight.core.context import Context
 from porchlight.safety.models import SafetyPlan
+from porchlight.web.urls import create_public_url
 
 URL_PATTERN = re.compile(r"\S*(?:://|www\.|\.[a-z]{2,}/)\S*", re.IGNORECASE)
 
 
 def get_plan_url(context: Context, plan: SafetyPlan) -> str:
-    return f"{context.settings.public_url}/plan/{plan.link_token}"
+    return create_public_url(context, f"/plan/{plan.link_token}")
 
 
 def format_plan_time(plan: SafetyPlan, instant: datetime) -> str:

@@ -51,7 +51,7 @@ async def lock_plan(context: Context, user: User, plan_id: UUID) -> SafetyPlan:
         .with_for_update()
     )
     if plan is None:
-        raise NotFoundError(f"plan_id={plan_id} does not exist")
+        raise NotFoundError(f"plan_id={plan_id} not found")
     return plan
 
 
@@ -64,7 +64,7 @@ def validate_check_in_time(context: Context, check_in_at: datetime) -> None:
         )
 
 
-def require_armed(plan: SafetyPlan) -> None:
+def check_is_armed(plan: SafetyPlan) -> None:
     if plan.closed_at:
         raise SafetyPlanClosedError(f"plan has state={plan.state}")
     if plan.state == SafetyPlanState.ALERTED:
@@ -107,7 +107,7 @@ async def create_plan(
 
 def extend_plan(context: Context, plan: SafetyPlan, check_in_at: datetime) -> None:
     """Never move the deadline earlier, so that a delayed request cannot undo a later one."""
-    require_armed(plan)
+    check_is_armed(plan)
     validate_check_in_time(context, check_in_at)
     plan.check_in_at = max(plan.check_in_at, check_in_at)
     emit_to_user(context, plan.user_id, StateChangedEvent())
@@ -122,7 +122,7 @@ def enqueue_contact_message(context: Context, plan: SafetyPlan, body: str) -> Ou
 async def alert_contact(context: Context, plan: SafetyPlan, *, is_manual: bool) -> None:
     if plan.state == SafetyPlanState.ALERTED:
         return
-    require_armed(plan)
+    check_is_armed(plan)
     plan.state = SafetyPlanState.ALERTED
     plan.alerted_at = context.now
     plan.is_manual_alert = is_manual
@@ -156,5 +156,5 @@ async def check_in_plan(context: Context, plan: SafetyPlan) -> None:
 def cancel_plan(context: Context, plan: SafetyPlan) -> None:
     if plan.closed_at:
         return
-    require_armed(plan)
+    check_is_armed(plan)
     close_plan(context, plan, SafetyPlanState.CANCELLED)

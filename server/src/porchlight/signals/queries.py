@@ -3,9 +3,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, case, exists, func, select
+from sqlalchemy import ColumnElement, Select, and_, case, exists, select
 
-from porchlight.connections.models import Connection
+from porchlight.connections.service import has_connection_between
 from porchlight.signals.models import Signal, Wave, WaveState
 from porchlight.signals.schemas import SignalRelation
 from porchlight.users.models import User
@@ -24,15 +24,6 @@ def is_wave_pending(
         Wave.to_id == to_id,
         Wave.state == WaveState.SENT,
         Wave.expires_at > now,
-    )
-
-
-def has_connection_between(
-    first_id: UserIdExpression, second_id: UserIdExpression
-) -> ColumnElement[bool]:
-    return exists().where(
-        Connection.user_a_id == func.least(first_id, second_id),
-        Connection.user_b_id == func.greatest(first_id, second_id),
     )
 
 

@@ -74,7 +74,12 @@ async def group_subscribers(context: Context, owner_id: UUID, geohash: str) -> S
             build_relation_column(User.id, owner_id, context.now),
         )
         .join(CellSubscription, CellSubscription.user_id == User.id)
-        .where(CellSubscription.cell_hash.in_(bands), User.id != owner_id, is_visible_to(owner_id))
+        .where(
+            CellSubscription.cell_hash.in_(bands),
+            CellSubscription.expires_at > context.now,
+            User.id != owner_id,
+            is_visible_to(owner_id),
+        )
     )
     groups: SubscriberGroups = defaultdict(list)
     for user_id, cell_hash, relation in rows:

@@ -4,7 +4,11 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from porchlight.connections.models import Connection, ConnectionSource
-from porchlight.connections.service import connect_users, find_connection_between
+from porchlight.connections.service import (
+    connect_users,
+    find_connection_between,
+    has_connection_between,
+)
 from porchlight.core.context import Context
 from porchlight.core.errors import NotFoundError
 from porchlight.core.pagination import Page, PageRequest
@@ -16,11 +20,7 @@ from porchlight.signals.cells import map_nearby_cells
 from porchlight.signals.errors import SignalInactiveError, WaveLimitError
 from porchlight.signals.events import WaveNewEvent, WaveReturnedEvent
 from porchlight.signals.models import Signal, Wave, WaveLine, WaveState
-from porchlight.signals.queries import (
-    has_connection_between,
-    is_wave_pending,
-    select_visible_signals,
-)
+from porchlight.signals.queries import is_wave_pending, select_visible_signals
 from porchlight.signals.schemas import ReceivedWave, serialize_wave
 from porchlight.signals.service import find_active_signal, lock_signal
 from porchlight.users.models import User

@@ -6,6 +6,7 @@ from sqlalchemy import Select, and_, exists, func, or_, select
 
 from porchlight.calls.models import UNANSWERED_STATES, Call, CallState
 from porchlight.connections.models import Connection
+from porchlight.connections.service import is_connection_between
 from porchlight.core.context import Context
 from porchlight.core.errors import NotFoundError
 from porchlight.core.pagination import Page, PageRequest
@@ -56,10 +57,7 @@ async def list_missed_calls(context: Context, callee: User, page: PageRequest) -
     """List missed calls, and declined calls that have a voicemail, newest first."""
     is_dismissed = exists().where(CallDismissal.call_id == Call.id)
     # Not `Call.connection_id`: the pair may have been disconnected and connected again.
-    is_current_connection = and_(
-        Connection.user_a_id == func.least(Call.caller_id, Call.callee_id),
-        Connection.user_b_id == func.greatest(Call.caller_id, Call.callee_id),
-    )
+    is_current_connection = is_connection_between(Call.caller_id, Call.callee_id)
     statement = (
         select(Call, User, Voicemail, Connection.id)
         .select_from(Call)

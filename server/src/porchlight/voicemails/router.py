@@ -9,6 +9,7 @@ from porchlight.core.pagination import Page, Pagination
 from porchlight.users.dependencies import CurrentUser, IdempotentRowId
 from porchlight.voicemails import queries, service
 from porchlight.voicemails.schemas import MissedCall, UnheardVoicemailCount, VoicemailUpload
+from porchlight.web.media import create_media_response
 
 router = APIRouter(tags=["voicemails"])
 
@@ -35,11 +36,7 @@ async def download_voicemail(
     voicemail_id: UUID, context: RequestContext, user: CurrentUser
 ) -> FileResponse:
     voicemail = await queries.get_received_voicemail(context, user, voicemail_id)
-    return FileResponse(
-        context.adapters.media_storage.get_path(voicemail.audio_key),
-        media_type="audio/mp4",
-        headers={"Cache-Control": "no-store"},
-    )
+    return create_media_response(context, voicemail.audio_key)
 
 
 @router.post("/voicemails/{voicemail_id}/heard", status_code=204)

@@ -13,13 +13,11 @@ from porchlight.moderation.console.errors import (
     AlreadyResolvedError,
     MessageRequiredError,
     NotSuspendedError,
-    OwnAccountError,
 )
 from porchlight.moderation.console.queries import get_member, get_report, is_in_same_group
 from porchlight.moderation.models import AuditAction, Report, ReportState, StaffMember
 from porchlight.moderation.removal import CONTENT_REMOVERS
 from porchlight.realtime.events import StateChangedEvent, emit_to_user
-from porchlight.users.models import User
 
 
 class Outcome(StrEnum):
@@ -39,11 +37,6 @@ class Decision:
     """Shown to a warned or suspended member."""
     should_remove_content: bool
     """Adds the removal to a warning or a suspension."""
-
-
-def check_not_own_account(staff: StaffMember, member: User) -> None:
-    if member.identifier == staff.email:
-        raise OwnAccountError(f"user_id={member.id} belongs to staff_id={staff.id}")
 
 
 async def close_reports(context: Context, newest: Report, state: ReportState) -> None:
@@ -80,7 +73,7 @@ async def restrict_member(
 ) -> None:
     if not decision.message:
         raise MessageRequiredError(f"message is empty for outcome={decision.outcome}")
-    member = await get_member(context, report.reported_user_id)
+    member = await get_member(context, staff, report.reported_user_id)
     await RESTRICTIONS[decision.outcome](context, member, decision.message)
     record_outcome(context, staff, report, AuditAction(decision.outcome), decision.message)
     if decision.should_remove_content:
@@ -90,9 +83,7 @@ async def restrict_member(
 async def resolve_reports(
     context: Context, staff: StaffMember, newest_report_id: UUID, decision: Decision
 ) -> None:
-    report = await get_report(context, newest_report_id)
-    if report.reported_user_id:
-        check_not_own_account(staff, await get_member(context, report.reported_user_id))
+    report = await get_report(context, staff, newest_report_id)
     is_dismissal = decision.outcome == Outcome.DISMISS
     await close_reports(
         context, report, ReportState.DISMISSED if is_dismissal else ReportState.ACTIONED
@@ -108,8 +99,7 @@ async def resolve_reports(
 
 async def reinstate_member(context: Context, staff: StaffMember, user_id: UUID) -> None:
     await context.acquire_lock(f"reinstatement:{user_id}")
-    member = await get_member(context, user_id)
-    check_not_own_account(staff, member)
+    member = await get_member(context, staff, user_id)
     if member.suspension_reason is None:
         raise NotSuspendedError(f"user_id={user_id} is not suspended")
     await reinstate_user(context, member)

@@ -6,10 +6,10 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, and_, func, select
+from sqlalchemy import ColumnElement, Row, Select, and_, exists, func, select
 
 from porchlight.core.context import Context
-from porchlight.moderation.console.errors import MissingRecordError
+from porchlight.moderation.console.errors import MissingRecordError, OwnAccountError
 from porchlight.moderation.models import AuditEntry, Report, ReportState, StaffMember
 from porchlight.users.models import User
 
@@ -40,18 +40,25 @@ async def load_page(context: Context, statement: AnySelect, number: int = 1) -> 
     return NumberedPage(rows.all(), number, page_count, total_count)
 
 
-async def get_report(context: Context, report_id: UUID) -> Report:
-    report = await context.session.get(Report, report_id)
-    if report is None:
-        raise MissingRecordError(f"report_id={report_id} not found")
-    return report
-
-
-async def get_member(context: Context, user_id: UUID | None) -> User:
+async def get_member(context: Context, staff: StaffMember, user_id: UUID | None) -> User:
+    """Staff can neither read nor decide anything about their own member account."""
     user = await context.session.get(User, user_id) if user_id else None
     if user is None:
         raise MissingRecordError(f"user_id={user_id} not found")
+    if user.identifier == staff.email:
+        raise OwnAccountError(f"user_id={user_id} belongs to staff_id={staff.id}")
     return user
+
+
+async def get_report(context: Context, staff: StaffMember, report_id: UUID) -> Report:
+    report = await context.session.get(Report, report_id)
+    if report is None:
+        raise MissingRecordError(f"report_id={report_id} not found")
+    if await context.session.scalar(
+        select(Report.id).where(Report.id == report_id, is_about(staff))
+    ):
+        raise OwnAccountError(f"report_id={report_id} is about staff_id={staff.id}")
+    return report
 
 
 def is_in_same_group(report: Report) -> ColumnElement[bool]:
@@ -63,7 +70,12 @@ def is_in_same_group(report: Report) -> ColumnElement[bool]:
     )
 
 
-def select_queue() -> AnySelect:
+def is_about(staff: StaffMember) -> ColumnElement[bool]:
+    """Build the predicate for the reports on the member account that has `staff.email`."""
+    return exists().where(User.id == Report.reported_user_id, User.identifier == staff.email)
+
+
+def select_queue(staff: StaffMember) -> AnySelect:
     """Select one row per target, with its newest report: most severe first, then oldest first."""
     groups = (
         select(
@@ -73,7 +85,7 @@ def select_queue() -> AnySelect:
             func.count().label("report_count"),
             func.array_agg(Report.reason.distinct()).label("reasons"),
         )
-        .where(Report.state == ReportState.OPEN)
+        .where(Report.state == ReportState.OPEN, ~is_about(staff))
         .group_by(Report.target_type, Report.target_id)
         .subquery()
     )
@@ -126,11 +138,13 @@ class MemberHistory:
     actions: NumberedPage
 
 
-async def load_history(context: Context, user_id: UUID, page_number: int = 1) -> MemberHistory:
+async def load_history(
+    context: Context, staff: StaffMember, user_id: UUID, page_number: int = 1
+) -> MemberHistory:
     """`page_number` pages through the reports. The actions are the latest ones."""
     actions = select_audit_entries().where(AuditEntry.user_id == user_id)
     return MemberHistory(
-        member=await get_member(context, user_id),
+        member=await get_member(context, staff, user_id),
         reports=await load_page(context, select_reports_about(user_id), page_number),
         actions=await load_page(context, actions),
     )

@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Response
-from fastapi.responses import FileResponse, RedirectResponse
+from fastapi.responses import RedirectResponse
 
 from porchlight.core.context import RequestContext
 from porchlight.core.schemas import limit_text
@@ -12,11 +12,10 @@ from porchlight.moderation.console.errors import MissingRecordError
 from porchlight.moderation.console.pages import render_staff_page
 from porchlight.moderation.console.sessions import CSRF_PROTECTION, CurrentStaff
 from porchlight.moderation.models import Severity
-from porchlight.relationships.schemas import TargetType
-from porchlight.web.templating import PAGE_HEADERS
+from porchlight.web.media import create_media_response
 
 MAX_MESSAGE_LENGTH = 500
-EVIDENCE_MEDIA_TYPES = {TargetType.PHOTO: "image/jpeg", TargetType.VOICEMAIL: "audio/mp4"}
+
 
 # A browser counts a line break as one character and sends it as two.
 MessageText = Annotated[str, limit_text(2 * MAX_MESSAGE_LENGTH, min_length=0), Form()]
@@ -30,7 +29,7 @@ async def show_report_queue(
     context: RequestContext, principal: CurrentStaff, page: int = 1, outcome: Outcome | None = None
 ) -> Response:
     """`outcome` is that of the decision that led here, for a confirmation."""
-    queue = await queries.load_page(context, queries.select_queue(), page)
+    queue = await queries.load_page(context, queries.select_queue(principal.staff), page)
     return render_staff_page(
         context, principal, "queue", queue=queue, outcome=outcome, urgent_severity=Severity.URGENT
     )
@@ -40,13 +39,10 @@ async def show_report_queue(
 async def show_report(
     report_id: UUID, context: RequestContext, principal: CurrentStaff, page: int = 1
 ) -> Response:
-    report = await queries.get_report(context, report_id)
+    report = await queries.get_report(context, principal.staff, report_id)
     newest = await queries.get_newest_in_group(context, report)
     user_id = newest.reported_user_id
-    history = await queries.load_history(context, user_id) if user_id else None
-    if history:
-        # The page names the reporters.
-        decisions.check_not_own_account(principal.staff, history.member)
+    history = await queries.load_history(context, principal.staff, user_id) if user_id else None
     return render_staff_page(
         context,
         principal,
@@ -60,16 +56,12 @@ async def show_report(
 
 @router.get("/reports/{report_id}/evidence")
 async def download_evidence(
-    report_id: UUID, context: RequestContext, _principal: CurrentStaff
+    report_id: UUID, context: RequestContext, principal: CurrentStaff
 ) -> Response:
-    report = await queries.get_report(context, report_id)
+    report = await queries.get_report(context, principal.staff, report_id)
     if report.evidence_key is None:
         raise MissingRecordError(f"report_id={report_id} has no evidence file")
-    return FileResponse(
-        context.adapters.media_storage.get_path(report.evidence_key),
-        media_type=EVIDENCE_MEDIA_TYPES[report.target_type],
-        headers=PAGE_HEADERS,
-    )
+    return create_media_response(context, report.evidence_key)
 
 
 @router.post("/reports/{report_id}/resolve", dependencies=CSRF_PROTECTION)
@@ -99,7 +91,7 @@ async def show_suspended_members(
 async def show_member_history(
     user_id: UUID, context: RequestContext, principal: CurrentStaff, page: int = 1
 ) -> Response:
-    history = await queries.load_history(context, user_id, page)
+    history = await queries.load_history(context, principal.staff, user_id, page)
     return render_staff_page(context, principal, "member", history=history)
 
 

@@ -1,12 +1,11 @@
 """Staff sign-in. Every address gets a code, so no reply shows who is staff before it is proved."""
 
-from typing import Annotated
-
-from fastapi import APIRouter, Form, Response
+from fastapi import APIRouter, Response
 from fastapi.responses import HTMLResponse, RedirectResponse
 
 from porchlight.auth.codes import consume_code, send_code
-from porchlight.auth.router import ClientAddress
+from porchlight.auth.dependencies import ClientAddress
+from porchlight.auth.forms import FormText, describe_code_error
 from porchlight.core.context import Context, RequestContext
 from porchlight.core.errors import ApiError, ForbiddenError
 from porchlight.moderation.console import sessions
@@ -16,7 +15,11 @@ from porchlight.web.templating import render_page
 
 router = APIRouter()
 
-FormText = Annotated[str, Form()]
+
+def describe_error(error: ApiError) -> str:
+    if isinstance(error, ForbiddenError):
+        return "That address has no access to the console."
+    return describe_code_error(error)
 
 
 def render_form(
@@ -25,7 +28,7 @@ def render_form(
     values = {
         "csrf_token": sessions.derive_csrf_token(context, token),
         "email": email,
-        "error": error,
+        "error": describe_error(error) if error else None,
     }
     status_code = error.status_code if error else 200
     return render_page(

@@ -70,15 +70,6 @@
 
 {% macro render_sign_in_error(error) %}
 {% if error %}
-<p id="error" class="notice danger" role="alert">
-  {% if error.code == "invalid_email" %}That doesn’t look like an e-mail address.
-  {% elif error.code == "wrong_code" %}That code isn’t right. Check it and try again.
-  {% elif error.code == "code_expired" %}That code has expired. Ask for a new one.
-  {% elif error.code == "forbidden" %}That address has no access to the console.
-  {% elif error.retry_after_seconds %}
-  Too many tries. Try again in {{ render_count((error.retry_after_seconds / 60) | round(method="ceil") | int, "minute") }}.
-  {% else %}We couldn’t send the code. Please try again shortly.
-  {% endif %}
-</p>
+<p id="error" class="notice danger" role="alert">{{ error }}</p>
 {% endif %}
 {% endmacro %}
