@@ -96,6 +96,20 @@ async def clear_limits(harness, operation):
             await context.session.execute(delete(model).where(model.created_at == harness.now))
 
 
+async def test_bodies_are_valid_before_mutation(harness, scenario):
+    """Otherwise validation would refuse every mutation before it reaches a service."""
+    bodies = create_json_bodies(scenario)
+    error_codes = {}
+    for operation in JSON_OPERATIONS:
+        sender = await select_sender(harness, scenario, operation)
+        path, content = format_path(operation, scenario.ids), json.dumps(bodies[operation.name])
+        response = await send_body(sender, operation.method, path, content)
+        if response.status_code == 422:
+            error_codes[operation.name] = response.json()["code"]
+
+    assert "invalid_input" not in error_codes.values()
+
+
 async def test_bad_json_value_gets_no_server_error(harness, scenario):
     bodies = create_json_bodies(scenario)
     times = {"startAt": "2027-01-14T17:00:00Z", "checkInAt": "2027-01-14T18:00:00Z"}
