@@ -63,6 +63,8 @@ const config: ExpoConfig = {
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      // Notifee declares it for channels that bypass Do Not Disturb. Porchlight has none.
+      "android.permission.ACCESS_NOTIFICATION_POLICY",
     ],
   },
   plugins: [
@@ -107,11 +109,14 @@ const config: ExpoConfig = {
     [
       "expo-build-properties",
       {
-        // Notifee ships its Android core in a Maven repository inside its package.
+        // Notifee ships its Android core in a Maven repository inside its package. Gradle resolves
+        // this path from android/app, and expands no variables in it.
         android: {
-          extraMavenRepos: ["$rootDir/../node_modules/@notifee/react-native/android/libs"],
+          extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"],
         },
-        ios: hasFirebase ? { useFrameworks: "static" } : {},
+        ios: hasFirebase
+          ? { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] }
+          : {},
       },
     ],
     "./plugins/withNotificationResources",

@@ -36,8 +36,9 @@ export function removeUpload(id: string): void {
   usePhotoUploadStore.setState(({ uploads }) => ({
     uploads: uploads.filter((other) => other !== upload),
   }));
+  const { files, crashReporter } = getAdapters();
   for (const uri of [upload.sourceUri, upload.jpegUri]) {
-    if (uri) void getAdapters().files.removeTemporaryFile(uri);
+    if (uri) files.removeTemporaryFile(uri).catch(crashReporter.recordError);
   }
 }
 

@@ -1,4 +1,4 @@
-import { tz } from "@date-fns/tz";
+import { tz, tzOffset } from "@date-fns/tz";
 import { differenceInCalendarDays, format } from "date-fns";
 import { getCalendars } from "expo-localization";
 import { t } from "i18next";
@@ -7,13 +7,27 @@ type Instant = string | number | Date;
 
 const EVENING_START_HOUR = 17;
 
+const zoneSupport = new Map<string, boolean>();
+
 export function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? "UTC";
 }
 
+/**
+ * Falls back to the device's zone when the OS does not know `timeZone`, where date-fns would throw.
+ * Hermes has no zone database of its own, and an older OS lacks names such as Europe/Kyiv.
+ */
+function getZoneOptions(timeZone: string | undefined) {
+  if (!timeZone) return {};
+  if (!zoneSupport.has(timeZone)) {
+    zoneSupport.set(timeZone, !Number.isNaN(tzOffset(timeZone, new Date())));
+  }
+  return zoneSupport.get(timeZone) ? { in: tz(timeZone) } : {};
+}
+
 /** Without `timeZone`, formats in the device's. */
 export function formatDate(instant: Instant, pattern: string, timeZone?: string): string {
-  return format(instant, pattern, { in: timeZone ? tz(timeZone) : undefined });
+  return format(instant, pattern, getZoneOptions(timeZone));
 }
 
 export function formatTime(instant: Instant, timeZone?: string): string {
@@ -22,9 +36,7 @@ export function formatTime(instant: Instant, timeZone?: string): string {
 
 /** Gives "Today", "Tomorrow", "Saturday" or "Sat 23 January". */
 export function formatRelativeDay(instant: Instant, now: number, timeZone?: string): string {
-  const dayCount = differenceInCalendarDays(instant, now, {
-    in: timeZone ? tz(timeZone) : undefined,
-  });
+  const dayCount = differenceInCalendarDays(instant, now, getZoneOptions(timeZone));
   if (dayCount === 0) {
     const isEvening = Number(formatDate(instant, "H", timeZone)) >= EVENING_START_HOUR;
     return t(isEvening && new Date(instant).getTime() > now ? "common.tonight" : "common.today");

@@ -1,6 +1,9 @@
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
 
-import { files } from "./files";
+import { files, removeAllTemporaryFiles } from "./files";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 function mockDownload(afterWriting: () => void = () => {}) {
   jest.spyOn(File, "downloadFileAsync").mockImplementation(async (_url, destination) => {
@@ -8,6 +11,21 @@ function mockDownload(afterWriting: () => void = () => {}) {
     afterWriting();
     return destination as File;
   });
+}
+
+async function createRecording(): Promise<File> {
+  const directory = new Directory(Paths.cache, "Audio");
+  directory.create({ idempotent: true });
+  const file = new File(directory, "recording.m4a");
+  await file.write("audio");
+  return file;
+}
+
+async function shareExport(): Promise<File> {
+  mockDownload();
+  await files.download("https://example.com/export", {}, "export.zip");
+  await files.share("export.zip", "application/zip");
+  return new File(jest.mocked(shareAsync).mock.calls[0]?.[0] ?? "");
 }
 
 beforeEach(() => files.removeAllDownloads());
@@ -39,4 +57,51 @@ test("removing all downloads leaves none", async () => {
   await files.removeAllDownloads();
 
   expect(await files.findDownload("message.m4a")).toBeNull();
+});
+
+test("a download is outside the directory that iOS backs up", async () => {
+  mockDownload();
+
+  const uri = await files.download("https://example.com/audio", {}, "message.m4a");
+
+  expect(uri.startsWith(Paths.cache.uri)).toBe(true);
+});
+
+test("removing all downloads also deletes temporary files", async () => {
+  const recording = await createRecording();
+
+  await files.removeAllDownloads();
+
+  expect(recording.exists).toBe(false);
+});
+
+test("a temporary file can be deleted by its URI", async () => {
+  const recording = await createRecording();
+
+  await files.removeTemporaryFile(recording.uri);
+
+  expect(recording.exists).toBe(false);
+});
+
+test("a shared file stays readable after the share sheet closes", async () => {
+  const sharedFile = await shareExport();
+
+  expect(sharedFile.exists).toBe(true);
+});
+
+test("a shared file is deleted with the temporary files", async () => {
+  const sharedFile = await shareExport();
+
+  await removeAllTemporaryFiles();
+
+  expect(sharedFile.exists).toBe(false);
+});
+
+test("deleting the temporary files keeps the downloads", async () => {
+  mockDownload();
+  const uri = await files.download("https://example.com/audio", {}, "message.m4a");
+
+  await removeAllTemporaryFiles();
+
+  expect(await files.findDownload("message.m4a")).toBe(uri);
 });

@@ -3,8 +3,28 @@ import { shareAsync } from "expo-sharing";
 
 import type { FileAdapter } from "../files";
 
-const getDirectory = (): Directory => new Directory(Paths.document, "downloads");
+const SHARE_DIRECTORY = "shared";
+/** The others belong to expo-image-picker, expo-image-manipulator and expo-audio (Android, iOS). */
+const TEMPORARY_DIRECTORIES = [
+  SHARE_DIRECTORY,
+  "ImagePicker",
+  "ImageManipulator",
+  "Audio",
+  "ExpoAudio",
+];
+
+// iOS copies the document directory into backups, but not the cache.
+const getDirectory = (): Directory => new Directory(Paths.cache, "downloads");
 const getFile = (fileName: string): File => new File(getDirectory(), fileName);
+
+function removeDirectory(directory: Directory): void {
+  if (directory.exists) directory.delete();
+}
+
+/** Call at launch: a process that was killed leaves its photos, recordings and exports behind. */
+export async function removeAllTemporaryFiles(): Promise<void> {
+  for (const name of TEMPORARY_DIRECTORIES) removeDirectory(new Directory(Paths.cache, name));
+}
 
 export const files: FileAdapter = {
   async download(url, headers, fileName) {
@@ -24,15 +44,22 @@ export const files: FileAdapter = {
     if (file.exists) file.delete();
   },
   async removeAllDownloads() {
-    const directory = getDirectory();
-    if (directory.exists) directory.delete();
+    removeDirectory(getDirectory());
+    await removeAllTemporaryFiles();
   },
   async removeTemporaryFile(uri) {
     if (!uri.startsWith(Paths.cache.uri)) return;
     const file = new File(uri);
     if (file.exists) file.delete();
   },
-  share: (fileName, mimeType) => shareAsync(getFile(fileName).uri, { mimeType }),
+  async share(fileName, mimeType) {
+    // On Android the receiving app may read the file later, so it stays until the next launch.
+    const directory = new Directory(Paths.cache, SHARE_DIRECTORY);
+    directory.create({ idempotent: true });
+    const sharedFile = new File(directory, fileName);
+    await getFile(fileName).move(sharedFile, { overwrite: true });
+    await shareAsync(sharedFile.uri, { mimeType });
+  },
   async appendUpload(form, field, source) {
     // React Native's FormData streams a file from `{uri, name, type}`, which the DOM types omit.
     form.append(field, source as unknown as Blob);

@@ -27,3 +27,13 @@ test("a position holds only the coordinates", async () => {
 
   expect(await location.getPosition()).toEqual({ lat: 52.5, lng: 13.4 });
 });
+
+test("reading the position opens no system dialog", async () => {
+  (Location.getCurrentPositionAsync as jest.Mock).mockResolvedValue({ coords: {} });
+
+  await location.getPosition();
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
+});

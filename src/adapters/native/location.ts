@@ -16,6 +16,8 @@ export const location: LocationAdapter = {
   async getPosition() {
     const { coords } = await Location.getCurrentPositionAsync({
       accuracy: Location.Accuracy.Balanced,
+      // Closing Android's dialog returns the app to the foreground, which reads the position again.
+      mayShowUserSettingsDialog: false,
     });
     return { lat: coords.latitude, lng: coords.longitude };
   },

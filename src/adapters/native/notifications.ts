@@ -15,6 +15,7 @@ import { t } from "i18next";
 import { Platform } from "react-native";
 
 import { startRinging } from "./ringtone";
+import { getAdapters } from "../adapters";
 import {
   type LocalNotification,
   type NotificationAdapter,
@@ -55,7 +56,10 @@ export function registerNotificationHandlers(): void {
   notifee.onForegroundEvent(handleEvent);
   // iOS reports the press that launched the app as a foreground event.
   if (Platform.OS === "android") {
-    void notifee.getInitialNotification().then((initial) => reportPress(initial?.notification));
+    notifee
+      .getInitialNotification()
+      .then((initial) => reportPress(initial?.notification))
+      .catch(getAdapters().crashReporter.recordError);
   }
 }
 

@@ -2,7 +2,13 @@ import { Vibration } from "react-native";
 
 import { startRinging } from "./ringtone";
 
-const mockPlayer = { loop: false, play: jest.fn(), pause: jest.fn(), remove: jest.fn() };
+const mockPlayer = {
+  loop: false,
+  play: jest.fn(),
+  pause: jest.fn(),
+  remove: jest.fn(),
+  release: jest.fn(),
+};
 
 jest.mock("expo-audio", () => ({ createAudioPlayer: () => mockPlayer }));
 
@@ -20,5 +26,6 @@ test("stopping releases the player and ends the vibration", () => {
   stopRinging();
 
   expect(mockPlayer.remove).toHaveBeenCalled();
+  expect(mockPlayer.release).toHaveBeenCalled();
   expect(Vibration.cancel).toHaveBeenCalled();
 });

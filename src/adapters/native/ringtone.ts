@@ -3,15 +3,19 @@ import { Vibration } from "react-native";
 
 /** Milliseconds: no initial delay, then a vibration and a pause. */
 const VIBRATION_PATTERN = [0, 900, 900];
+// Otherwise the pause deactivates the iOS audio session, which a live call may be using.
+const PLAYER_OPTIONS = { keepAudioSessionActive: true };
 
 export function startRinging(): () => void {
-  const player = createAudioPlayer(require("../../../assets/ringtone.wav"));
+  const player = createAudioPlayer(require("../../../assets/ringtone.wav"), PLAYER_OPTIONS);
   player.loop = true;
   player.play();
   Vibration.vibrate(VIBRATION_PATTERN, true);
   return () => {
     Vibration.cancel();
     player.pause();
+    // `remove` only unregisters the player. `release` frees the native one.
     player.remove();
+    player.release();
   };
 }

@@ -13,13 +13,13 @@ export function NotificationHost() {
   const openNotification = useOpenNotification();
 
   useSocketEvent("notification:new", ({ title, body, data }) => {
-    void presentNotification({
+    presentNotification({
       id: randomUUID(),
       title,
       body,
       channel: "updates",
       data: { target: data.target ?? "", targetId: data.targetId },
-    });
+    }).catch(getAdapters().crashReporter.recordError);
   });
 
   const handlePress = useEffectEvent((data: NotificationData) => {

@@ -8,6 +8,7 @@ import {
 import { randomUUID } from "expo-crypto";
 import { useEffect, useEffectEvent, useState } from "react";
 
+import { getAdapters } from "@/adapters/adapters";
 import { limits } from "@/services/generated/limits";
 import { getLiveCall } from "@/stores/call.store";
 
@@ -50,6 +51,14 @@ export function useVoicemailRecorder() {
   const isFocused = useIsFocused();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const [state, setState] = useState<RecorderState>({ phase: "idle" });
+  const [fileUri, setFileUri] = useState<string | null>(null);
+
+  // Deletes the file on unmount, and when Android starts another. iOS overwrites the same file.
+  useEffect(() => {
+    if (!fileUri) return;
+    const { files, crashReporter } = getAdapters();
+    return () => void files.removeTemporaryFile(fileUri).catch(crashReporter.recordError);
+  }, [fileUri]);
 
   async function startRecording() {
     if (getLiveCall()) return setState({ phase: "idle", failure: "inCall" });
@@ -63,6 +72,7 @@ export function useVoicemailRecorder() {
         interruptionMode: "doNotMix",
       });
       await recorder.prepareToRecordAsync();
+      setFileUri(recorder.uri);
       recorder.record();
       setState({ phase: "recording", durationMs: 0, levels: [] });
     } catch {

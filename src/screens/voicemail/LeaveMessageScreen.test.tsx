@@ -100,3 +100,13 @@ test("a refused microphone leads to the system settings", async () => {
   expect(getAdapters().system.openAppSettings).toHaveBeenCalled();
   expect(fakeRecorder.record).not.toHaveBeenCalled();
 });
+
+test("the recording's file is deleted when the screen closes", async () => {
+  await recordMessage();
+  const { removeTemporaryFile } = getAdapters().files;
+  expect(removeTemporaryFile).not.toHaveBeenCalled();
+
+  screen.unmount();
+
+  expect(removeTemporaryFile).toHaveBeenCalledWith(fakeRecorder.uri);
+});
