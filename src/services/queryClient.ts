@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { MutationCache, type Query, QueryClient } from "@tanstack/react-query";
+import { type InfiniteData, MutationCache, type Query, QueryClient } from "@tanstack/react-query";
 import { milliseconds } from "date-fns";
 
 import { cacheStorage } from "@/stores/persistence";
@@ -20,6 +20,8 @@ declare module "@tanstack/react-query" {
 }
 
 const CACHE_LIFETIME_MS = milliseconds({ days: 14 });
+/** A refetch reads a list's loaded pages one after another, so longer lists get special care. */
+export const SHORT_LIST_PAGE_COUNT = 5;
 
 /** Marks every query stale. Only the mounted ones refetch. */
 export function refetchQueries(): void {
@@ -52,8 +54,25 @@ function shouldDehydrateQuery({ meta, state }: Query): boolean {
   return meta?.isPersisted === true && state.data !== undefined && !isAccessError(state.error);
 }
 
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === "object" && data !== null && "pageParams" in data;
+}
+
+/** Otherwise each start would parse, and then refetch, every page that was ever scrolled to. */
+function truncatePages(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return {
+    pages: data.pages.slice(0, SHORT_LIST_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, SHORT_LIST_PAGE_COUNT),
+  };
+}
+
 export const persistOptions = {
   persister: createAsyncStoragePersister({ storage: cacheStorage, key: "query-cache" }),
   maxAge: CACHE_LIFETIME_MS,
-  dehydrateOptions: { shouldDehydrateQuery, shouldDehydrateMutation: () => false },
+  dehydrateOptions: {
+    shouldDehydrateQuery,
+    shouldDehydrateMutation: () => false,
+    serializeData: truncatePages,
+  },
 };
