@@ -11,6 +11,7 @@ from porchlight.core.body_limit import BodyLimitMiddleware
 from porchlight.core.cache_control import NoStoreMiddleware
 from porchlight.core.context import Runtime
 from porchlight.core.error_handlers import ErrorResponse, register_error_handlers
+from porchlight.core.garbage_collection import tune_garbage_collector
 from porchlight.core.jobs import create_scheduler
 from porchlight.core.settings import Settings
 from porchlight.features import JOBS, ROUTERS, SOCKET_REGISTRATIONS, UPLOAD_LIMITS
@@ -26,6 +27,7 @@ logger = logging.getLogger(__name__)
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
     load_localities()
+    tune_garbage_collector()
     scheduler = create_scheduler(runtime, JOBS)
     scheduler.start()
     logger.info("scheduler started, job_count=%d", len(JOBS))

@@ -19,6 +19,8 @@ def create_server_config(app: ASGIApp, host: str, port: int) -> uvicorn.Config:
         access_log=False,
         # Call audio does not compress, and each deflate context costs memory.
         ws_per_message_deflate=False,
+        # Engine.IO has its own heartbeat.
+        ws_ping_interval=None,
         ws_max_size=MAX_MESSAGE_BYTES,
         server_header=False,
         timeout_graceful_shutdown=5,

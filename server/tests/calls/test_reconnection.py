@@ -79,3 +79,12 @@ async def test_the_calls_of_a_crashed_process_expire(harness, parties):
     await harness.advance_clock(seconds=20)
 
     assert await list_call_states(harness) == ["ended"]
+
+
+async def test_closing_a_socket_without_a_call_needs_no_query(harness, parties):
+    socket_server = harness.runtime.adapters.socket_server
+
+    with harness.record_statements() as statements:
+        await socket_server.disconnect(parties.caller.client.get_sid())
+
+    assert statements == []

@@ -48,6 +48,10 @@ class AudioSocket:
         self._queue: deque[str] = deque(maxlen=MAX_QUEUED_CHUNKS)
         self._has_queued_frames = asyncio.Event()
 
+    @property
+    def has_carried_call(self) -> bool:
+        return self._room is not None
+
     def select_room(self, socket_id: str, room: str) -> None:
         """Address this socket's audio to `room`. It is forwarded only while it is a member."""
         self._socket_id = socket_id
