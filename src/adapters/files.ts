@@ -9,6 +9,7 @@ export interface FileAdapter {
   /** Replaces any earlier file of that name, and returns the local URI. */
   download: (url: string, headers: Record<string, string>, fileName: string) => Promise<string>;
   findDownload: (fileName: string) => Promise<string | null>;
+  /** Also deletes a download that has been shared. */
   removeDownload: (fileName: string) => Promise<void>;
   /** Also deletes every temporary file. */
   removeAllDownloads: () => Promise<void>;

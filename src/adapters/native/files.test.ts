@@ -105,3 +105,11 @@ test("deleting the temporary files keeps the downloads", async () => {
 
   expect(await files.findDownload("message.m4a")).toBe(uri);
 });
+
+test("a shared file can still be deleted by its name", async () => {
+  const sharedFile = await shareExport();
+
+  await files.removeDownload("export.zip");
+
+  expect(sharedFile.exists).toBe(false);
+});

@@ -16,6 +16,7 @@ const TEMPORARY_DIRECTORIES = [
 // iOS copies the document directory into backups, but not the cache.
 const getDirectory = (): Directory => new Directory(Paths.cache, "downloads");
 const getFile = (fileName: string): File => new File(getDirectory(), fileName);
+const getSharedFile = (fileName: string): File => new File(Paths.cache, SHARE_DIRECTORY, fileName);
 
 function removeDirectory(directory: Directory): void {
   if (directory.exists) directory.delete();
@@ -40,8 +41,9 @@ export const files: FileAdapter = {
     return file.exists ? file.uri : null;
   },
   async removeDownload(fileName) {
-    const file = getFile(fileName);
-    if (file.exists) file.delete();
+    for (const file of [getFile(fileName), getSharedFile(fileName)]) {
+      if (file.exists) file.delete();
+    }
   },
   async removeAllDownloads() {
     removeDirectory(getDirectory());
@@ -54,9 +56,8 @@ export const files: FileAdapter = {
   },
   async share(fileName, mimeType) {
     // On Android the receiving app may read the file later, so it stays until the next launch.
-    const directory = new Directory(Paths.cache, SHARE_DIRECTORY);
-    directory.create({ idempotent: true });
-    const sharedFile = new File(directory, fileName);
+    new Directory(Paths.cache, SHARE_DIRECTORY).create({ idempotent: true });
+    const sharedFile = getSharedFile(fileName);
     await getFile(fileName).move(sharedFile, { overwrite: true });
     await shareAsync(sharedFile.uri, { mimeType });
   },

@@ -13,6 +13,7 @@ import { HouseRules } from "@/components/gatherings/HouseRules";
 import { LatestAnnouncement } from "@/components/gatherings/LatestAnnouncement";
 import { NotificationPermissionCard } from "@/components/notifications/NotificationPermissionCard";
 import { Avatar } from "@/components/ui/Avatar";
+import { LightStatusBar } from "@/components/ui/LightStatusBar";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
@@ -86,6 +87,7 @@ function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
         )}
       </ScrollBody>
       <GatheringHeader gathering={gathering} isOpaque={isCoverHidden} />
+      {!isCoverHidden && <LightStatusBar />}
     </Column>
   );
 }
