@@ -1,4 +1,13 @@
-import { enterBirthDate, fillField, getText, openTab, pressButton } from "../support/actions";
+import { format, subYears } from "date-fns";
+
+import {
+  enterBirthDate,
+  fillField,
+  getText,
+  openTab,
+  pressButton,
+  signInWithCode,
+} from "../support/actions";
 import { capture } from "../support/capture";
 import { test } from "../support/fixtures";
 
@@ -17,6 +26,12 @@ test("signing up", async ({ api, openApp }) => {
   await enterBirthDate(page, "1990-05-17");
   await getText(page, "Introduce yourself").waitFor();
   await capture(page, "profile-setup");
+
+  const underagePage = await openApp();
+  await signInWithCode(underagePage, api, "fledgling@example.com");
+  await enterBirthDate(underagePage, format(subYears(new Date(), 17), "yyyy-MM-dd"));
+  await getText(underagePage, "You need to be 18 or older").waitFor();
+  await capture(underagePage, "underage");
 });
 
 test("the profile and an empty area", async ({ openApp }) => {
@@ -25,4 +40,7 @@ test("the profile and an empty area", async ({ openApp }) => {
   await capture(page, "feed-empty");
   await openTab(page, "you");
   await capture(page, "profile");
+  await pressButton(page, "Edit profile");
+  await fillField(page, "About you", "I read on trams and miss my stop. ".repeat(16));
+  await capture(page, "profile-edit-longest");
 });

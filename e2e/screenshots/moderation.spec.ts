@@ -43,7 +43,7 @@ test("reporting and blocking", async ({ openApp }) => {
   await capture(page, "blocked-members-empty");
 });
 
-test("the console", async ({ page, api }) => {
+test("the console", async ({ page, api, openApp }) => {
   await page.goto(`${api.url}/console`);
   await captureConsole(page, "console-sign-in");
   await signInToConsole(page, api);
@@ -63,4 +63,17 @@ test("the console", async ({ page, api }) => {
   await captureConsole(page, "console-member");
   await page.getByRole("link", { name: "audit log" }).click();
   await captureConsole(page, "console-audit");
+
+  const suspendedPage = await openApp("pascal");
+  await getText(suspendedPage, "Your account is suspended").waitFor();
+  await capture(suspendedPage, "account-suspended");
+
+  await page.goto(`${api.url}/console`);
+  await page.getByRole("link", { name: "Warn: Profile · florian" }).click();
+  await page.getByLabel("Message to the member").fill("Porchlight isn’t a place to sell tours.");
+  await page.getByRole("button", { name: "Warn" }).click();
+  await page.getByText("The member has been warned.").waitFor();
+  const warnedPage = await openApp("florian");
+  await getText(warnedPage, "A word from the moderators").waitFor();
+  await capture(warnedPage, "account-warned");
 });

@@ -1,7 +1,8 @@
 /** The loading, error and offline states of each list, with nothing cached. */
 import type { Page, Route } from "@playwright/test";
 
-import { getText, openTab, pressButton } from "../support/actions";
+import { getText, openGathering, openTab, pressButton } from "../support/actions";
+import { openPastAlbum } from "../support/albums";
 import { capture } from "../support/capture";
 import { test } from "../support/fixtures";
 
@@ -66,4 +67,34 @@ test("the saved paper, and choosing an area", async ({ openApp }) => {
   await page.context().setOffline(true);
   await getText(page, /^Offline$/).waitFor();
   await capture(page, "feed-saved");
+
+  const deniedPage = await openApp("finch", { locationPermission: "blocked" });
+  await getText(deniedPage, "Where shall we look?").waitFor();
+  await capture(deniedPage, "area-prompt-denied");
+});
+
+test("a detail screen without its data", async ({ api, openApp }) => {
+  const page = await openApp("wren");
+  const headers = { "Access-Control-Allow-Origin": "*" };
+  await page.route(`${api.url}/gatherings/*`, (route) =>
+    route.fulfill({ status: 404, headers, json: { code: "not_found" } }),
+  );
+  await openGathering(page, "Long-table soup night");
+  await getText(page, "No longer available").waitFor();
+  await capture(page, "gathering-unavailable");
+  await pressButton(page, "Back");
+
+  await page.route("**/photos*", STATES.loading.answer);
+  await openPastAlbum(page, "Harvest supper");
+  await STATES.loading.locate(page).waitFor();
+  await capture(page, "album-loading");
+  await pressButton(page, "Back");
+
+  // A reply that breaks the schema makes the screen throw while it renders.
+  await page.route(`${api.url}/connections*`, (route) =>
+    route.fulfill({ headers, json: { items: [{}] } }),
+  );
+  await openTab(page, "people");
+  await getText(page, "The light went out").waitFor();
+  await capture(page, "crash");
 });

@@ -44,6 +44,7 @@ function PageList({
   return (
     <FlatList
       ref={list}
+      tabIndex={0}
       horizontal
       pagingEnabled
       showsHorizontalScrollIndicator={false}

@@ -38,7 +38,13 @@ export function CallControl({
       <View style={styles.circle(shownTone)}>
         <Icon name={icon} size={26} color={tones[shownTone].foreground} />
       </View>
-      <Text variant="caption" color="onNightMuted" align="center" style={styles.label}>
+      <Text
+        variant="caption"
+        color="onNightMuted"
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={styles.label}
+      >
         {label}
       </Text>
     </SpringPressable>

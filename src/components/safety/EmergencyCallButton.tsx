@@ -18,7 +18,12 @@ export function EmergencyCallButton({ isOnNight = false }: { isOnNight?: boolean
         tone={isOnNight ? "nightDanger" : "danger"}
         onPress={() => openDialer(emergencyNumber)}
       />
-      <Text variant="caption" color={isOnNight ? "onNightMuted" : "textMuted"} align="center">
+      <Text
+        variant="caption"
+        color={isOnNight ? "onNightMuted" : "textMuted"}
+        align="center"
+        maxFontSizeMultiplier={1.2}
+      >
         {t("safety.emergencyHint", { number: emergencyNumber })}
       </Text>
     </Column>

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { radius, sizes, spacing } from "@/theme/tokens";
 
 import { Icon, type IconName } from "./Icon";
@@ -34,6 +35,7 @@ export function Button({
   isDisabled = false,
 }: ButtonProps) {
   const { theme } = useUnistyles();
+  const { hasLargeText } = useScreenSize();
   const { foreground } = tones[tone];
   return (
     <SpringPressable
@@ -44,8 +46,15 @@ export function Button({
       style={[styles.button(tone, isCompact, isDisabled), isFlexible && styles.flexible]}
     >
       {isBusy && <ActivityIndicator size="small" color={theme.colors[foreground]} aria-hidden />}
-      {icon && !isBusy && <Icon name={icon} size={isCompact ? 15 : 18} color={foreground} />}
-      <Text variant={isCompact ? "captionStrong" : "bodyStrong"} color={foreground} align="center">
+      {icon && !isBusy && !hasLargeText && (
+        <Icon name={icon} size={isCompact ? 15 : 18} color={foreground} />
+      )}
+      <Text
+        variant={isCompact ? "captionStrong" : "bodyStrong"}
+        color={foreground}
+        align="center"
+        maxFontSizeMultiplier={isCompact ? 1.7 : 1.5}
+      >
         {label}
       </Text>
     </SpringPressable>

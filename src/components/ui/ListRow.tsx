@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { radius, sizes } from "@/theme/tokens";
 
 import { Badge } from "./Badge";
@@ -33,12 +34,15 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps) {
+  const { hasLargeText } = useScreenSize();
   const content = (
-    <Row style={styles.row}>
-      <View style={styles.tile(tone)}>
-        <Icon name={icon} size={18} color={tones[tone].foreground} />
-      </View>
-      <Column gap="none" isFlexible>
+    <Row isWrapping={hasLargeText} style={styles.row}>
+      {!hasLargeText && (
+        <View style={styles.tile(tone)}>
+          <Icon name={icon} size={18} color={tones[tone].foreground} />
+        </View>
+      )}
+      <Column gap="none" style={styles.text(hasLargeText)}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (
           <Text variant="caption" color="textMuted">
@@ -64,6 +68,13 @@ export function ListRow({
 
 const styles = StyleSheet.create((theme) => ({
   row: { minHeight: sizes.touchTarget },
+  // With large text, controls that would leave less than this width move to a second line.
+  text: (hasLargeText: boolean) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: hasLargeText ? 170 : 0,
+    minWidth: 0,
+  }),
   tile: (tone: Tone) => ({
     width: 38,
     height: 38,

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native-unistyles";
 
+import { useScreenSize } from "@/hooks/useScreenSize";
 import type { Interest } from "@/services/generated/api";
 
 import { Avatar } from "./Avatar";
@@ -18,14 +20,15 @@ interface MemberRowProps {
 
 export function MemberRow({ alias, interests = [], detail, children }: MemberRowProps) {
   const { t } = useTranslation();
+  const { hasLargeText } = useScreenSize();
   const parts = [
     ...interests.map((interest) => t(`interests.${interest}`)),
     ...(detail ? [detail] : []),
   ];
   return (
-    <Row>
-      <Avatar alias={alias} />
-      <Column gap="none" isFlexible>
+    <Row isWrapping={hasLargeText}>
+      {!hasLargeText && <Avatar alias={alias} />}
+      <Column gap="none" style={styles.text(hasLargeText)}>
         <Text variant="bodyStrong">{alias}</Text>
         {parts.length > 0 && (
           <Text variant="caption" color="textMuted">
@@ -37,3 +40,13 @@ export function MemberRow({ alias, interests = [], detail, children }: MemberRow
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, controls that would leave less than this width move to a second line.
+  text: (hasLargeText: boolean) => ({
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: hasLargeText ? 170 : 0,
+    minWidth: 0,
+  }),
+});

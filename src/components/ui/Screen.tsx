@@ -41,6 +41,7 @@ export function Screen({ title, action, children }: ScreenProps) {
           align="center"
           role="heading"
           numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           {title}

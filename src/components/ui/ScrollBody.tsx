@@ -4,13 +4,16 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { spacing } from "@/theme/tokens";
 
 interface ScrollBodyProps {
   /** Drawn edge to edge above the padded content. */
   cover?: ReactNode;
-  /** Stays at the bottom, above the keyboard. */
+  /** Stays at the bottom, above the keyboard. With large text it follows the content instead. */
   footer?: ReactNode;
+  /** Keeps the footer at the bottom at every text size. */
+  isFooterAlwaysPinned?: boolean;
   onScroll?: ScrollViewProps["onScroll"];
   children: ReactNode;
 }
@@ -19,23 +22,35 @@ const FILL = { flex: 1 };
 const GROW = { flexGrow: 1 };
 
 /** Scrolling content that keeps the focused field clear of the keyboard. */
-export function ScrollBody({ cover, footer, onScroll, children }: ScrollBodyProps) {
+export function ScrollBody({
+  cover,
+  footer,
+  isFooterAlwaysPinned = false,
+  onScroll,
+  children,
+}: ScrollBodyProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const { hasLargeText } = useScreenSize();
+  const isFooterPinned = Boolean(footer) && (isFooterAlwaysPinned || !hasLargeText);
 
   return (
     <>
       <KeyboardAwareScrollView
         style={FILL}
         contentContainerStyle={GROW}
-        bottomOffset={footerHeight + spacing.xl}
+        tabIndex={0}
+        bottomOffset={(isFooterPinned ? footerHeight : 0) + spacing.xl}
         keyboardShouldPersistTaps="handled"
         onScroll={onScroll}
       >
         {cover}
-        <View style={styles.content(footer ? 0 : insets.bottom)}>{children}</View>
+        <View style={styles.content(isFooterPinned ? 0 : insets.bottom)}>
+          {children}
+          {!isFooterPinned && footer}
+        </View>
       </KeyboardAwareScrollView>
-      {footer && (
+      {isFooterPinned && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             style={styles.footer(insets.bottom)}

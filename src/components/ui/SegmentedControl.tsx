@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { radius, sizes, spacing } from "@/theme/tokens";
 
 import { SpringPressable } from "./SpringPressable";
@@ -19,8 +20,9 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const { hasLargeText } = useScreenSize();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={styles.track(hasLargeText)}>
       {options.map((option) => (
         <SpringPressable
           key={option.value}
@@ -28,7 +30,7 @@ export function SegmentedControl<Value extends string | number>({
           label={option.label}
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.segment(option.value === value)}
+          style={styles.segment(option.value === value, hasLargeText)}
         >
           <Text
             variant="captionStrong"
@@ -44,14 +46,14 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  track: {
-    flexDirection: "row",
+  track: (isVertical: boolean) => ({
+    flexDirection: isVertical ? "column" : "row",
     padding: 3,
-    borderRadius: radius.round,
+    borderRadius: isVertical ? radius.sheet : radius.round,
     backgroundColor: theme.colors.surfaceMuted,
-  },
-  segment: (isSelected: boolean) => ({
-    flex: 1,
+  }),
+  segment: (isSelected: boolean, isVertical: boolean) => ({
+    flex: isVertical ? undefined : 1,
     minHeight: sizes.touchTarget,
     alignItems: "center",
     justifyContent: "center",

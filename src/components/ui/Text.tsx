@@ -12,6 +12,15 @@ interface TextProps extends NativeTextProps {
   align?: "auto" | "center" | "right";
 }
 
+// Large titles scale less than body text, as the system's own do.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  hero: 1.3,
+  display: 1.4,
+  title: 1.6,
+  monoLarge: 1.3,
+  monoLabel: 1.5,
+};
+
 export function Text({
   variant = "body",
   color = "text",
@@ -21,7 +30,7 @@ export function Text({
 }: TextProps) {
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[styles.text(variant, color, align), style]}
       {...props}
     />

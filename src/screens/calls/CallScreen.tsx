@@ -69,7 +69,7 @@ export function CallScreen({ navigation }: ScreenProps<"Call">) {
           />
           <Row gap="xs" justify="center" isFlexible>
             <Icon name="lock" size={13} color="onNightMuted" />
-            <Text variant="caption" color="onNightMuted">
+            <Text variant="caption" color="onNightMuted" maxFontSizeMultiplier={1.2}>
               {t("calls.privacy")}
             </Text>
           </Row>

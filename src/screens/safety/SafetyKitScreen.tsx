@@ -71,7 +71,7 @@ export function SafetyKitScreen() {
 
   return (
     <Screen title={t("safety.title")}>
-      <ScrollBody footer={footer}>
+      <ScrollBody footer={footer} isFooterAlwaysPinned>
         <PlanSection />
         <NotificationWarning />
         <Section title={t("safety.simulatedCall.title")}>

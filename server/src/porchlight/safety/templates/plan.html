@@ -2,7 +2,6 @@
 {% block title %}Safety plan{% endblock %}
 {% block head %}
 <link rel="stylesheet" href="/static/safety-plan.css" />
-{% if not plan.closed_at %}<meta http-equiv="refresh" content="60" />{% endif %}
 {% endblock %}
 
 {% macro status_card(tone, label, heading) %}
@@ -49,6 +48,11 @@ about it.
 {% endcall %}
 {% endif %}
 
+{% if not plan.closed_at %}
+{# A link, because WCAG 2.2.1 forbids a reload that the reader cannot postpone. #}
+<p class="muted plan-note">As of {{ format_time(now) }}. <a href="">Check again</a></p>
+{% endif %}
+
 {% if needs_action %}
 <section class="card">
   <h2 class="label">What to do</h2>
@@ -87,8 +91,7 @@ about it.
 
 <p class="muted plan-note">
   {% if plan.closed_at %}This page is removed two days after the plan ended.
-  {% else %}As of {{ format_time(now) }}. This page refreshes every minute.
-  {{ plan.emergency_number }} is the emergency number where {{ name }} made the plan.{% endif %}
+  {% else %}{{ plan.emergency_number }} is the emergency number where {{ name }} made the plan.{% endif %}
   Porchlight doesn’t track anyone’s location or contact the emergency services.
 </p>
 {% endblock %}
