@@ -65,6 +65,19 @@ test("the reminder is cancelled with the seat", async () => {
   await waitFor(() => expect(notifications.cancel).toHaveBeenCalledWith("gathering:soup"));
 });
 
+test("the exported calendar file is deleted with the seat", async () => {
+  const removeDownload = jest.mocked(getAdapters().files.removeDownload);
+  replyWithSeat();
+  renderScreen(GatheringHost);
+  await waitForReminder("2099-07-10T15:00:00Z");
+  removeDownload.mockClear();
+
+  fakeServer.replyWithPage("GET /agenda", []);
+  act(refetchQueries);
+
+  await waitFor(() => expect(removeDownload).toHaveBeenCalledWith("gathering.ics"));
+});
+
 test("the link that launched the app opens its code", async () => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue("porchlight://invite/AB01C-DE234");
 

@@ -33,7 +33,10 @@ export function GatheringHost() {
   const pendingCode = useInviteLinkStore((state) => state.pendingCode);
 
   useReminders("gathering", reminders);
-  useEffect(removeCalendarFile, []);
+
+  // The exported calendar file holds an address, which must not outlast its seat.
+  const seatedIds = reminders?.map(({ id }) => id).join();
+  useEffect(() => removeCalendarFile(), [seatedIds]);
 
   useEffect(() => {
     if (!pendingCode) return;

@@ -4,6 +4,7 @@ import { fakeServer } from "@/testing/fakeServer";
 import { pressButton, renderScreen } from "@/testing/renderScreen";
 
 import { ReportMenuButton } from "./ReportMenuButton";
+import { queryClient } from "@/services/queryClient";
 
 const TARGET = { targetType: "signal", targetId: "signal-id" } as const;
 
@@ -30,6 +31,18 @@ test("a confirmed block sends the target", async () => {
 
   expect(await screen.findByText("otto is blocked")).toBeOnTheScreen();
   expect(fakeServer.listRequests("POST /blocks")[0]?.body).toEqual(TARGET);
+});
+
+test("a block clears the cached lists that are not on screen", async () => {
+  fakeServer.reply("POST /blocks");
+  queryClient.setQueryData(["listings"], "otto's listing");
+  await openMenu();
+  await pressButton("Block otto");
+
+  await pressButton("Block");
+
+  await screen.findByText("otto is blocked");
+  expect(queryClient.getQueryData(["listings"])).toBeUndefined();
 });
 
 test("a dismissed confirmation blocks nobody", async () => {

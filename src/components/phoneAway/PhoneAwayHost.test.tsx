@@ -1,4 +1,4 @@
-import { waitFor } from "@testing-library/react-native";
+import { act, waitFor } from "@testing-library/react-native";
 
 import type { GatheringDetail } from "@/services/generated/api";
 import { useConnectivityStore } from "@/stores/connectivity.store";
@@ -13,8 +13,8 @@ import { PhoneAwayHost } from "./PhoneAwayHost";
 const GATHERING = createGathering({ inviteState: "checkedIn" });
 
 function renderHost() {
-  startPhoneAway(createPhoneAwaySession(GATHERING));
   renderScreen(PhoneAwayHost);
+  act(() => startPhoneAway(createPhoneAwaySession(GATHERING)));
 }
 
 function waitForMutedUntil(time: number) {

@@ -6,6 +6,12 @@ import { moderationApi } from "@/services/moderation.api";
 import { showToast } from "@/stores/toast.store";
 
 import { usePagedQuery } from "../usePagedQuery";
+import { queryClient } from "@/services/queryClient";
+
+/** After a block, an unmounted query is not refetched and would show the member's content offline. */
+export function clearInactiveQueries(): void {
+  void queryClient.resetQueries({ type: "inactive" });
+}
 
 export function useBlockedMembers() {
   return usePagedQuery({ queryKey: ["blocks"], fetchPage: moderationApi.listBlocked });
@@ -17,7 +23,10 @@ export function useBlockMember() {
   return useMutation({
     mutationFn: ({ targetType, targetId }: TargetReference & { alias: string }) =>
       moderationApi.block({ targetType, targetId }),
-    onSuccess: (_result, { alias }) => showToast(t("moderation.block.done", { alias })),
+    onSuccess(_result, { alias }) {
+      clearInactiveQueries();
+      showToast(t("moderation.block.done", { alias }));
+    },
   });
 }
 

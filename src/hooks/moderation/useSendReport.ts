@@ -5,10 +5,15 @@ import { moderationApi } from "@/services/moderation.api";
 
 import { useIdempotencyKey } from "../useIdempotencyKey";
 
+import { clearInactiveQueries } from "./useBlocks";
+
 export function useSendReport() {
   const getIdempotencyKey = useIdempotencyKey();
   return useMutation({
     mutationFn: (input: ReportInput) => moderationApi.report(input, getIdempotencyKey(input)),
+    onSuccess(_result, { shouldBlock }) {
+      if (shouldBlock) clearInactiveQueries();
+    },
     meta: { showsErrorInline: true },
   });
 }
