@@ -6,8 +6,8 @@ import { createAccount } from "@/testing/factories";
 import { fakeServer } from "@/testing/fakeServer";
 import { pressButton, renderScreen } from "@/testing/renderScreen";
 
+import { AppointmentList } from "./AppointmentList";
 import { AppointmentReminders } from "./AppointmentReminders";
-import { UpcomingAppointments } from "./UpcomingAppointments";
 
 const PROPOSED_CALL: AppointmentDetail = {
   id: "call-id",
@@ -33,7 +33,7 @@ const ACCEPTED_MEETING: AppointmentDetail = {
 function renderAppointments(appointments: AppointmentDetail[], callMode: CallMode = "anytime") {
   fakeServer.reply("GET /me", createAccount({ callMode }));
   fakeServer.replyWithPage("GET /appointments", appointments);
-  return renderScreen(UpcomingAppointments);
+  return renderScreen(AppointmentList);
 }
 
 test("a member in scheduled mode reads about the one-off slot before accepting", async () => {

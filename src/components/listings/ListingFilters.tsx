@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { InterestChips } from "@/components/ui/InterestChips";
 import { useProfile } from "@/hooks/profile/useAccount";
 import { type Interest, interestValues } from "@/services/generated/api";
 import { spacing } from "@/theme/tokens";
 
-import { InterestChips } from "./InterestChips";
 import { RadiusControl } from "../area/RadiusControl";
 import { Button } from "../ui/Button";
 import { Chip } from "../ui/Chip";

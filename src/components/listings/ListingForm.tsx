@@ -1,17 +1,17 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { t as translate } from "i18next";
 import type { ReactNode } from "react";
-import { useController, useForm } from "react-hook-form";
+import { type Control, useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { InterestChips } from "@/components/ui/InterestChips";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { interestValues, listingKindValues } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
 import { createTextSchema } from "@/utils/validation";
 
-import { InterestChips } from "./InterestChips";
 import { SubmitButton } from "./SubmitButton";
 import { Card } from "../ui/Card";
 import { FieldError } from "../ui/Field";
@@ -37,39 +37,13 @@ const formSchema = z.object({
 
 export type ListingFormValues = z.infer<typeof formSchema>;
 
-interface ListingFormProps {
-  /** Only a new listing's kind can be chosen. */
-  isNew: boolean;
-  initialValues: ListingFormValues;
-  onSubmit: (values: ListingFormValues) => Promise<void>;
-  children?: ReactNode;
-}
-
-export function ListingForm({ isNew, initialValues, onSubmit, children }: ListingFormProps) {
+function KindFields({ control, isNew }: { control: Control<ListingFormValues>; isNew: boolean }) {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: initialValues });
-  const { control, formState } = form;
   const { field: kind } = useController({ control, name: "kind" });
   const { field: isGroup } = useController({ control, name: "isGroup" });
-  const { field: interests, fieldState } = useController({ control, name: "interests" });
-  const submit = useFormSubmit(form, (values) =>
-    onSubmit({ ...values, isGroup: values.kind === "friend" && values.isGroup }),
-  );
-  useDiscardGuard(formState);
-
-  const footer = (
-    <>
-      <FormError control={control} isLongForm />
-      <SubmitButton
-        label={t(isNew ? "listings.form.publish" : "common.save")}
-        isBusy={formState.isSubmitting}
-        onPress={submit}
-      />
-    </>
-  );
 
   return (
-    <ScrollBody footer={footer}>
+    <>
       {isNew && (
         <Section title={t("listings.form.kind")}>
           <SegmentedControl
@@ -98,6 +72,43 @@ export function ListingForm({ isNew, initialValues, onSubmit, children }: Listin
           </ListRow>
         </Card>
       )}
+    </>
+  );
+}
+
+interface ListingFormProps {
+  /** Only a new listing's kind can be chosen. */
+  isNew: boolean;
+  initialValues: ListingFormValues;
+  onSubmit: (values: ListingFormValues) => Promise<void>;
+  children?: ReactNode;
+}
+
+export function ListingForm({ isNew, initialValues, onSubmit, children }: ListingFormProps) {
+  const { t } = useTranslation();
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: initialValues });
+  const { control, formState } = form;
+
+  const { field: interests, fieldState } = useController({ control, name: "interests" });
+  const submit = useFormSubmit(form, (values) =>
+    onSubmit({ ...values, isGroup: values.kind === "friend" && values.isGroup }),
+  );
+  useDiscardGuard(formState);
+
+  const footer = (
+    <>
+      <FormError control={control} isLongForm />
+      <SubmitButton
+        label={t(isNew ? "listings.form.publish" : "common.save")}
+        isBusy={formState.isSubmitting}
+        onPress={submit}
+      />
+    </>
+  );
+
+  return (
+    <ScrollBody footer={footer}>
+      <KindFields control={control} isNew={isNew} />
       <FormTextField
         control={control}
         name="headline"

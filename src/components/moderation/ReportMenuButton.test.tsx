@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
+import { queryClient } from "@/services/queryClient";
 import { fakeServer } from "@/testing/fakeServer";
 import { pressButton, renderScreen } from "@/testing/renderScreen";
 
 import { ReportMenuButton } from "./ReportMenuButton";
-import { queryClient } from "@/services/queryClient";
 
 const TARGET = { targetType: "signal", targetId: "signal-id" } as const;
 

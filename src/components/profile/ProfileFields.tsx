@@ -1,6 +1,7 @@
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { InterestChips } from "@/components/ui/InterestChips";
 import { type Interest, interestValues, type ProfileInput } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
 import { toggleItem } from "@/utils/arrays";
@@ -26,8 +27,7 @@ export function ProfileFields() {
     name: "publicInterests",
   });
 
-  function toggleInterest(interest: Interest) {
-    const chosen = toggleItem(interests.value, interest);
+  function changeInterests(chosen: Interest[]) {
     const stillPublic = publicInterests.value.filter((item) => chosen.includes(item));
     interests.onChange(chosen);
     publicInterests.onChange([...new Set([...stillPublic, ...chosen])].slice(0, PUBLIC_COUNT));
@@ -55,14 +55,11 @@ export function ProfileFields() {
       />
       <Section title={t("profile.form.interests", limits.ProfileInput.interests)}>
         <Row gap="sm" isWrapping>
-          {interestValues.map((interest) => (
-            <Chip
-              key={interest}
-              label={t(`interests.${interest}`)}
-              isSelected={interests.value.includes(interest)}
-              onPress={() => toggleInterest(interest)}
-            />
-          ))}
+          <InterestChips
+            options={interestValues}
+            value={interests.value}
+            onChange={changeInterests}
+          />
         </Row>
         <FieldError message={interestsState.error?.message} />
       </Section>

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FormTimeRange, FormDateTimeField, FormTextField } from "@/components/ui/FormFields";
 import { useUpcomingGatherings } from "@/hooks/safety/useUpcomingGatherings";
 import type { GatheringDetail } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
@@ -13,11 +14,9 @@ import {
   type SafetyPlanFormValues,
 } from "./safetyPlanForm";
 import { Card } from "../ui/Card";
-import { FormDateTimeField, FormTextField } from "../ui/FormFields";
 import { ListRow } from "../ui/ListRow";
 import { Section } from "../ui/Section";
 import { Sheet } from "../ui/Sheet";
-import { Column, Row } from "../ui/Stack";
 
 /** Fills in the meeting's fields from a gathering in the member's agenda. */
 export function GatheringPicker() {
@@ -96,25 +95,15 @@ export function MeetingFields() {
         mode="date"
         label={t("safety.editor.date")}
       />
-      <Row gap="sm" align="flex-start">
-        <Column isFlexible>
-          <FormDateTimeField
-            control={control}
-            name="startTime"
-            mode="time"
-            label={t("safety.editor.startTime")}
-          />
-        </Column>
-        <Column isFlexible>
-          <FormDateTimeField
-            control={control}
-            name="checkInTime"
-            mode="time"
-            label={t("safety.editor.checkInTime")}
-            hint={isCheckInNextDay(startTime, checkInTime) ? t("safety.editor.nextDay") : undefined}
-          />
-        </Column>
-      </Row>
+      <FormTimeRange
+        control={control}
+        start={{ name: "startTime", label: t("safety.editor.startTime") }}
+        end={{
+          name: "checkInTime",
+          label: t("safety.editor.checkInTime"),
+          hint: isCheckInNextDay(startTime, checkInTime) ? t("safety.editor.nextDay") : undefined,
+        }}
+      />
     </Section>
   );
 }

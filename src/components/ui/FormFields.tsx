@@ -12,6 +12,7 @@ import { getAdapters } from "@/adapters/adapters";
 
 import { Callout } from "./Callout";
 import { Field } from "./Field";
+import { Column, Row } from "./Stack";
 import { TextField, type TextFieldProps } from "./TextField";
 
 interface Binding<Values extends FieldValues, Output> {
@@ -61,6 +62,28 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <adapters.DateTimeInput mode={mode} label={label} value={value} onChange={onChange} />
     </Field>
+  );
+}
+
+interface FormTimeRangeProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  start: { name: FieldPathByValue<Values, string>; label: string };
+  end: { name: FieldPathByValue<Values, string>; label: string; hint?: string };
+}
+
+export function FormTimeRange<Values extends FieldValues, Output>({
+  control,
+  start,
+  end,
+}: FormTimeRangeProps<Values, Output>) {
+  return (
+    <Row gap="sm" align="flex-start">
+      {[start, end].map((field) => (
+        <Column key={field.name} isFlexible>
+          <FormDateTimeField control={control} mode="time" {...field} />
+        </Column>
+      ))}
+    </Row>
   );
 }
 

@@ -4,6 +4,7 @@ import { useController, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { FormTimeRange, FormError } from "@/components/ui/FormFields";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { useReplaceWeeklySlots } from "@/hooks/voicemail/useAvailability";
 import { describeError } from "@/services/errors";
@@ -23,10 +24,9 @@ import {
 import { Button } from "../ui/Button";
 import { Chip } from "../ui/Chip";
 import { FieldError } from "../ui/Field";
-import { FormDateTimeField, FormError } from "../ui/FormFields";
 import { Section } from "../ui/Section";
 import { Sheet } from "../ui/Sheet";
-import { Column, Row } from "../ui/Stack";
+import { Row } from "../ui/Stack";
 
 const DEFAULT_GROUP: SlotGroup = { weekdays: [], startMin: 18 * 60, endMin: 21 * 60 };
 const MAX_SLOT_COUNT = limits.WeeklySlotsInput.slots.maxItems;
@@ -102,25 +102,15 @@ export function SlotSheet({ slots, group, onClose }: SlotSheetProps) {
         </Row>
         <FieldError message={days.fieldState.error?.message} />
       </Section>
-      <Row gap="sm" align="flex-start">
-        <Column isFlexible>
-          <FormDateTimeField
-            control={control}
-            name="start"
-            mode="time"
-            label={t("voicemail.availability.start")}
-          />
-        </Column>
-        <Column isFlexible>
-          <FormDateTimeField
-            control={control}
-            name="end"
-            mode="time"
-            label={t("voicemail.availability.end")}
-            hint={end <= start ? t("voicemail.availability.nextDay") : undefined}
-          />
-        </Column>
-      </Row>
+      <FormTimeRange
+        control={control}
+        start={{ name: "start", label: t("voicemail.availability.start") }}
+        end={{
+          name: "end",
+          label: t("voicemail.availability.end"),
+          hint: end <= start ? t("voicemail.availability.nextDay") : undefined,
+        }}
+      />
       <FormError control={control} />
       <Button
         label={t("voicemail.availability.saveSlot")}

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 
 import type { TargetReference } from "@/services/generated/api";
 import { moderationApi } from "@/services/moderation.api";
+import { queryClient } from "@/services/queryClient";
 import { showToast } from "@/stores/toast.store";
 
 import { usePagedQuery } from "../usePagedQuery";
-import { queryClient } from "@/services/queryClient";
 
 /** After a block, an unmounted query is not refetched and would show the member's content offline. */
 export function clearInactiveQueries(): void {

@@ -4,7 +4,6 @@ import type { ReportInput } from "@/services/generated/api";
 import { moderationApi } from "@/services/moderation.api";
 
 import { useIdempotencyKey } from "../useIdempotencyKey";
-
 import { clearInactiveQueries } from "./useBlocks";
 
 export function useSendReport() {

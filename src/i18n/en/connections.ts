@@ -25,5 +25,4 @@ export const connections = {
     confirm: "Remove",
     done: "Connection removed",
   },
-  errors: {},
 } as const;

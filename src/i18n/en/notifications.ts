@@ -19,5 +19,4 @@ export const notifications = {
       message: "Reminders and the rescue call can’t reach you until you allow them in settings.",
     },
   },
-  errors: {},
 } as const;

@@ -22,5 +22,4 @@ export const phoneAway = {
   exit: "Exit mode",
   leave: "Leave gathering",
   left: "Get home safe. We haven’t told anyone.",
-  errors: {},
 } as const;

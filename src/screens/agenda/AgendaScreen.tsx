@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import { UpcomingAppointments } from "@/components/appointments/UpcomingAppointments";
+import { AppointmentList } from "@/components/appointments/AppointmentList";
 import { GatheringRow } from "@/components/gatherings/GatheringRow";
 import { getGatheringStatus, getGatheringTitle } from "@/components/gatherings/gatheringStatus";
 import { StatusTag } from "@/components/gatherings/StatusTag";
@@ -110,7 +110,7 @@ export function AgendaScreen({
             </GatheringRow>
           </>
         )}
-        header={section === "going" && <UpcomingAppointments />}
+        header={section === "going" && <AppointmentList />}
         empty={empty}
       />
       {section === "hosting" && agenda.data?.length !== 0 && (

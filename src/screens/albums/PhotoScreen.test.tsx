@@ -16,7 +16,11 @@ function renderViewer(photos: Photo[]) {
   return renderScreen(PhotoScreen, { gatheringId: "soup", photoId: "first" });
 }
 
+afterEach(() => jest.useRealTimers());
+
 test("a swipe moves to the next photo", async () => {
+  // FlatList mounts further pages from a timer, which must not fire after the test.
+  jest.useFakeTimers();
   renderViewer([createPhoto("first"), createPhoto("second")]);
   fireEvent(await screen.findByTestId("photo-pager"), "layout", {
     nativeEvent: { layout: PAGE_SIZE },

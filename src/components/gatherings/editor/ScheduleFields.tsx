@@ -1,14 +1,13 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { FormTimeRange, FormDateTimeField } from "@/components/ui/FormFields";
 import { useServerNow } from "@/hooks/useServerNow";
 import { formatForeignTimeZone } from "@/utils/dates";
 
 import type { GatheringFormValues } from "./gatheringForm";
 import { Callout } from "../../ui/Callout";
-import { FormDateTimeField } from "../../ui/FormFields";
 import { Section } from "../../ui/Section";
-import { Column, Row } from "../../ui/Stack";
 
 export function ScheduleFields() {
   const { t } = useTranslation();
@@ -27,25 +26,15 @@ export function ScheduleFields() {
         mode="date"
         label={t("gatherings.editor.date")}
       />
-      <Row gap="sm" align="flex-start">
-        <Column isFlexible>
-          <FormDateTimeField
-            control={control}
-            name="startTime"
-            mode="time"
-            label={t("gatherings.editor.startTime")}
-          />
-        </Column>
-        <Column isFlexible>
-          <FormDateTimeField
-            control={control}
-            name="endTime"
-            mode="time"
-            label={t("gatherings.editor.endTime")}
-            hint={endTime <= startTime ? t("gatherings.editor.nextDay") : undefined}
-          />
-        </Column>
-      </Row>
+      <FormTimeRange
+        control={control}
+        start={{ name: "startTime", label: t("gatherings.editor.startTime") }}
+        end={{
+          name: "endTime",
+          label: t("gatherings.editor.endTime"),
+          hint: endTime <= startTime ? t("gatherings.editor.nextDay") : undefined,
+        }}
+      />
       {timeZone && <Callout icon="globe" message={t("gatherings.editor.timeZone", { timeZone })} />}
     </Section>
   );
