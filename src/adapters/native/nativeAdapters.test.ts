@@ -19,6 +19,7 @@ jest.mock("expo-constants", () => ({
 jest.mock("@react-native-async-storage/async-storage", () => ({}));
 jest.mock("./callAudio", () => ({}));
 jest.mock("./notifications", () => ({}));
+jest.mock("./system", () => ({}));
 jest.mock("./NativeDateTimeInput", () => ({}));
 jest.mock("./NativeMap", () => ({ NativeMap: () => null }));
 
