@@ -207,7 +207,7 @@ def upgrade() -> None:
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("search_lat", sa.Double(), nullable=False),
         sa.Column("search_lng", sa.Double(), nullable=False),
-        sa.Column("feed_cell", sa.Text(), nullable=False),
+        sa.Column("feed_cell", sa.Integer(), nullable=False),
         sa.Column("capacity", sa.Integer(), nullable=False),
         sa.Column("taken_seat_count", sa.Integer(), nullable=False),
         sa.Column("rules", sa.ARRAY(sa.Text()), nullable=False),
@@ -238,6 +238,7 @@ def upgrade() -> None:
         "gatherings",
         ["feed_cell", "start_at", "id"],
         unique=False,
+        postgresql_include=["search_lat", "search_lng", "host_id"],
         postgresql_where=sa.text("visibility = 'public' AND cancelled_at IS NULL"),
     )
     op.create_index(
@@ -259,7 +260,7 @@ def upgrade() -> None:
         sa.Column("geohash5", sa.Text(), nullable=False),
         sa.Column("search_lat", sa.Double(), nullable=False),
         sa.Column("search_lng", sa.Double(), nullable=False),
-        sa.Column("feed_cell", sa.Text(), nullable=False),
+        sa.Column("feed_cell", sa.Integer(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
@@ -1192,6 +1193,7 @@ def downgrade() -> None:
     op.drop_index(
         op.f("ix_gatherings_feed_cell_start_at_id"),
         table_name="gatherings",
+        postgresql_include=["search_lat", "search_lng", "host_id"],
         postgresql_where=sa.text("visibility = 'public' AND cancelled_at IS NULL"),
     )
     op.drop_table("gatherings")

@@ -56,7 +56,7 @@ async def erase_hosted_gatherings(context: Context, host_id: UUID) -> None:
             lng=None,
             search_lat=0,
             search_lng=0,
-            feed_cell="",
+            feed_cell=0,
             visibility=GatheringVisibility.INVITE,
         )
     )

@@ -30,7 +30,7 @@ class GatheringView(NamedTuple):
     """The viewer's own."""
 
 
-def is_attendee(viewer_id: UUID) -> ColumnElement[bool]:
+def is_attendee(viewer_id: UserIdExpression) -> ColumnElement[bool]:
     """Build the predicate for `select_gatherings`: checked in, as the host always is."""
     return or_(Gathering.host_id == viewer_id, Invite.state == InviteState.CHECKED_IN)
 
@@ -45,7 +45,7 @@ def has_access_grant(
     )
 
 
-def select_gatherings(viewer_id: UUID) -> Select[Gathering, User, Invite]:
+def select_gatherings(viewer_id: UserIdExpression) -> Select[Gathering, User, Invite]:
     """Select the fields of a GatheringView for each gathering that the viewer may see.
 
     An attendee keeps access when the host becomes hidden, because the album is shared.

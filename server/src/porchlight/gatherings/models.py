@@ -9,7 +9,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 from porchlight.core.database import Base, PrimaryKey, UserReference
 from porchlight.gatherings.invite_codes import generate_invite_code
 
-FEED_CELL_LENGTH = 4
 SEARCH_CELL_LENGTH = 6
 
 GatheringReference = Annotated[UUID, mapped_column(ForeignKey("gatherings.id", ondelete="CASCADE"))]
@@ -65,7 +64,14 @@ class Gathering(Base):
     __table_args__ = (
         CheckConstraint("taken_seat_count BETWEEN 0 AND capacity", name="seats_within_capacity"),
         CheckConstraint("start_at < end_at", name="start_before_end"),
-        Index(None, "feed_cell", "start_at", "id", postgresql_where=IS_LISTED),
+        Index(
+            None,
+            "feed_cell",
+            "start_at",
+            "id",
+            postgresql_include=["search_lat", "search_lng", "host_id"],
+            postgresql_where=IS_LISTED,
+        ),
         Index(None, "host_id", "start_at"),
     )
 
@@ -88,7 +94,8 @@ class Gathering(Base):
     search_lat: Mapped[float]
     search_lng: Mapped[float]
     """The centre of the pin's geohash-6 cell, or of the locality's."""
-    feed_cell: Mapped[str]
+    feed_cell: Mapped[int]
+    """The grid cell of the search position."""
     capacity: Mapped[int]
     taken_seat_count: Mapped[int] = mapped_column(default=0)
     rules: Mapped[list[str]]

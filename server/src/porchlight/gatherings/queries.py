@@ -1,13 +1,12 @@
-"""Reads: the feed, the agenda, one gathering, and its guest list."""
+"""Reads: the agenda, one gathering, and its guest list."""
 
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Text, and_, exists, func, literal, select, true, union
+from sqlalchemy import ColumnElement, and_, exists, select, union
 from sqlalchemy.orm import aliased
 
 from porchlight.core.context import Context
-from porchlight.core.geohash import SearchArea
 from porchlight.core.pagination import Page, PageRequest
 from porchlight.gatherings.access import (
     GatheringView,
@@ -16,61 +15,22 @@ from porchlight.gatherings.access import (
     select_gatherings,
 )
 from porchlight.gatherings.models import (
-    FEED_CELL_LENGTH,
-    IS_LISTED,
     LIVE_STATES,
     SEATED_STATES,
     Gathering,
     Invite,
     InviteState,
 )
-from porchlight.gatherings.schemas import AgendaSection, GatheringDetail, Guest, PublicGathering
+from porchlight.gatherings.schemas import AgendaSection, GatheringDetail, Guest
 from porchlight.gatherings.serializers import (
     get_sort_key,
     load_viewer_state,
     select_invited_ids,
     serialize_detail,
-    serialize_public,
 )
 from porchlight.users.models import User
 from porchlight.users.schemas import FullProfile
 from porchlight.users.visibility import has_block_between, is_visible_to
-
-
-async def list_feed(
-    context: Context, viewer: User, area: SearchArea, page: PageRequest
-) -> Page[PublicGathering]:
-    """Read at most one page from each covering cell's index range, then merge those pages.
-
-    The cost therefore depends on the number of cells, not on the number of gatherings.
-    """
-    cell_list = literal(area.list_covering_cells(FEED_CELL_LENGTH), ARRAY(Text))
-    cells = func.unnest(cell_list).table_valued("cell").render_derived()
-    in_cell = (
-        select(Gathering.id, Gathering.start_at)
-        .join(User, User.id == Gathering.host_id)
-        .where(
-            Gathering.feed_cell == cells.c.cell,
-            IS_LISTED,
-            Gathering.start_at > context.now,
-            area.contains(Gathering.search_lat, Gathering.search_lng),
-            is_visible_to(viewer.id),
-        )
-        .correlate(cells)
-    )
-    cell_page = page.apply(in_cell, Gathering.start_at, Gathering.id).lateral()
-    candidate_ids = select(cell_page.c.id).select_from(cells).join(cell_page, true())
-    page_ids = page.apply(candidate_ids, cell_page.c.start_at, cell_page.c.id)
-
-    rows = await context.session.execute(
-        select_gatherings(viewer.id)
-        .where(Gathering.id.in_(page_ids))
-        .order_by(Gathering.start_at, Gathering.id)
-    )
-    views = [GatheringView(*row) for row in rows]
-    return page.create_page(
-        views, get_sort_key, lambda view: serialize_public(context, viewer, view)
-    )
 
 
 def is_in_agenda_section(

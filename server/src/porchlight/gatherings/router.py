@@ -10,6 +10,7 @@ from porchlight.gatherings import (
     announcements,
     attendance,
     calendar_export,
+    feed,
     invitation_router,
     invites,
     queries,
@@ -38,7 +39,7 @@ router.include_router(invitation_router.router)
 async def list_feed(
     context: RequestContext, user: CurrentUser, area: RequestedArea, page: Pagination
 ) -> Page[PublicGathering]:
-    return await queries.list_feed(context, user, area, page)
+    return await feed.list_feed(context, user, area, page)
 
 
 @router.get("/agenda")

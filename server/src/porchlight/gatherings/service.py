@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, and_, func, select
 
 from porchlight.core.context import Context
 from porchlight.core.geohash import Point, encode_cell, get_cell_centre
+from porchlight.core.grid import get_grid_cell
 from porchlight.gatherings.access import check_not_closed, lock_hosted_gathering
 from porchlight.gatherings.changes import create_snapshot, notify_guests_of_changes
 from porchlight.gatherings.errors import (
@@ -20,7 +21,6 @@ from porchlight.gatherings.errors import (
 from porchlight.gatherings.invite_links import rotate_invite_code
 from porchlight.gatherings.invites import set_invite_state
 from porchlight.gatherings.models import (
-    FEED_CELL_LENGTH,
     LIVE_STATES,
     SEARCH_CELL_LENGTH,
     SEATED_STATES,
@@ -74,7 +74,7 @@ def apply_venue(gathering: Gathering, values: GatheringInput) -> None:
     gathering.lng = values.pin.lng if values.pin else None
     gathering.search_lat = search_point.lat
     gathering.search_lng = search_point.lng
-    gathering.feed_cell = search_cell[:FEED_CELL_LENGTH]
+    gathering.feed_cell = get_grid_cell(search_point)
 
 
 def apply_input(context: Context, gathering: Gathering, values: GatheringInput) -> None:

@@ -7,8 +7,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.core.database import Base, PrimaryKey, UserReference
 
-FEED_CELL_LENGTH = 4
-
 
 class ListingKind(StrEnum):
     DATE = "date"
@@ -46,7 +44,8 @@ class Listing(Base):
     search_lat: Mapped[float]
     search_lng: Mapped[float]
     """The centre of the `geohash5` cell. Nothing more precise is stored."""
-    feed_cell: Mapped[str]
+    feed_cell: Mapped[int]
+    """The grid cell of the search position."""
     active: Mapped[bool] = mapped_column(default=True)
     """False while paused, and once the expiry job has passed `expires_at`."""
     published_at: Mapped[datetime]

@@ -1,16 +1,21 @@
 """Reads: the listings in an area, one listing, and an owner's listings and responses."""
 
-from datetime import datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Select, Text, and_, func, literal, or_, select, true
+from sqlalchemy import ColumnElement, Select, and_, func, or_, select
 
+from porchlight.core.area_search import (
+    MAX_ID,
+    SearchColumns,
+    get_search_parameters,
+    select_page_ids,
+)
 from porchlight.core.context import Context
 from porchlight.core.errors import NotFoundError
 from porchlight.core.geohash import SearchArea
 from porchlight.core.pagination import Page, PageRequest
 from porchlight.listings.models import (
-    FEED_CELL_LENGTH,
     Listing,
     ListingKind,
     ListingResponse,
@@ -20,7 +25,12 @@ from porchlight.listings.schemas import OwnListing, PublicListing, ReceivedListi
 from porchlight.listings.serializers import serialize_own, serialize_public, serialize_received
 from porchlight.users.interests import Interest
 from porchlight.users.models import User
-from porchlight.users.visibility import is_visible_to
+from porchlight.users.visibility import has_visible_owner, is_visible_to
+
+MAX_SORT_KEY = (datetime.max.replace(tzinfo=UTC), MAX_ID)
+SEARCH_COLUMNS = SearchColumns(
+    Listing.feed_cell, Listing.published_at, Listing.id, Listing.search_lat, Listing.search_lng
+)
 
 
 def is_published(now: datetime) -> ColumnElement[bool]:
@@ -59,38 +69,22 @@ async def list_listings(
     kind: ListingKind,
     interests: list[Interest],
 ) -> Page[PublicListing]:
-    """List newest first. A listing matches if it has any of `interests`, or `interests` is empty.
-
-    One page is read from each covering cell's index range and the pages are merged, so listings in
-    other cells, older pages and inactive listings cost nothing.
-    """
-    cell_list = literal(area.list_covering_cells(FEED_CELL_LENGTH), ARRAY(Text))
-    cells = func.unnest(cell_list).table_valued("cell").render_derived()
-    # With a join, stale statistics on users can make PostgreSQL sort the whole cell.
-    has_visible_owner = (
-        select(is_visible_to(viewer.id)).where(User.id == Listing.owner_id).scalar_subquery()
-    )
-    in_cell = (
-        select(Listing.id, Listing.published_at)
-        .where(
-            Listing.kind == kind,
-            Listing.feed_cell == cells.c.cell,
-            is_published(context.now),
-            area.contains(Listing.search_lat, Listing.search_lng),
-            has_visible_owner,
-        )
-        .correlate(cells)
-    )
+    """List newest first. A listing must have one of `interests`, unless that list is empty."""
+    conditions = [
+        Listing.kind == kind,
+        is_published(context.now),
+        has_visible_owner(Listing.owner_id, viewer.id),
+    ]
     if interests:
-        in_cell = in_cell.where(Listing.interests.bool_op("&&")(interests))
-    cell_page = page.apply(in_cell, Listing.published_at, Listing.id, descending=True).lateral()
-    candidate_ids = select(cell_page.c.id).select_from(cells).join(cell_page, true())
-    page_ids = page.apply(candidate_ids, cell_page.c.published_at, cell_page.c.id, descending=True)
-
+        conditions.append(Listing.interests.bool_op("&&")(interests))
+    page_ids = select_page_ids(
+        SEARCH_COLUMNS, and_(*conditions), page_size=page.size, descending=True
+    )
     rows = await context.session.execute(
         select_listings(viewer.id)
         .where(Listing.id.in_(page_ids))
-        .order_by(Listing.published_at.desc(), Listing.id.desc())
+        .order_by(Listing.published_at.desc(), Listing.id.desc()),
+        get_search_parameters(area, page.after or MAX_SORT_KEY),
     )
     return page.create_page(
         rows.all(),

@@ -8,8 +8,9 @@ from sqlalchemy import delete, func, select
 from porchlight.core.context import Context
 from porchlight.core.errors import InvalidInputError, NotFoundError
 from porchlight.core.geohash import get_cell_centre
+from porchlight.core.grid import get_grid_cell
 from porchlight.listings.errors import ActiveListingLimitError, ListingExpiredError
-from porchlight.listings.models import FEED_CELL_LENGTH, Listing, ListingKind, ListingState
+from porchlight.listings.models import Listing, ListingKind, ListingState
 from porchlight.listings.queries import is_published
 from porchlight.listings.schemas import ListingContent, NewListing
 from porchlight.realtime.events import StateChangedEvent, emit_to_user
@@ -38,7 +39,7 @@ def build_listing(listing_id: UUID, owner: User, values: NewListing, now: dateti
         geohash5=values.geohash5,
         search_lat=centre.lat,
         search_lng=centre.lng,
-        feed_cell=values.geohash5[:FEED_CELL_LENGTH],
+        feed_cell=get_grid_cell(centre),
         published_at=now,
         expires_at=now + LISTING_LIFETIME,
         created_at=now,

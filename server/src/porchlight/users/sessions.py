@@ -5,7 +5,7 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from porchlight.core.context import Context
 from porchlight.core.errors import UnauthenticatedError
@@ -15,6 +15,13 @@ IDLE_TIMEOUT = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
 ALGORITHM = "HS256"
 AUDIENCE = "porchlight-app"
+
+# Built once, because every request runs it.
+PRINCIPAL_QUERY = (
+    select(AuthSession, User)
+    .outerjoin(User, User.identifier == AuthSession.identifier)
+    .where(AuthSession.id == bindparam("session_id"), AuthSession.expires_at > bindparam("now"))
+)
 
 
 @dataclass(frozen=True)
@@ -49,9 +56,7 @@ async def authenticate_token(context: Context, token: str) -> Principal:
         raise UnauthenticatedError("token is malformed or has a wrong signature") from error
 
     result = await context.session.execute(
-        select(AuthSession, User)
-        .outerjoin(User, User.identifier == AuthSession.identifier)
-        .where(AuthSession.id == UUID(claims["sid"]), AuthSession.expires_at > context.now)
+        PRINCIPAL_QUERY, {"session_id": UUID(claims["sid"]), "now": context.now}
     )
     row = result.one_or_none()
     if row is None:

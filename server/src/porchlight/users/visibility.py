@@ -31,6 +31,21 @@ def is_visible_to(viewer_id: UserIdExpression) -> ColumnElement[bool]:
     return and_(User.status == UserStatus.ACTIVE, ~has_block_between(viewer_id, User.id))
 
 
+def has_visible_owner(
+    owner_id: SQLColumnExpression[UUID | None], viewer_id: UserIdExpression
+) -> ColumnElement[bool]:
+    """Build `is_visible_to` for a query that must read its table in index order.
+
+    With a join, stale statistics on users can make PostgreSQL sort all the rows instead.
+    """
+    return (
+        select(is_visible_to(viewer_id))
+        .where(User.id == owner_id)
+        .correlate_except(User)
+        .scalar_subquery()
+    )
+
+
 async def get_visible_user(context: Context, viewer: User, user_id: UUID) -> User:
     user = await context.session.scalar(
         select(User).where(User.id == user_id, is_visible_to(viewer.id))
