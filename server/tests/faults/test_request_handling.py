@@ -53,16 +53,25 @@ async def test_static_file_stays_cacheable(harness):
     assert "Cache-Control" not in (await harness.anonymous.get("/static/lamp.svg")).headers
 
 
-async def test_code_limit_counts_the_address_that_the_proxy_appended(harness, monkeypatch):
+@pytest.mark.parametrize(
+    ("first_header", "second_header", "expected_status"),
+    [
+        ("192.0.2.1", "192.0.2.2", 200),
+        ("192.0.2.1", "192.0.2.3, 192.0.2.1", 429),
+        ("192.0.2.1", "::ffff:192.0.2.1", 429),
+        ("2001:db8::1", "2001:db8::2", 429),
+        ("2001:db8::1", "2001:db8:0:1::1", 200),
+    ],
+)
+async def test_code_limit_counts_the_address_that_the_proxy_appended(
+    harness, monkeypatch, first_header, second_header, expected_status
+):
     monkeypatch.setattr(harness.runtime.settings, "hourly_codes_per_client_address", 1)
+    body = {"identifier": "wren@example.com"}
+    await harness.anonymous.post("/auth/code", json=body, headers={"X-Forwarded-For": first_header})
 
-    responses = [
-        await harness.anonymous.post(
-            "/auth/code",
-            json={"identifier": f"member{index}@example.com"},
-            headers={"X-Forwarded-For": addresses},
-        )
-        for index, addresses in enumerate(["192.0.2.1", "192.0.2.2", "192.0.2.3, 192.0.2.1"])
-    ]
+    response = await harness.anonymous.post(
+        "/auth/code", json=body, headers={"X-Forwarded-For": second_header}
+    )
 
-    assert [response.status_code for response in responses] == [200, 200, 429]
+    assert response.status_code == expected_status
