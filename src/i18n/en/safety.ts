@@ -34,7 +34,7 @@ export const safety = {
       failing: "We can’t reach {{contactName}} yet",
     },
     message: "If all is well, check in and we’ll send the all-clear.",
-    failing: "The text hasn’t gone through. We’ll keep trying, but please call or text them too.",
+    failing: "The text hasn’t gone through. Please call or text them yourself.",
     queued: "Your check-in is saved. {{contactName}} gets the all-clear once you’re connected.",
     tag: "alerted",
     callContact: "Call {{contactName}}",
