@@ -33,7 +33,6 @@ from porchlight.safety import jobs as safety_jobs
 from porchlight.safety import router as safety_router
 from porchlight.signals import jobs as signals_jobs
 from porchlight.signals import router as signals_router
-from porchlight.voicemails import jobs as voicemails_jobs
 from porchlight.voicemails import router as voicemails_router
 from porchlight.voicemails.limits import MAX_VOICEMAIL_BYTES
 from porchlight.web import router as web_router
@@ -72,7 +71,6 @@ JOBS = [
     *notifications_jobs.JOBS,
     *safety_jobs.JOBS,
     *signals_jobs.JOBS,
-    *voicemails_jobs.JOBS,
     Job(delete_orphaned_files, interval_seconds=6 * 3600),
     *outbox_jobs.JOBS,
 ]

@@ -1,5 +1,4 @@
 import asyncio
-from datetime import timedelta
 
 import pytest
 
@@ -47,7 +46,7 @@ async def test_hanging_mail_server_does_not_delay_an_alert(harness, wren, monkey
 @pytest.mark.usefixtures("undelivered_alert")
 async def test_new_message_is_sent_before_retries(harness, wren):
     harness.environment.sms_sender.is_down = False
-    harness.environment.clock.offset += timedelta(minutes=5)
+    harness.advance_clock_without_jobs(minutes=5)
     async with harness.runtime.open_context() as context:
         enqueue_message(context, wren.id, recipient=CONTACT_PHONE, subject="", body="New")
 

@@ -1,5 +1,4 @@
 import asyncio
-from datetime import timedelta
 from uuid import UUID
 
 import pytest
@@ -119,7 +118,7 @@ async def test_resuming_respects_the_active_limit(wren, listing_id):
 
 
 async def test_listing_expires_after_30_days_without_the_job(harness, wren, otto, listing_id):
-    harness.environment.clock.offset += timedelta(days=30)
+    harness.advance_clock_without_jobs(days=30)
 
     assert await list_listing_ids(otto) == []
     assert await get_state(wren) == "expired"

@@ -121,6 +121,19 @@ async def test_decision_needs_the_csrf_token(harness, wren, otto, csrf_token):
     assert (await list_reports(harness))[0].state == "open"
 
 
+@pytest.mark.parametrize(
+    "path",
+    ["/sign-in", "/verify", "/sign-out", f"/members/{UNKNOWN_ID}/reinstate"],
+)
+async def test_other_forms_need_the_csrf_token(harness, path):
+    moderator = await create_moderator(harness)
+
+    response = await moderator.submit_form(path, email=EMAIL, csrf_token="")
+
+    assert response.status_code == 403
+    assert "That page was out of date" in response.text
+
+
 async def test_grant_command_allows_sign_in(harness):
     browser = ConsoleBrowser(harness)
 

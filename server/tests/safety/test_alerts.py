@@ -1,5 +1,4 @@
 import asyncio
-from datetime import timedelta
 
 import pytest
 from sqlalchemy import text
@@ -28,7 +27,7 @@ COUNT_LOCK_WAITERS = text(
 
 
 def pass_deadline_without_jobs(harness):
-    harness.environment.clock.offset += timedelta(minutes=MINUTES_UNTIL_ALERT)
+    harness.advance_clock_without_jobs(minutes=MINUTES_UNTIL_ALERT)
 
 
 def create_runtime(harness):

@@ -1,5 +1,3 @@
-from datetime import timedelta
-
 import pytest
 
 from tests.support.safety import MINUTES_UNTIL_ALERT, create_safety_plan, post_plan_action
@@ -21,7 +19,7 @@ async def test_page_shows_the_plan_without_a_login(harness, plan):
     [(0, "Timer running"), (60, "Check-in due"), (MINUTES_UNTIL_ALERT, "Check-in missed")],
 )
 async def test_status_follows_the_clock_even_if_no_job_runs(harness, plan, minutes, expected_label):
-    harness.environment.clock.offset += timedelta(minutes=minutes)
+    harness.advance_clock_without_jobs(minutes=minutes)
 
     assert expected_label in await get_page_text(harness, plan)
 
@@ -55,7 +53,7 @@ async def test_page_accepts_no_writes(harness, plan):
 
 async def test_link_expires_48_hours_after_closing_even_if_no_job_runs(harness, wren, plan):
     await post_plan_action(wren, plan, "check-in")
-    harness.environment.clock.offset += timedelta(hours=48)
+    harness.advance_clock_without_jobs(hours=48)
 
     response = await harness.anonymous.get(plan["url"])
 

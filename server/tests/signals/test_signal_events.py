@@ -113,7 +113,7 @@ async def test_a_subscription_lapses(harness, wren, otto):
 
 async def test_a_subscription_lapses_before_the_job_runs(harness, wren, otto):
     socket = await open_subscribed_socket(harness, otto)
-    harness.environment.clock.offset += SUBSCRIPTION_DURATION
+    harness.advance_clock_without_jobs(minutes=10)
 
     await start_signal(wren)
 

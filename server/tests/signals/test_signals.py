@@ -124,7 +124,7 @@ async def test_the_job_ends_a_signal_after_an_hour(harness, wren):
 async def test_an_expired_signal_is_hidden_before_the_job_runs(harness, wren, otto):
     await start_signal(wren)
 
-    harness.environment.clock.offset += timedelta(minutes=60)
+    harness.advance_clock_without_jobs(minutes=60)
 
     assert await wren.get_json("/me/signal") == {"signal": None}
     assert await list_nearby_signals(otto) == []

@@ -1,5 +1,4 @@
 import asyncio
-from datetime import timedelta
 
 import pytest
 
@@ -114,7 +113,7 @@ async def test_a_wave_expires_when_the_senders_signal_ends(harness, wren, otto):
 
 async def test_a_wave_from_an_earlier_activation_cannot_be_returned(harness, wren, otto):
     await create_wave(wren, otto)
-    harness.environment.clock.offset += timedelta(minutes=60)
+    harness.advance_clock_without_jobs(minutes=60)
 
     await create_wave(otto, wren)
 

@@ -84,6 +84,9 @@ class Harness:
         """Take `timedelta` arguments, and run every job. With none, only run the jobs."""
         await self.environment.advance_clock(timedelta(**duration))
 
+    def advance_clock_without_jobs(self, **duration):
+        self.environment.clock.offset += timedelta(**duration)
+
     def list_messages(self, recipient):
         """Return bodies, newest first. `recipient` is an identifier, or a user id for pushes."""
         return [message.body for message in self.environment.message_log.list_messages(recipient)]

@@ -8,7 +8,6 @@ late event is not an error: its sender is told how the call finished.
 """
 
 from datetime import timedelta
-from functools import partial
 from uuid import UUID
 
 from sqlalchemy import or_, select
@@ -94,7 +93,7 @@ async def accept_call(
     context: Context, user: User, socket_id: str, event: AcceptCallRequest
 ) -> None:
     call = await lock_call(context, user, event.call_id)
-    require_callee(call, user)
+    check_is_callee(call, user)
     if call.state == CallState.RINGING:
         await activate_call(context, call, socket_id)
     elif socket_id != call.callee_socket_id:
@@ -105,7 +104,7 @@ async def decline_call(
     context: Context, user: User, _socket_id: str, event: DeclineCallRequest
 ) -> None:
     call = await lock_call(context, user, event.call_id)
-    require_callee(call, user)
+    check_is_callee(call, user)
     if call.state == CallState.RINGING:
         state = CallState.MISSED if event.is_automatic else CallState.DECLINED
         await finish_unanswered_call(context, call, state)
@@ -170,7 +169,7 @@ def is_occupied_by(call: Call, user_id: UUID) -> bool:
     return call.caller_id == user_id or is_in_call
 
 
-def require_callee(call: Call, user: User) -> None:
+def check_is_callee(call: Call, user: User) -> None:
     if user.id != call.callee_id:
         raise ForbiddenError(f"only the callee can answer call_id={call.id}")
 
@@ -198,14 +197,12 @@ async def activate_call(context: Context, call: Call, callee_socket_id: str) -> 
     emit_accepted(context, call, call.callee_id)
     emit_accepted(context, call, call.caller_id)
 
-    stop_other_devices = partial(
-        context.adapters.socket_server.emit,
-        CallEndedEvent.event_name,
-        CallEndedEvent(call_id=call.id).model_dump(mode="json"),
-        to=get_user_room(call.callee_id),
-        skip_sid=callee_socket_id,
+    emit_to_room(
+        context,
+        get_user_room(call.callee_id),
+        CallEndedEvent(call_id=call.id),
+        skipped_socket_id=callee_socket_id,
     )
-    context.run_after_commit(stop_other_devices)
 
 
 async def resume_call(context: Context, call: Call, user: User, socket_id: str) -> None:

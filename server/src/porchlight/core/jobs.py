@@ -5,8 +5,10 @@ from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from time import monotonic
+from typing import TypeVar
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
+from sqlalchemy import Select
 
 from porchlight.core.context import Context, Runtime
 from porchlight.core.errors import UnavailableError
@@ -14,6 +16,8 @@ from porchlight.core.errors import UnavailableError
 logger = logging.getLogger(__name__)
 
 STALL_GRACE_SECONDS = 60
+
+RowT = TypeVar("RowT")
 
 
 @dataclass(frozen=True)
@@ -24,6 +28,11 @@ class Job:
     @property
     def name(self) -> str:
         return self.run.__name__
+
+
+async def claim_next_row(context: Context, statement: Select[RowT]) -> RowT | None:
+    """Lock the first row of `statement` that no other process has locked, until the next commit."""
+    return await context.session.scalar(statement.limit(1).with_for_update(skip_locked=True))
 
 
 async def run_job(runtime: Runtime, job: Job) -> None:

@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, delete, or_, select, update
 
 from porchlight.adapters.interfaces import DeliveryError
 from porchlight.core.context import Context
-from porchlight.core.jobs import Job
+from porchlight.core.jobs import Job, claim_next_row
 from porchlight.outbox.models import OutboxMessage
 from porchlight.outbox.service import deliver_message
 
@@ -28,7 +28,8 @@ async def claim_due_message(
     context: Context, has_channel: ColumnElement[bool]
 ) -> OutboxMessage | None:
     """New messages come first, so that a backlog of retries cannot delay an alert."""
-    return await context.session.scalar(
+    return await claim_next_row(
+        context,
         select(OutboxMessage)
         .where(
             has_channel,
@@ -36,9 +37,7 @@ async def claim_due_message(
             OutboxMessage.next_attempt_at <= context.now,
             OutboxMessage.created_at > context.now - RETRY_WINDOW,
         )
-        .order_by(OutboxMessage.failure_count, OutboxMessage.next_attempt_at)
-        .limit(1)
-        .with_for_update(skip_locked=True)
+        .order_by(OutboxMessage.failure_count, OutboxMessage.next_attempt_at),
     )
 
 

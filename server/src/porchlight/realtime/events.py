@@ -44,11 +44,21 @@ def get_session_room(session_id: UUID) -> str:
     return f"{SESSION_ROOM_PREFIX}{session_id}"
 
 
-def emit_to_room(context: Context, room: str, event: ServerEvent) -> None:
-    """Emit `event` once the transaction has committed. `room` can also be a socket id."""
+def emit_to_room(
+    context: Context,
+    room: str | list[str],
+    event: ServerEvent,
+    *,
+    skipped_socket_id: str | None = None,
+) -> None:
+    """Emit `event` once the transaction has committed.
+
+    `room` can also be a socket id, or a list of rooms. An empty list would reach every socket.
+    """
+    emit = context.adapters.socket_server.emit
     payload = event.model_dump(mode="json")
     context.run_after_commit(
-        partial(context.adapters.socket_server.emit, event.event_name, payload, to=room)
+        partial(emit, event.event_name, payload, to=room, skip_sid=skipped_socket_id)
     )
 
 

@@ -13,5 +13,5 @@ class SessionManager(AsyncManager):  # type: ignore[misc]  # python-socketio has
         await super().close_room(room, namespace)
 
 
-class RedisSessionManager(AsyncRedisManager, SessionManager):  # type: ignore[misc]
+class RedisSessionManager(AsyncRedisManager, SessionManager):  # type: ignore[misc]  # As above.
     """AsyncRedisManager publishes `close_room`, then calls the next class in every process."""

@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import and_, delete, or_, select
 
 from porchlight.core.context import Context
-from porchlight.core.jobs import Job
+from porchlight.core.jobs import Job, claim_next_row
 from porchlight.notifications.models import NotificationTarget
 from porchlight.notifications.service import NotificationContent, notify_user
 from porchlight.safety.models import (
@@ -25,15 +25,14 @@ MISSED_CHECK_IN_NOTICE = NotificationContent(
 
 
 async def claim_overdue_plan(context: Context) -> SafetyPlan | None:
-    return await context.session.scalar(
+    return await claim_next_row(
+        context,
         select(SafetyPlan)
         .where(
             SafetyPlan.state == SafetyPlanState.ARMED,
             SafetyPlan.check_in_at <= context.now - GRACE_PERIOD,
         )
-        .order_by(SafetyPlan.check_in_at)
-        .limit(1)
-        .with_for_update(skip_locked=True)
+        .order_by(SafetyPlan.check_in_at),
     )
 
 

@@ -6,7 +6,6 @@ the visibility predicate to all recipients, in whichever process their sockets a
 
 from collections import defaultdict
 from datetime import timedelta
-from functools import partial
 from uuid import UUID
 
 from sqlalchemy import delete, select
@@ -15,7 +14,7 @@ from sqlalchemy.dialects.postgresql import insert
 from porchlight.core.context import Context
 from porchlight.core.hashing import compute_keyed_hash
 from porchlight.core.rate_limits import RateLimit
-from porchlight.realtime.events import get_user_room
+from porchlight.realtime.events import emit_to_room, get_user_room
 from porchlight.signals.cells import map_nearby_cells
 from porchlight.signals.errors import CellChangeLimitError
 from porchlight.signals.events import SignalNearbyEvent
@@ -87,19 +86,12 @@ async def group_subscribers(context: Context, owner_id: UUID, geohash: str) -> S
     return groups
 
 
-def emit_to_rooms(context: Context, rooms: list[str], event: SignalNearbyEvent) -> None:
-    payload = event.model_dump(mode="json")
-    context.run_after_commit(
-        partial(context.adapters.socket_server.emit, event.event_name, payload, to=rooms)
-    )
-
-
 async def publish_signal_start(context: Context, signal: Signal, owner: User, geohash: str) -> None:
     for (band, relation), rooms in (await group_subscribers(context, owner.id, geohash)).items():
         nearby_signal = serialize_signal(signal, owner, band, relation)
-        emit_to_rooms(context, rooms, SignalNearbyEvent(signal_id=signal.id, signal=nearby_signal))
+        emit_to_room(context, rooms, SignalNearbyEvent(signal_id=signal.id, signal=nearby_signal))
 
 
 async def publish_signal_end(context: Context, signal: Signal, geohash: str) -> None:
     for rooms in (await group_subscribers(context, signal.user_id, geohash)).values():
-        emit_to_rooms(context, rooms, SignalNearbyEvent(signal_id=signal.id, signal=None))
+        emit_to_room(context, rooms, SignalNearbyEvent(signal_id=signal.id, signal=None))

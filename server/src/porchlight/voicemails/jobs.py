@@ -1,3 +1,0 @@
-from porchlight.core.jobs import Job
-
-JOBS: list[Job] = []
