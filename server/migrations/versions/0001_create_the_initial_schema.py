@@ -288,7 +288,6 @@ def upgrade() -> None:
         ["owner_id", "created_at"],
         unique=False,
     )
-    op.create_index(op.f("ix_listings_updated_at"), "listings", ["updated_at"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1180,7 +1179,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
-    op.drop_index(op.f("ix_listings_updated_at"), table_name="listings")
     op.drop_index(op.f("ix_listings_owner_id_created_at"), table_name="listings")
     op.drop_index(
         op.f("ix_listings_kind_feed_cell_published_at_id"),

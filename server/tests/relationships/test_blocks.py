@@ -8,7 +8,7 @@ from porchlight.listings.models import ListingResponse
 from porchlight.signals.models import Wave
 from porchlight.users.models import Block, UserStatus
 from tests.support.albums import create_attended_gathering, upload_photo
-from tests.support.gatherings import create_gathering, seat_guest
+from tests.support.gatherings import create_gathering, grant_access, seat_guest
 from tests.support.harness import get_error
 from tests.support.listings import create_listing, create_response, list_listing_ids
 from tests.support.live_calls import connect_parties
@@ -48,6 +48,15 @@ async def test_invited_member_can_block_an_invite_only_host(harness, wren, otto)
     gathering_id = await create_gathering(otto, visibility="invite")
     await harness.create_connection(wren, otto)
     (await otto.put(f"/gatherings/{gathering_id}/invitees/{wren.id}")).raise_for_status()
+
+    await create_block(wren, gathering_id, "gathering")
+
+    assert await list_blocked_aliases(wren) == ["otto"]
+
+
+async def test_member_with_a_code_can_block_an_invite_only_host(wren, otto):
+    gathering_id = await create_gathering(otto, visibility="invite")
+    await grant_access(otto, wren, gathering_id)
 
     await create_block(wren, gathering_id, "gathering")
 

@@ -6,7 +6,7 @@ from sqlalchemy import delete, exists, or_, select, union_all, update
 
 from porchlight.albums.models import AlbumPhoto
 from porchlight.core.context import Context
-from porchlight.core.jobs import Job
+from porchlight.core.jobs import Job, claim_next_row
 from porchlight.gatherings.models import Gathering, GatheringVisibility
 from porchlight.notifications.models import Notification
 from porchlight.realtime.revocation import revoke_sessions
@@ -73,10 +73,8 @@ async def purge_user(context: Context, user: User) -> None:
 
 
 async def purge_due_users(context: Context) -> None:
-    claim = (
-        select(User).where(User.purge_at <= context.now).limit(1).with_for_update(skip_locked=True)
-    )
-    while user := await context.session.scalar(claim):
+    due_users = select(User).where(User.purge_at <= context.now)
+    while user := await claim_next_row(context, due_users):
         await purge_user(context, user)
         await context.commit()
 

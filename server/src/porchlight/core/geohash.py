@@ -10,8 +10,12 @@ from pydantic import StringConstraints
 
 EARTH_RADIUS_KM = 6371.0
 
+GEOHASH_CHARACTER = "[0-9b-hjkmnp-z]"
+
 # At most 6 characters: the server refuses to learn a member's position more precisely.
-Geohash = Annotated[str, StringConstraints(pattern=r"^[0-9b-hjkmnp-z]{5,6}$")]
+Geohash = Annotated[str, StringConstraints(pattern=f"^{GEOHASH_CHARACTER}{{5,6}}$")]
+Geohash5 = Annotated[str, StringConstraints(pattern=f"^{GEOHASH_CHARACTER}{{5}}$")]
+Geohash6 = Annotated[str, StringConstraints(pattern=f"^{GEOHASH_CHARACTER}{{6}}$")]
 
 
 class RadiusKm(IntEnum):

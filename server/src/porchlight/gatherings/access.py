@@ -45,22 +45,31 @@ def has_access_grant(
     )
 
 
+def is_own_invite(viewer_id: UserIdExpression) -> ColumnElement[bool]:
+    """Build the condition of the outer join that `is_attendee` and `is_reachable` read."""
+    return and_(Invite.gathering_id == Gathering.id, Invite.user_id == viewer_id)
+
+
+def is_reachable(viewer_id: UserIdExpression) -> ColumnElement[bool]:
+    """Public, or opened to the viewer by an invite or a grant. It ignores the host's visibility."""
+    return or_(
+        Gathering.visibility == GatheringVisibility.PUBLIC,
+        Invite.id.is_not(None),
+        has_access_grant(Gathering.id, viewer_id),
+    )
+
+
 def select_gatherings(viewer_id: UserIdExpression) -> Select[Gathering, User, Invite]:
     """Select the fields of a GatheringView for each gathering that the viewer may see.
 
     An attendee keeps access when the host becomes hidden, because the album is shared.
     """
-    is_reachable = or_(
-        Gathering.visibility == GatheringVisibility.PUBLIC,
-        Invite.id.is_not(None),
-        has_access_grant(Gathering.id, viewer_id),
-    )
     return (
         select(Gathering, User, Invite)
         .select_from(Gathering)
         .outerjoin(User, and_(User.id == Gathering.host_id, is_visible_to(viewer_id)))
-        .outerjoin(Invite, and_(Invite.gathering_id == Gathering.id, Invite.user_id == viewer_id))
-        .where(or_(is_attendee(viewer_id), and_(User.id.is_not(None), is_reachable)))
+        .outerjoin(Invite, is_own_invite(viewer_id))
+        .where(or_(is_attendee(viewer_id), and_(User.id.is_not(None), is_reachable(viewer_id))))
     )
 
 

@@ -52,7 +52,7 @@ class Listing(Base):
     """The feed's sort key. Only renewing an expired listing changes it."""
     expires_at: Mapped[datetime] = mapped_column(index=True)
     created_at: Mapped[datetime]
-    updated_at: Mapped[datetime] = mapped_column(index=True)
+    updated_at: Mapped[datetime]
     """When the owner last saved the content."""
 
     def get_state(self, now: datetime) -> ListingState:

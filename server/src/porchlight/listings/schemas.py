@@ -2,8 +2,9 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
+from porchlight.core.geohash import Geohash5
 from porchlight.core.schemas import Schema, limit_text
 from porchlight.listings.models import ListingKind, ListingResponseState, ListingState
 from porchlight.users.interests import Interest
@@ -21,7 +22,7 @@ class ListingContent(Schema):
 
 class NewListing(ListingContent):
     kind: ListingKind
-    geohash5: Annotated[str, StringConstraints(pattern=r"^[0-9b-hjkmnp-z]{5}$")]
+    geohash5: Geohash5
 
 
 class ListingSummary(ListingContent):

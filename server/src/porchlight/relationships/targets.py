@@ -6,13 +6,13 @@ first or by requesting deletion. For that reason no response may include the res
 
 from uuid import UUID
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import Select, select
 
 from porchlight.albums.models import AlbumPhoto
 from porchlight.core.context import Context
 from porchlight.core.errors import NotFoundError
-from porchlight.gatherings.access import has_access_grant, is_attendee
-from porchlight.gatherings.models import Gathering, GatheringVisibility, Invite
+from porchlight.gatherings.access import is_attendee, is_own_invite, is_reachable
+from porchlight.gatherings.models import Gathering, Invite
 from porchlight.listings.models import Listing, ListingResponse
 from porchlight.relationships.errors import OwnTargetError
 from porchlight.relationships.schemas import TargetReference, TargetType
@@ -24,7 +24,6 @@ from porchlight.voicemails.models import Voicemail
 def select_owner_id(viewer_id: UUID, target: TargetReference) -> Select[UUID | None]:
     """Select the owner's id if the viewer belongs to the target's audience."""
     target_id = target.target_id
-    is_own_invite = and_(Invite.gathering_id == Gathering.id, Invite.user_id == viewer_id)
     match target.target_type:
         case TargetType.USER:
             return select(User.id).where(User.id == target_id)
@@ -39,21 +38,16 @@ def select_owner_id(viewer_id: UUID, target: TargetReference) -> Select[UUID | N
                 .where(ListingResponse.id == target_id, Listing.owner_id == viewer_id)
             )
         case TargetType.GATHERING:
-            is_reachable = or_(
-                Gathering.visibility == GatheringVisibility.PUBLIC,
-                Invite.id.is_not(None),
-                has_access_grant(Gathering.id, viewer_id),
-            )
             return (
                 select(Gathering.host_id)
-                .outerjoin(Invite, is_own_invite)
-                .where(Gathering.id == target_id, is_reachable)
+                .outerjoin(Invite, is_own_invite(viewer_id))
+                .where(Gathering.id == target_id, is_reachable(viewer_id))
             )
         case TargetType.PHOTO:
             return (
                 select(AlbumPhoto.uploader_id)
                 .join(Gathering, Gathering.id == AlbumPhoto.gathering_id)
-                .outerjoin(Invite, is_own_invite)
+                .outerjoin(Invite, is_own_invite(viewer_id))
                 .where(AlbumPhoto.id == target_id, is_attendee(viewer_id))
             )
         case TargetType.VOICEMAIL:

@@ -4,10 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from porchlight.core.context import RequestContext
+from porchlight.core.geohash import Geohash6
 from porchlight.core.pagination import Page, Pagination
 from porchlight.signals import service, waves
 from porchlight.signals.schemas import (
-    Geohash6,
     NearbySignal,
     ReceivedWave,
     SignalInput,

@@ -2,17 +2,13 @@
 
 from datetime import datetime
 from enum import StrEnum
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
-
+from porchlight.core.geohash import Geohash6
 from porchlight.core.schemas import Schema
 from porchlight.signals.models import DistanceBand, Signal, Wave, WaveLine
 from porchlight.users.interests import Interest
 from porchlight.users.models import User
-
-Geohash6 = Annotated[str, StringConstraints(pattern=r"^[0-9b-hjkmnp-z]{6}$")]
 
 
 class SignalRelation(StrEnum):
