@@ -16,11 +16,7 @@ function renderViewer(photos: Photo[]) {
   return renderScreen(PhotoScreen, { gatheringId: "soup", photoId: "first" });
 }
 
-afterEach(() => jest.useRealTimers());
-
 test("a swipe moves to the next photo", async () => {
-  // FlatList mounts further pages from a timer, which must not fire after the test.
-  jest.useFakeTimers();
   renderViewer([createPhoto("first"), createPhoto("second")]);
   fireEvent(await screen.findByTestId("photo-pager"), "layout", {
     nativeEvent: { layout: PAGE_SIZE },
@@ -31,6 +27,8 @@ test("a swipe moves to the next photo", async () => {
   });
 
   expect(screen.getByText("2 of 2")).toBeOnTheScreen();
+  // Cancels the timer from which FlatList mounts further pages.
+  screen.unmount();
 });
 
 test("another guest's photo can be reported but not deleted", async () => {
