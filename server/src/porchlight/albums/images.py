@@ -4,6 +4,7 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from io import BytesIO
+from tempfile import TemporaryFile
 from typing import BinaryIO, NamedTuple
 
 from PIL import Image, ImageCms, ImageOps
@@ -65,9 +66,11 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
 def encode_jpeg(image: Image.Image) -> bytes:
     # Pillow would copy some entries of `info`, such as the comment, into the output.
     image.info.clear()
-    output = BytesIO()
-    image.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
+    # Pillow releases the GIL while it encodes to a file descriptor, but not to a BytesIO.
+    with TemporaryFile() as output:
+        image.save(output, "JPEG", quality=JPEG_QUALITY)
+        output.seek(0)
+        return output.read()
 
 
 def encode_photo(image: Image.Image) -> EncodedPhoto:
