@@ -3,12 +3,11 @@
 from datetime import datetime, timedelta
 from ipaddress import ip_address
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Request
 from pydantic import Field
 
 from dev.environment import DevEnvironment
 from dev.fakes import SentMessage
-from porchlight.auth.dependencies import ClientAddress
 from porchlight.core.context import RequestContext
 from porchlight.core.errors import NotFoundError
 from porchlight.core.schemas import Schema
@@ -24,13 +23,13 @@ class SessionRequest(Schema):
     identifier: str
 
 
-async def require_loopback(client_address: ClientAddress) -> None:
-    if not ip_address(client_address).is_loopback:
+async def check_is_loopback(request: Request) -> None:
+    if request.client is None or not ip_address(request.client.host).is_loopback:
         raise NotFoundError("/dev routes answer loopback clients only")
 
 
 def create_dev_router(environment: DevEnvironment) -> APIRouter:
-    router = APIRouter(prefix="/dev", dependencies=[Depends(require_loopback)])
+    router = APIRouter(prefix="/dev", dependencies=[Depends(check_is_loopback)])
 
     @router.get("/messages")
     async def list_messages(recipient: str | None = None) -> list[SentMessage]:
