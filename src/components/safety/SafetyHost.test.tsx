@@ -7,6 +7,7 @@ import { useMuteStore } from "@/stores/mute.store";
 import { useSafetyStore } from "@/stores/safety.store";
 import { useSimulatedCallStore } from "@/stores/simulatedCall.store";
 import { fakeServer } from "@/testing/fakeServer";
+import { installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 import { createSafetyPlan } from "@/testing/safetyFactories";
 
@@ -44,7 +45,7 @@ test("the reminder is cancelled once no plan is open", async () => {
 });
 
 test("a check-in queued before a restart is sent", async () => {
-  jest.useFakeTimers();
+  installFakeTimers();
   useSafetyStore.setState({ queuedCheckInPlanId: "plan" });
   fakeServer.reply("POST /safety-plans/plan/check-in", createSafetyPlan({ state: "checkedIn" }));
 
@@ -55,7 +56,7 @@ test("a check-in queued before a restart is sent", async () => {
 });
 
 test("a due call opens the call screen in place of its notification", async () => {
-  jest.useFakeTimers();
+  installFakeTimers();
   useSimulatedCallStore.setState({ ringAt: Date.now() + 500 });
 
   const { onNavigate } = renderScreen(SafetyHost);

@@ -10,6 +10,7 @@ import { useCallStore } from "@/stores/call.store";
 import { useConnectivityStore } from "@/stores/connectivity.store";
 import { useMuteStore } from "@/stores/mute.store";
 import { fakeCallAudioSession } from "@/testing/fakeCallAudio";
+import { installFakeTimers } from "@/testing/fakeTimers";
 import { createTone } from "@/testing/generatedAudio";
 import { pressButton, pressControl, renderScreen } from "@/testing/renderScreen";
 
@@ -173,7 +174,7 @@ test("a reconnect resumes the call", async () => {
 
 test("a drop of 15 seconds ends the call", async () => {
   await answerCall();
-  jest.useFakeTimers();
+  installFakeTimers();
   await setSocketConnected(false);
 
   act(() => jest.advanceTimersByTime(15_000));
