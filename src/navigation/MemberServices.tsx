@@ -1,4 +1,3 @@
-import { WarningSheet } from "@/components/account/WarningSheet";
 import { AppointmentReminders } from "@/components/appointments/AppointmentReminders";
 import { CallHost } from "@/components/calls/CallHost";
 import { GatheringHost } from "@/components/gatherings/GatheringHost";
@@ -22,7 +21,6 @@ export function MemberServices() {
       <GatheringHost />
       <NotificationHost />
       <PhoneAwayHost />
-      <WarningSheet />
     </>
   );
 }

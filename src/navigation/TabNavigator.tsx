@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import { useWarningNavigation } from "@/hooks/account/useWarningNavigation";
 import { AgendaScreen } from "@/screens/agenda/AgendaScreen";
 import { ConnectionsScreen } from "@/screens/connections/ConnectionsScreen";
 import { FeedScreen } from "@/screens/feed/FeedScreen";
@@ -12,6 +13,7 @@ import { TabBar } from "./TabBar";
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  useWarningNavigation();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Feed" component={FeedScreen} />

@@ -1,1 +1,5 @@
-export type AccountParams = { Settings: undefined; RestrictedAccount: undefined };
+export type AccountParams = {
+  Settings: undefined;
+  Warning: { reason: string };
+  RestrictedAccount: undefined;
+};
