@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import {
   type InfiniteData,
   type QueryKey,
@@ -6,8 +6,9 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
+import { useEffect } from "react";
 
-import { SHORT_LIST_PAGE_COUNT } from "@/services/queryClient";
+import { queryClient, SHORT_LIST_PAGE_COUNT } from "@/services/queryClient";
 
 export interface Page<Item> {
   items: Item[];
@@ -34,6 +35,11 @@ function canDeferRefetch({ data, isInvalidated, fetchStatus }: QueryState<Infini
   return isLong && isInvalidated && fetchStatus === "idle";
 }
 
+function runDeferredRefetch(queryKey: QueryKey): void {
+  const state = queryClient.getQueryState<InfiniteData<unknown>>(queryKey);
+  if (state && canDeferRefetch(state)) void queryClient.refetchQueries({ queryKey, exact: true });
+}
+
 /** Reads a keyset-paginated route. `data` holds the items of all loaded pages. */
 export function usePagedQuery<Item>({
   queryKey,
@@ -41,7 +47,13 @@ export function usePagedQuery<Item>({
   isPersisted,
   enabled = true,
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
-  const isFocused = useIsFocused();
+  // useIsFocused would re-render the rows of both lists on each tab change.
+  const navigation = useNavigation();
+  useEffect(
+    () => navigation.addListener("focus", () => runDeferredRefetch(queryKey)),
+    [navigation, queryKey],
+  );
+
   return useInfiniteQuery({
     queryKey,
     // TanStack Query stops a superseded refetch between two pages only if `signal` has been read.
@@ -52,6 +64,6 @@ export function usePagedQuery<Item>({
     select: flattenPages<Item>,
     meta: { isPersisted },
     // Tabs stay mounted, so a long list waits for its screen instead of refetching on each write.
-    enabled: ({ state }) => enabled && (isFocused || !canDeferRefetch(state)),
+    enabled: ({ state }) => enabled && (navigation.isFocused() || !canDeferRefetch(state)),
   });
 }
