@@ -1,4 +1,4 @@
-"""Finds one page of the rows in a search area, at a cost that does not grow with the table.
+"""Finds one page of the rows in a search area, without reading the whole area.
 
 The table has an index on (grid cell, time, id). Reading a whole page from each cell would read
 many times the rows that the page keeps, so the statement works in two steps:

@@ -25,7 +25,7 @@ from porchlight.outbox.models import OutboxMessage
 from porchlight.safety.models import SafetyPlan
 from porchlight.signals.models import CellSubscription, Signal, Wave
 from porchlight.users.models import AuthSession, Block, User
-from porchlight.users.visibility import is_visible_to
+from porchlight.users.visibility import has_visible_owner
 from porchlight.voicemails.models import CallDismissal, Voicemail
 
 Section = tuple[str, Select[*tuple[Any, ...]]]
@@ -48,7 +48,6 @@ def select_section(
 def list_sections(user: User) -> list[Section]:
     """Columns are omitted where they are secret, or would reveal what another member did."""
     user_id = user.id
-    visible_ids = select(User.id).where(is_visible_to(user_id))
     return [
         select_section(User, User.id == user_id),
         select_section(AuthSession, AuthSession.identifier == user.identifier, omit=("id",)),
@@ -87,7 +86,7 @@ def list_sections(user: User) -> list[Section]:
             Voicemail,
             or_(
                 Voicemail.from_id == user_id,
-                (Voicemail.to_id == user_id) & Voicemail.from_id.in_(visible_ids),
+                (Voicemail.to_id == user_id) & has_visible_owner(Voicemail.from_id, user_id),
             ),
             omit=("heard", "waveform"),
         ),
@@ -96,7 +95,7 @@ def list_sections(user: User) -> list[Section]:
         select_section(
             Notification,
             Notification.user_id == user_id,
-            or_(Notification.actor_id.is_(None), Notification.actor_id.in_(visible_ids)),
+            or_(Notification.actor_id.is_(None), has_visible_owner(Notification.actor_id, user_id)),
         ),
         select_section(OutboxMessage, OutboxMessage.user_id == user_id),
         select_section(

@@ -34,9 +34,9 @@ def is_visible_to(viewer_id: UserIdExpression) -> ColumnElement[bool]:
 def has_visible_owner(
     owner_id: SQLColumnExpression[UUID | None], viewer_id: UserIdExpression
 ) -> ColumnElement[bool]:
-    """Build `is_visible_to` for a query that must read its table in index order.
+    """Build `is_visible_to` as one lookup for each row.
 
-    With a join, stale statistics on users can make PostgreSQL sort all the rows instead.
+    With a join or IN, PostgreSQL may instead scan all users, or give up an index's order.
     """
     return (
         select(is_visible_to(viewer_id))
