@@ -15,13 +15,21 @@ function waitForLayout(page: Page) {
   });
 }
 
-/** Icons take their colour from a React render, which follows the media query's `change` event. */
-async function applyColorScheme(page: Page, colorScheme: "light" | "dark") {
-  await page.emulateMedia({ colorScheme });
+async function waitForIdle(page: Page) {
   await waitForLayout(page);
   await page.evaluate(
     () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
   );
+}
+
+/**
+ * Icons take their colour from a React render, which follows the media query's `change` event.
+ * That event is lost if the scheme changes while the page is still rendering a resize.
+ */
+async function applyColorScheme(page: Page, colorScheme: "light" | "dark") {
+  await waitForIdle(page);
+  await page.emulateMedia({ colorScheme });
+  await waitForIdle(page);
 }
 
 async function saveScreenshots(page: Page, name: string) {
