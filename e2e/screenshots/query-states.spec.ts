@@ -34,7 +34,7 @@ for (const [state, { answer, locate }] of Object.entries(STATES)) {
     const page = await openApp();
     const isAccountRequest = (url: URL) => ["/me", "/localities/nearest"].includes(url.pathname);
     await page.route((url) => url.origin === api.url && !isAccountRequest(url), answer);
-    const { token } = await api.signIn("wren");
+    const { token = "" } = await api.signIn("wren");
     await page.evaluate((token) => sessionStorage.setItem("session-token", token), token);
     await page.reload();
 

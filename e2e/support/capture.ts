@@ -52,7 +52,7 @@ async function auditAccessibility(page: Page, name: string) {
     .analyze();
   const findings = violations
     .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
   expect.soft(findings, name).toEqual([]);
 }
 

@@ -97,7 +97,7 @@ test("a long list restarts a running refetch behind another screen", async () =>
 test("only the first pages of a long list are stored on the device", () => {
   renderList(LONG_LIST_PAGE_COUNT);
 
-  const [{ state }] = dehydrate(queryClient, persistOptions.dehydrateOptions).queries;
+  const [query] = dehydrate(queryClient, persistOptions.dehydrateOptions).queries;
 
-  expect(state.data).toHaveProperty("pages.length", SHORT_LIST_PAGE_COUNT);
+  expect(query?.state.data).toHaveProperty("pages.length", SHORT_LIST_PAGE_COUNT);
 });

@@ -2,23 +2,30 @@ import { tones } from "@/components/ui/tones";
 
 import { type ColorName, darkTheme, lightTheme } from "./themes";
 
+const MIN_CONTRAST = 4.5;
 const PAGE_BACKGROUNDS = ["background", "surface", "surfaceMuted"] as const;
 const TEXT_COLORS = ["text", "textMuted", "primary", "danger", "onAccentContainer"] as const;
 
-const pairs: [ColorName, ColorName][] = [
-  ...TEXT_COLORS.flatMap((text) => PAGE_BACKGROUNDS.map((page) => [text, page])),
-  ...Object.values(tones)
-    .filter(({ background }) => background !== "transparent")
-    .map(({ foreground, background }) => [foreground, background]),
+const pairs: { foreground: ColorName; background: ColorName }[] = [
+  ...TEXT_COLORS.flatMap((foreground) =>
+    PAGE_BACKGROUNDS.map((background) => ({ foreground, background })),
+  ),
+  // Contrast is defined for opaque colours only.
+  ...Object.values(tones).filter(({ background }) => lightTheme.colors[background].startsWith("#")),
 ];
 
-/** WCAG 2's relative luminance. */
+function getLinearChannel(hex: string, startIndex: number) {
+  const channel = parseInt(hex.slice(startIndex, startIndex + 2), 16) / 255;
+  return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+}
+
+/** WCAG 2's relative luminance of "#RRGGBB". */
 function getLuminance(hex: string) {
-  const [red, green, blue] = [1, 3, 5].map((index) => {
-    const channel = parseInt(hex.slice(index, index + 2), 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+  return (
+    0.2126 * getLinearChannel(hex, 1) +
+    0.7152 * getLinearChannel(hex, 3) +
+    0.0722 * getLinearChannel(hex, 5)
+  );
 }
 
 function getContrast(first: string, second: string) {
@@ -31,6 +38,9 @@ test.each([
   ["dark", darkTheme],
 ])("every %s text colour has a contrast of at least 4.5", (_name, { colors }) => {
   expect(
-    pairs.filter(([text, background]) => getContrast(colors[text], colors[background]) < 4.5),
+    pairs.filter(
+      ({ foreground, background }) =>
+        getContrast(colors[foreground], colors[background]) < MIN_CONTRAST,
+    ),
   ).toEqual([]);
 });

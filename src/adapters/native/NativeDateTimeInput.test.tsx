@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
+import { getFirstCall } from "@/testing/mockCalls";
 import { pressButton, renderScreen } from "@/testing/renderScreen";
 
 import { NativeDateTimeInput } from "./NativeDateTimeInput";
@@ -14,7 +15,8 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 
 async function pickDate(date: Date) {
   if (Platform.OS === "android") {
-    jest.mocked(DateTimePickerAndroid.open).mock.calls[0][0].onValueChange({}, date);
+    const [{ onValueChange }] = getFirstCall(jest.mocked(DateTimePickerAndroid.open));
+    onValueChange?.({ nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } }, date);
     return;
   }
   fireEvent(screen.UNSAFE_getByType(DateTimePicker), "valueChange", {}, date);

@@ -8,6 +8,7 @@ import {
 import InCallManager from "react-native-incall-manager";
 
 import { createTone } from "@/testing/generatedAudio";
+import { getFirstCall } from "@/testing/mockCalls";
 
 import type { CallAudioSession } from "../callAudio";
 import { callAudio } from "./callAudio";
@@ -37,7 +38,7 @@ let session: CallAudioSession | undefined;
 function beginInterruption() {
   if (Platform.OS === "android") DeviceEventEmitter.emit("onAudioFocusChange", { eventCode: -2 });
   else {
-    const [, listener] = jest.mocked(AudioManager.addSystemEventListener).mock.calls[0];
+    const [, listener] = getFirstCall(jest.mocked(AudioManager.addSystemEventListener));
     listener({ type: "began", shouldResume: false });
   }
 }
@@ -52,7 +53,7 @@ test("only the frames that the recorder filled are captured", async () => {
   const onAudioReady = jest.spyOn(AudioRecorder.prototype, "onAudioReady");
   session = await callAudio.openSession(listeners);
 
-  const [, deliver] = onAudioReady.mock.calls[0];
+  const [, deliver] = getFirstCall(onAudioReady);
   deliver({ buffer: { getChannelData: () => createTone() }, numFrames: 100 } as never);
 
   expect(listeners.onCapture).toHaveBeenCalledWith(createTone(0.5, 100));

@@ -1,5 +1,7 @@
 import { recordError } from "@react-native-firebase/crashlytics";
 
+import { getFirstCall } from "@/testing/mockCalls";
+
 import { createCrashReporter } from "./crashReporter";
 
 jest.mock("@react-native-firebase/crashlytics", () => ({
@@ -12,7 +14,7 @@ const failure = new TypeError("cannot parse wren@example.com");
 test("a report keeps the error's class and frames but not its message", () => {
   createCrashReporter(true).recordError(failure);
 
-  const [, report] = jest.mocked(recordError).mock.calls[0];
+  const [, report] = getFirstCall(jest.mocked(recordError));
   expect(report.message).toBe("TypeError");
   expect(report.stack).toContain("crashReporter.test");
   expect(report.stack).not.toContain("wren@example.com");

@@ -3,13 +3,13 @@ import { screen } from "@testing-library/react-native";
 import { getAdapters, installAdapters } from "@/adapters/adapters";
 import { gatheringsApi } from "@/services/gatherings.api";
 import type { GatheringDetail } from "@/services/generated/api";
-import { createGathering, KREUZBERG } from "@/testing/factories";
+import { createGathering, createVenue } from "@/testing/factories";
 import { pressButton, renderScreen } from "@/testing/renderScreen";
 
 import { AgendaMapScreen } from "./AgendaMapScreen";
 
 function createApprovedGathering(title: string, lat: number, lng: number): GatheringDetail {
-  const venue = { address: `${title} Street 1`, pin: { lat, lng }, locality: KREUZBERG };
+  const venue = createVenue({ address: `${title} Street 1`, pin: { lat, lng } });
   return createGathering({ id: title, title, inviteState: "approved", venue });
 }
 

@@ -20,7 +20,7 @@ test("a phone number is sent with the device's country", async () => {
   await pressButton("Send me a code");
 
   await waitFor(() =>
-    expect(fakeServer.listRequests("POST /auth/code")[0].body).toEqual({
+    expect(fakeServer.listRequests("POST /auth/code")[0]?.body).toEqual({
       identifier: "0151 23456789",
       region: "DE",
     }),

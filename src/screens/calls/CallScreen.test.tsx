@@ -12,6 +12,7 @@ import { useMuteStore } from "@/stores/mute.store";
 import { fakeCallAudioSession } from "@/testing/fakeCallAudio";
 import { installFakeTimers } from "@/testing/fakeTimers";
 import { createTone } from "@/testing/generatedAudio";
+import { getFirstCall } from "@/testing/mockCalls";
 import { pressButton, pressControl, renderScreen } from "@/testing/renderScreen";
 
 import { CallScreen } from "./CallScreen";
@@ -50,7 +51,7 @@ async function dialCall() {
 }
 
 function captureSpeech() {
-  const [listeners] = jest.mocked(getAdapters().callAudio.openSession).mock.calls[0];
+  const [listeners] = getFirstCall(jest.mocked(getAdapters().callAudio.openSession));
   listeners.onCapture(createTone());
 }
 

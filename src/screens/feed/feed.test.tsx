@@ -22,7 +22,10 @@ test("the feed is requested by cell, never by coordinates", async () => {
 
   await screen.findByText("Soup night");
 
-  expect(fakeServer.listRequests("GET /feed")[0].query).toEqual({ geohash: "u33d9j", radiusKm: 5 });
+  expect(fakeServer.listRequests("GET /feed")[0]?.query).toEqual({
+    geohash: "u33d9j",
+    radiusKm: 5,
+  });
 });
 
 test("a gathering in another time zone is shown in its own, with a label", async () => {
@@ -37,7 +40,7 @@ test("an empty feed offers a wider search", async () => {
   await pressButton("Look within 25 km");
 
   await waitFor(() =>
-    expect(fakeServer.listRequests("GET /feed").at(-1).query).toMatchObject({ radiusKm: 25 }),
+    expect(fakeServer.listRequests("GET /feed").at(-1)?.query).toMatchObject({ radiusKm: 25 }),
   );
 });
 
