@@ -43,3 +43,12 @@ test("a refusal links to the system settings", async () => {
 
   expect(getAdapters().system.openAppSettings).toHaveBeenCalled();
 });
+
+test("exact alarms are not asked for where a late notification is harmless", async () => {
+  jest.mocked(getAdapters().notifications.canScheduleExactly).mockResolvedValue(false);
+  renderCard("granted");
+
+  await pressButton("Turn on notifications");
+
+  await waitFor(() => expect(screen.queryByRole("button")).toBeNull());
+});

@@ -9,14 +9,20 @@ export const notifications = {
     action: "Read the paper",
   },
   permission: {
-    request: "Turn on notifications",
     undetermined: {
       title: "Hear about it in time",
       message: "For replies, changes of plan and your safety reminders. Never to lure you back.",
+      action: "Turn on notifications",
     },
     denied: {
       title: "Notifications are off",
       message: "Reminders and the rescue call can’t reach you until you allow them in settings.",
+      action: "Open settings",
+    },
+    inexactAlarms: {
+      title: "Reminders may be late",
+      message: "Android may ring and remind you late unless you allow alarms and reminders.",
+      action: "Allow alarms",
     },
   },
 } as const;

@@ -92,16 +92,6 @@ export const safety = {
     submit: "Start the timer",
     armed: "Timer started. Now share the plan with {{contactName}}.",
   },
-  permissions: {
-    notificationsOff: {
-      message: "Notifications are off, so your phone can’t remind you or ring once it’s locked.",
-      action: "Allow notifications",
-    },
-    inexactAlarms: {
-      message: "Android may ring and remind you late unless you allow alarms and reminders.",
-      action: "Allow alarms",
-    },
-  },
   simulatedCall: {
     title: "Rescue call",
     explanation: "Your phone rings, so you have a reason to step out.",

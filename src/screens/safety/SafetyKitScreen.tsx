@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { NotificationPermissionCard } from "@/components/notifications/NotificationPermissionCard";
 import { AlertContactButton } from "@/components/safety/AlertContactButton";
 import { CancelPlanButton } from "@/components/safety/CancelPlanButton";
 import { EmergencyCallButton } from "@/components/safety/EmergencyCallButton";
-import { NotificationWarning } from "@/components/safety/NotificationWarning";
 import { PlanDetailsCard } from "@/components/safety/PlanDetailsCard";
 import { PlanIntroCard } from "@/components/safety/PlanIntroCard";
 import { COUNTDOWN_RING_SIZE, PlanStatusCard } from "@/components/safety/PlanStatusCard";
@@ -73,7 +73,7 @@ export function SafetyKitScreen() {
     <Screen title={t("safety.title")}>
       <ScrollBody footer={footer} isFooterAlwaysPinned>
         <PlanSection />
-        <NotificationWarning />
+        <NotificationPermissionCard needsExactAlarms />
         <Section title={t("safety.simulatedCall.title")}>
           <SimulatedCallCard />
         </Section>
