@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { useScreenSize } from "@/hooks/useScreenSize";
 import { sizes, spacing } from "@/theme/tokens";
 
 import { Badge } from "./Badge";
@@ -20,6 +21,7 @@ export function UnderlineTabs<Value extends string>({
   value,
   onChange,
 }: UnderlineTabsProps<Value>) {
+  const { isNarrow } = useScreenSize();
   const scrollView = useRef<ScrollView>(null);
   const [barWidth, setBarWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
@@ -39,7 +41,7 @@ export function UnderlineTabs<Value extends string>({
         showsHorizontalScrollIndicator={false}
         onContentSizeChange={setContentWidth}
       >
-        <View role="tablist" style={styles.tabs}>
+        <View role="tablist" style={styles.tabs(isNarrow)}>
           {tabs.map(({ value: tabValue, label, badgeCount = 0 }) => (
             <SpringPressable
               key={tabValue}
@@ -50,7 +52,7 @@ export function UnderlineTabs<Value extends string>({
               style={styles.tab(tabValue === value)}
             >
               <Text
-                variant="bodyStrong"
+                variant={isNarrow ? "captionStrong" : "bodyStrong"}
                 color={tabValue === value ? "text" : "textMuted"}
                 maxFontSizeMultiplier={1.4}
               >
@@ -67,7 +69,11 @@ export function UnderlineTabs<Value extends string>({
 
 const styles = StyleSheet.create((theme) => ({
   bar: { borderBottomWidth: 1, borderBottomColor: theme.colors.outline },
-  tabs: { flexDirection: "row", gap: 18, paddingHorizontal: spacing.lg },
+  tabs: (isNarrow: boolean) => ({
+    flexDirection: "row",
+    gap: isNarrow ? spacing.md : spacing.lg,
+    paddingHorizontal: spacing.lg,
+  }),
   tab: (isSelected: boolean) => ({
     flexDirection: "row",
     alignItems: "center",
