@@ -1,28 +1,22 @@
-import { useId } from "react";
-import { Circle, Defs, G, Path, RadialGradient, Rect, Stop } from "react-native-svg";
+import { Circle, G, Path, Rect } from "react-native-svg";
 
 import { artColors } from "@/theme/tokens";
+
+import { GlowCircle } from "./Glow";
 
 const { apricot, brick, cream, forest, gold, ink, sage } = artColors;
 const BOARD_TOPS = Array.from({ length: 14 }, (_, index) => index * 32);
 
 /** A doorway at night, on a 390 × 460 canvas. */
 export function Porch({ isLit }: { isLit: boolean }) {
-  const glowId = useId();
   const glass = isLit ? "#FBD98E" : ink;
   return (
     <G>
-      <Defs>
-        <RadialGradient id={glowId}>
-          <Stop offset="0" stopColor={gold} stopOpacity={0.75} />
-          <Stop offset="1" stopColor={gold} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
       <Rect width={390} height={460} fill={forest} />
       {BOARD_TOPS.map((top) => (
         <Rect key={top} y={top} width={390} height={2} fill={ink} opacity={0.4} />
       ))}
-      {isLit && <Circle cx={294} cy={210} r={175} fill={`url(#${glowId})`} />}
+      {isLit && <GlowCircle cx={294} cy={210} radius={175} opacity={0.75} />}
       <Path d="M86 420V210a73 73 0 0 1 146 0v210z" fill={cream} />
       <Path d="M96 420V210a63 63 0 0 1 126 0v210z" fill={brick} />
       <Path d="M116 222v-12a43 43 0 0 1 41-43v55zM161 167a43 43 0 0 1 41 43v12h-41z" fill={glass} />

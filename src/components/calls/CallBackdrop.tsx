@@ -1,21 +1,16 @@
-import { useId } from "react";
-import { StyleSheet } from "react-native";
-import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import Svg from "react-native-svg";
 
 import { artColors } from "@/theme/tokens";
 
+import { GlowCircle } from "../art/Glow";
+
+/** Fills its parent with a glow that is centred behind the avatar. */
 export function CallBackdrop() {
-  const gradientId = useId();
+  const { height } = useWindowDimensions();
   return (
     <Svg style={StyleSheet.absoluteFill} width="100%" height="100%" aria-hidden>
-      <Defs>
-        <RadialGradient id={gradientId} cx="50%" cy="34%" r="65%">
-          <Stop offset={0} stopColor={artColors.pine} />
-          <Stop offset={0.5} stopColor={artColors.forest} />
-          <Stop offset={1} stopColor={artColors.ink} />
-        </RadialGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      <GlowCircle cx="50%" cy="34%" radius={height} opacity={1} color={artColors.pine} />
     </Svg>
   );
 }

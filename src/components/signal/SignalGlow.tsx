@@ -1,21 +1,19 @@
 import { useEffect } from "react";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
 } from "react-native-reanimated";
-import { StyleSheet } from "react-native-unistyles";
 
-import { radius } from "@/theme/tokens";
+import { Glow } from "../art/Glow";
 
 const PULSE_DURATION_MS = 2400;
 const MIN_OPACITY = 0.45;
-const OVERLAY = { position: "absolute", pointerEvents: "none" } as const;
 
-/** A slow pulse behind a disc of `size`. Reanimated holds it still under reduced motion. */
-export function SignalGlow({ size }: { size: number }) {
+/** A slow pulse behind the switch. Reanimated holds it still under reduced motion. */
+export function SignalGlow() {
   const opacity = useSharedValue(1);
   const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -26,17 +24,8 @@ export function SignalGlow({ size }: { size: number }) {
   );
 
   return (
-    <Animated.View style={[OVERLAY, pulseStyle]}>
-      <View style={styles.glow(size)} />
+    <Animated.View style={[StyleSheet.absoluteFill, pulseStyle]}>
+      <Glow radius={124} opacity={1} />
     </Animated.View>
   );
 }
-
-const styles = StyleSheet.create((theme) => ({
-  glow: (size: number) => ({
-    width: size,
-    height: size,
-    borderRadius: radius.round,
-    boxShadow: `0 0 44px 8px ${theme.colors.accent}`,
-  }),
-}));

@@ -29,7 +29,7 @@ function ActiveDial({ signal }: { signal: OwnSignal }) {
   const remainingMs = Math.min(expiresAt - now, durationMs - SECOND_MS);
   return (
     <ProgressRing size={RING_SIZE} fraction={remainingMs / durationMs} color="accent">
-      <SignalGlow size={DISC_SIZE} />
+      <SignalGlow />
       <View style={styles.disc(true)}>
         <Lamp size={LAMP_SIZE} color="onAccent" />
         <Text variant="monoLarge" color="onAccent" maxFontSizeMultiplier={1.2}>
