@@ -4,22 +4,27 @@ import { connectSocket, getSocket } from "./socket";
 
 const MAX_RETRY_DELAY_MS = 6_000;
 
+let disconnect: () => void;
+
 /** With `connect` stubbed the socket stays inactive, as it is after a refusal. */
 function refuseHandshake(errorCode: string) {
   const connect = jest.spyOn(getSocket(), "connect").mockReturnThis();
-  const disconnect = connectSocket("token");
+  disconnect = connectSocket("token");
   connect.mockClear();
   getSocket()
     .listeners("connect_error")
     .forEach((listener) => listener(new Error(errorCode)));
-  return { connect, disconnect };
+  return connect;
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  disconnect();
+  jest.useRealTimers();
+});
 
 test("a handshake refused as unavailable is retried", () => {
-  const { connect } = refuseHandshake("unavailable");
+  const connect = refuseHandshake("unavailable");
 
   jest.advanceTimersByTime(MAX_RETRY_DELAY_MS);
 
@@ -33,7 +38,7 @@ test("a handshake refused as unavailable marks the server unreachable", () => {
 });
 
 test("a handshake refused as unauthenticated is not retried", () => {
-  const { connect } = refuseHandshake("unauthenticated");
+  const connect = refuseHandshake("unauthenticated");
 
   jest.advanceTimersByTime(MAX_RETRY_DELAY_MS);
 
@@ -41,10 +46,27 @@ test("a handshake refused as unauthenticated is not retried", () => {
 });
 
 test("disconnecting cancels the retry", () => {
-  const { connect, disconnect } = refuseHandshake("unavailable");
+  const connect = refuseHandshake("unavailable");
 
   disconnect();
   jest.advanceTimersByTime(MAX_RETRY_DELAY_MS);
+
+  expect(connect).not.toHaveBeenCalled();
+});
+
+test("an HTTP reply from an unreachable server restarts the handshake at once", () => {
+  const connect = refuseHandshake("unavailable");
+
+  useConnectivityStore.setState({ isServerUnreachable: false });
+
+  expect(connect).toHaveBeenCalledTimes(1);
+});
+
+test("an HTTP reply does not reopen a socket that was disconnected", () => {
+  const connect = refuseHandshake("unavailable");
+  disconnect();
+
+  useConnectivityStore.setState({ isServerUnreachable: false });
 
   expect(connect).not.toHaveBeenCalled();
 });

@@ -58,7 +58,14 @@ export function connectSocket(token: string): () => void {
   const socket = getSocket();
   socket.auth = { token };
   socket.connect();
+  // An HTTP reply hides the Offline banner, and only the socket's connection refetches stale data.
+  const unsubscribe = useConnectivityStore.subscribe((state, previousState) => {
+    const hasServerReturned = previousState.isServerUnreachable && !state.isServerUnreachable;
+    // Disconnecting first abandons the backoff, or a handshake that is still waiting for its timeout.
+    if (hasServerReturned && !socket.connected) socket.disconnect().connect();
+  });
   return () => {
+    unsubscribe();
     clearTimeout(handshakeRetryTimer);
     socket.disconnect();
   };
