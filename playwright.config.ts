@@ -4,6 +4,7 @@ import { chromiumOptions } from "./scripts/chromium";
 
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
   workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -1,5 +1,3 @@
-import { format, subYears } from "date-fns";
-
 import {
   enterBirthDate,
   fillField,
@@ -8,6 +6,7 @@ import {
   signInWithCode,
 } from "../support/actions";
 import { expect, test } from "../support/fixtures";
+import { formatBirthDate } from "../support/time";
 
 test(
   "a 17-year-old is turned away without a profile",
@@ -16,7 +15,7 @@ test(
     const page = await openApp();
     await signInWithCode(page, api, "teen@example.com");
 
-    await enterBirthDate(page, format(subYears(new Date(), 17), "yyyy-MM-dd"));
+    await enterBirthDate(page, formatBirthDate(17));
 
     await expect(getText(page, "You need to be 18 or older")).toBeVisible();
     expect((await (await api.signIn("teen")).call("GET", "/me")).profile).toBeNull();

@@ -1,7 +1,6 @@
-import { addDays, format } from "date-fns";
-
 import { fillField, getText, openTab, pressButton, readDevice } from "../support/actions";
 import { expect, test } from "../support/fixtures";
+import { formatDaysAfterStart } from "../support/time";
 
 test("an accepted meeting sets reminders for both and fills in a safety plan", async ({
   openApp,
@@ -10,7 +9,7 @@ test("an accepted meeting sets reminders for both and fills in a safety plan", a
   await openTab(proposer, "people");
   await pressButton(proposer, /^marigold/);
   await pressButton(proposer, "Suggest a meeting");
-  await fillField(proposer, "Date", format(addDays(new Date(), 3), "yyyy-MM-dd"));
+  await fillField(proposer, "Date", formatDaysAfterStart(3));
   await fillField(proposer, "Time", "15:00");
   await fillField(proposer, "Where", "Café Goldberg");
   await pressButton(proposer, "Send suggestion");

@@ -1,4 +1,4 @@
-import { addDays, differenceInSeconds, format, hoursToSeconds } from "date-fns";
+import { differenceInSeconds, hoursToSeconds } from "date-fns";
 
 import {
   acceptRulesAndRequest,
@@ -12,6 +12,7 @@ import {
   signUp,
 } from "../support/actions";
 import { expect, test } from "../support/fixtures";
+import { formatDaysAfterStart, START_TIME } from "../support/time";
 
 test("a new member hosts, another requests a seat, and approval reveals the address", async ({
   api,
@@ -23,7 +24,7 @@ test("a new member hosts, another requests a seat, and approval reveals the addr
   await expect(getText(host, "Nothing nearby yet — host one.")).toBeVisible();
   await pressButton(host, "Host a gathering");
   await fillField(host, "Title", "Pie and a pint");
-  await fillField(host, "Date", format(addDays(new Date(), 3), "yyyy-MM-dd"));
+  await fillField(host, "Date", formatDaysAfterStart(3));
   await fillField(host, "Address", "12 Lamb Street");
   await fillField(host, "Rule 1", "Shoes off");
   await pressButton(host, "Publish gathering");
@@ -90,7 +91,7 @@ test(
 
     const hostApi = await api.signIn("hamid");
     const [{ startAt }] = (await hostApi.call("GET", "/agenda?section=hosting")).items;
-    await api.advanceClock(differenceInSeconds(startAt, new Date()));
+    await api.advanceClock(differenceInSeconds(startAt, START_TIME));
     await host.reload();
     await openTab(host, "plans");
     await openTab(host, "hosting");
@@ -106,7 +107,7 @@ test(
     await openGathering(host, "Dumplings by committee");
     await pressButton(host, "Host again");
     await fillField(host, "Title", "More dumplings");
-    await fillField(host, "Date", format(addDays(startAt, 28), "yyyy-MM-dd"));
+    await fillField(host, "Date", formatDaysAfterStart(35));
     await pressButton(host, "Publish gathering");
     await pressButton(host, "Your guests");
 

@@ -1,4 +1,3 @@
-import { tz } from "@date-fns/tz";
 import { addMinutes, format } from "date-fns";
 
 import {
@@ -16,6 +15,7 @@ import {
   fillContactFields,
   openPhoneAwayOffer,
 } from "../support/safety";
+import { START_TIME } from "../support/time";
 
 test(
   "a missed check-in alerts the contact",
@@ -27,11 +27,7 @@ test(
     await fillField(page, "Who you’re meeting", "Coffee with juniper");
     await fillField(page, "Where", "Corner café by the bridge");
     await fillContactFields(page);
-    await fillField(
-      page,
-      "Check in at",
-      format(addMinutes(Date.now(), 1), "HH:mm", { in: tz("Europe/Berlin") }),
-    );
+    await fillField(page, "Check in at", format(addMinutes(START_TIME, 1), "HH:mm"));
     await pressButton(page, "Start the timer");
     await pressButton(page, "Share plan");
     const [sharedText = ""] = (await readDevice(page)).systemActions;
@@ -74,7 +70,6 @@ test(
     await openPhoneAwayOffer(page);
     await pressButton(page, "Turn on phone-away mode");
     await expect(getText(page, "You’re here.")).toBeVisible();
-    // The query cache is written at most once a second.
     await waitUntilCached(page, '"account"');
     await page.route(`${api.url}/**`, (route) => route.abort());
     await page.reload();

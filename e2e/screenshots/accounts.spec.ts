@@ -1,5 +1,3 @@
-import { format, subYears } from "date-fns";
-
 import {
   enterBirthDate,
   fillField,
@@ -10,6 +8,7 @@ import {
 } from "../support/actions";
 import { capture } from "../support/capture";
 import { test } from "../support/fixtures";
+import { formatBirthDate } from "../support/time";
 
 test("signing up", async ({ api, openApp }) => {
   const page = await openApp();
@@ -29,7 +28,7 @@ test("signing up", async ({ api, openApp }) => {
 
   const underagePage = await openApp();
   await signInWithCode(underagePage, api, "fledgling@example.com");
-  await enterBirthDate(underagePage, format(subYears(new Date(), 17), "yyyy-MM-dd"));
+  await enterBirthDate(underagePage, formatBirthDate(17));
   await getText(underagePage, "You need to be 18 or older").waitFor();
   await capture(underagePage, "underage");
 });

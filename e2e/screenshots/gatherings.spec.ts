@@ -1,5 +1,4 @@
 import type { Page } from "@playwright/test";
-import { addDays, format } from "date-fns";
 
 import {
   fillField,
@@ -11,12 +10,13 @@ import {
 } from "../support/actions";
 import { capture } from "../support/capture";
 import { test } from "../support/fixtures";
+import { formatDaysAfterStart } from "../support/time";
 
 const LONGEST_GATHERING = {
   title: "An extraordinarily unhurried midwinter supper for neighbours and near strangers",
   type: "dinner",
   description: "Soup, bread and a very long conversation. ".repeat(47),
-  startDate: format(addDays(new Date(), 1), "yyyy-MM-dd"),
+  startDate: formatDaysAfterStart(1),
   startTime: "06:00",
   endTime: "03:00",
   localityId: 2884161,

@@ -1,17 +1,23 @@
 import { test as base, type BrowserContext, type Page } from "@playwright/test";
 
 import { ApiClient } from "./api";
-import { startApiServer, startPreviewServer } from "./servers";
+import { type ServerProcess, startApiServer, startPreviewServer } from "./servers";
+import { START_TIME, TIME_ZONE } from "./time";
 import type { PreviewState } from "../../dev/previewState";
 
 interface Fixtures {
-  /** Each test has its own server, clock and demo data. */
+  /** Each test starts with fresh demo data, at `START_TIME`. */
   api: ApiClient;
   /** Opens a phone: signed in as the demo member `alias`, or signed out. */
   openApp: (alias?: string, device?: Partial<PreviewState>) => Promise<Page>;
 }
 
-export const test = base.extend<Fixtures, { previewUrl: string }>({
+interface WorkerFixtures {
+  previewUrl: string;
+  apiServer: ServerProcess;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
   previewUrl: [
     async ({}, provide) => {
       const server = await startPreviewServer();
@@ -21,11 +27,21 @@ export const test = base.extend<Fixtures, { previewUrl: string }>({
     { scope: "worker" },
   ],
 
-  async api({}, provide, testInfo) {
-    const server = await startApiServer(testInfo.parallelIndex);
-    await provide(new ApiClient(server.url));
-    await server.stop();
-    if (testInfo.status !== testInfo.expectedStatus) console.log(server.getLog());
+  apiServer: [
+    async ({}, provide, workerInfo) => {
+      const server = await startApiServer(workerInfo.parallelIndex);
+      await provide(server);
+      await server.stop();
+    },
+    { scope: "worker" },
+  ],
+
+  async api({ apiServer }, provide, testInfo) {
+    const api = new ApiClient(apiServer.url);
+    await api.call("POST", "/dev/reset", { now: START_TIME });
+    await provide(api);
+    const log = apiServer.takeLog();
+    if (testInfo.status !== testInfo.expectedStatus) console.log(log);
   },
 
   async openApp({ browser, api, previewUrl }, provide) {
@@ -35,7 +51,7 @@ export const test = base.extend<Fixtures, { previewUrl: string }>({
       const context = await browser.newContext({
         viewport: { width: 390, height: 844 },
         locale: "en-GB",
-        timezoneId: "Europe/Berlin",
+        timezoneId: TIME_ZONE,
         reducedMotion: "reduce",
       });
       contexts.push(context);

@@ -4,6 +4,13 @@ import { type AddressInfo, createServer } from "node:net";
 
 import { expect } from "@playwright/test";
 
+export interface ServerProcess {
+  url: string;
+  stop: () => Promise<void>;
+  /** Returns what the process has written to stderr since the previous call. */
+  takeLog: () => string;
+}
+
 async function findFreePort() {
   const server = createServer().listen(0, "127.0.0.1");
   await once(server, "listening");
@@ -13,18 +20,24 @@ async function findFreePort() {
   return port;
 }
 
-async function startProcess(command: string, args: string[], port: number, healthPath: string) {
+async function startProcess(
+  command: string,
+  args: string[],
+  port: number,
+  healthPath: string,
+): Promise<ServerProcess> {
   const url = `http://localhost:${port}`;
   const child = spawn(command, args, {
     env: { ...process.env, API_PORT: String(port), EXPO_PUBLIC_API_URL: url, EXPO_OFFLINE: "1" },
   });
-  let log = "";
+  const logChunks: Buffer[] = [];
+  const takeLog = () => logChunks.splice(0).join("");
   child.stdout.resume();
-  child.stderr.on("data", (chunk) => (log += chunk));
+  child.stderr.on("data", (chunk) => logChunks.push(chunk));
 
   async function isHealthy() {
     if (child.exitCode !== null)
-      throw new Error(`${command} exited with ${child.exitCode}: ${log}`);
+      throw new Error(`${command} exited with ${child.exitCode}: ${takeLog()}`);
     return fetch(url + healthPath).then(
       ({ ok }) => ok,
       () => false,
@@ -36,7 +49,7 @@ async function startProcess(command: string, args: string[], port: number, healt
     child.kill("SIGKILL");
     await once(child, "exit");
   }
-  return { url, stop, getLog: () => log };
+  return { url, stop, takeLog };
 }
 
 /** Starts the dev server on a fresh database with the demo data. */

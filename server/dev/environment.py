@@ -1,15 +1,18 @@
 """The app assembled with stand-ins."""
 
+import shutil
 from datetime import timedelta
 from pathlib import Path
 
 from pydantic import SecretStr
+from sqlalchemy import text
 
 from dev.fakes import FakeClock, FakeEmailSender, FakePushSender, FakeSmsSender, MessageLog
 from porchlight.adapters.disk_storage import DiskMediaStorage
 from porchlight.adapters.interfaces import Adapters
 from porchlight.app import create_app
 from porchlight.core.context import Runtime
+from porchlight.core.database import Base
 from porchlight.core.jobs import run_job
 from porchlight.core.settings import Settings
 from porchlight.features import JOBS
@@ -55,3 +58,14 @@ class DevEnvironment:
         self.clock.offset += duration
         for job in JOBS:
             await run_job(self.runtime, job)
+
+    async def reset(self) -> None:
+        """Delete every row, media file and sent message, and restore the clock and the senders."""
+        async with self.runtime.open_context() as context:
+            await context.session.execute(text("SET LOCAL synchronous_commit = off"))
+            for table in reversed(Base.metadata.sorted_tables):
+                await context.session.execute(table.delete())
+        shutil.rmtree(self.runtime.settings.media_directory, ignore_errors=True)
+        self.clock.offset = timedelta()
+        self.message_log.messages.clear()
+        self.email_sender.is_down = self.sms_sender.is_down = False

@@ -4,8 +4,9 @@ from datetime import datetime, timedelta
 from ipaddress import ip_address
 
 from fastapi import APIRouter, Depends, Request
-from pydantic import Field
+from pydantic import AwareDatetime, Field
 
+from dev.demo.seed import seed_demo_data
 from dev.environment import DevEnvironment
 from dev.fakes import SentMessage
 from porchlight.core.context import RequestContext
@@ -17,6 +18,10 @@ from porchlight.users.sessions import create_session
 
 class ClockAdvance(Schema):
     advance_seconds: int = Field(ge=0)
+
+
+class DemoReset(Schema):
+    now: AwareDatetime
 
 
 class SessionRequest(Schema):
@@ -41,6 +46,13 @@ def create_dev_router(environment: DevEnvironment) -> APIRouter:
         # Open apps refetch, and so learn the new server time.
         await environment.runtime.adapters.socket_server.emit(StateChangedEvent.event_name, {})
         return {"now": environment.clock.now()}
+
+    @router.post("/reset", status_code=204)
+    async def reset_demo(body: DemoReset) -> None:
+        await environment.reset()
+        environment.clock.offset = body.now - environment.clock.now()
+        await seed_demo_data(environment.runtime)
+        environment.message_log.messages.clear()
 
     @router.post("/sessions")
     async def create_test_session(body: SessionRequest, context: RequestContext) -> dict[str, str]:

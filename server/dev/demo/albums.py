@@ -1,11 +1,12 @@
 from datetime import timedelta
+from functools import cache
 from uuid import uuid4
 
 from sqlalchemy import select
 
 from dev.demo import pictures
 from dev.demo.members import Members
-from porchlight.albums.images import encode_photo
+from porchlight.albums.images import EncodedPhoto, encode_photo
 from porchlight.albums.models import AlbumPhoto
 from porchlight.albums.selections import add_opt_in
 from porchlight.core.context import Context
@@ -40,6 +41,12 @@ async def get_gathering(context: Context, title: str) -> Gathering:
     return (await context.session.scalars(select(Gathering).where(Gathering.title == title))).one()
 
 
+@cache
+def encode_picture(drawing: pictures.Drawing, seed: int) -> EncodedPhoto:
+    """Cached, because the end-to-end tests seed the demo once for each test."""
+    return encode_photo(pictures.draw_picture(drawing, seed))
+
+
 async def seed_photos(context: Context, members: Members, title: str) -> None:
     gathering = await get_gathering(context, title)
     for index, (alias, drawing) in enumerate(ALBUMS[title]):
@@ -52,7 +59,7 @@ async def seed_photos(context: Context, members: Members, title: str) -> None:
             thumbnail_key=f"thumbnails/{photo_id}.jpg",
             created_at=gathering.end_at + timedelta(minutes=70 - 6 * index),
         )
-        encoded = encode_photo(pictures.draw_picture(drawing, index))
+        encoded = encode_picture(drawing, index)
         await context.adapters.media_storage.write(photo.image_key, encoded.image)
         await context.adapters.media_storage.write(photo.thumbnail_key, encoded.thumbnail)
         context.session.add(photo)
