@@ -4,7 +4,10 @@ import { useIsOffline } from "@/stores/connectivity.store";
 
 import type { PagedQuery } from "./usePagedQuery";
 
-/** Returns the FlashList props for pull to refresh and for loading on scroll. */
+/** The screen in view, and two on each side. FlatList's default keeps 21 screens mounted. */
+const MOUNTED_SCREEN_COUNT = 5;
+
+/** Returns the FlatList props for pull to refresh, and for loading and mounting on scroll. */
 export function useListLoading(query: PagedQuery<unknown>) {
   const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -23,5 +26,6 @@ export function useListLoading(query: PagedQuery<unknown>) {
     refreshing: isRefreshing && !isOffline,
     onRefresh: refreshList,
     onEndReached: loadNextPage,
+    windowSize: MOUNTED_SCREEN_COUNT,
   };
 }

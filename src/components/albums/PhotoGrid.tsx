@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { NextPageButton } from "@/components/ui/NextPageButton";
@@ -17,7 +16,6 @@ import { SpringPressable } from "../ui/SpringPressable";
 const COLUMN_COUNT = 3;
 const CELL_PADDING = 2;
 const CONTENT_STYLE = { paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom: spacing.lg };
-const SHOW_PREPENDED_ROWS = { disabled: true };
 
 interface PhotoCellProps {
   photo: Photo;
@@ -51,12 +49,12 @@ interface PhotoGridProps {
   onOpen: (photoId: string) => void;
 }
 
-/** A virtualized grid of thumbnails that loads the next page two screens ahead. */
+/** A virtualized grid of thumbnails. */
 export function PhotoGrid({ query, header, empty, onOpen }: PhotoGridProps) {
   const loadingProps = useListLoading(query);
 
   return (
-    <FlashList
+    <FlatList
       data={query.data}
       numColumns={COLUMN_COUNT}
       keyExtractor={({ id }) => id}
@@ -65,15 +63,13 @@ export function PhotoGrid({ query, header, empty, onOpen }: PhotoGridProps) {
       ListEmptyComponent={empty}
       ListFooterComponent={<NextPageButton query={query} />}
       contentContainerStyle={CONTENT_STYLE}
-      maintainVisibleContentPosition={SHOW_PREPENDED_ROWS}
       {...loadingProps}
-      onEndReachedThreshold={2}
     />
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  cell: { padding: CELL_PADDING },
+  cell: { width: `${100 / COLUMN_COUNT}%`, padding: CELL_PADDING },
   tile: {
     aspectRatio: 1,
     borderRadius: radius.sm,

@@ -22,7 +22,6 @@ export function PhotoImage({ url, ...props }: PhotoImageProps) {
   return (
     <Image
       source={source}
-      recyclingKey={url}
       cachePolicy="memory"
       accessibilityLabel=""
       style={FILL}

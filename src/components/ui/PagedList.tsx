@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { useListLoading } from "@/hooks/useListLoading";
@@ -13,7 +12,7 @@ import { QueryView } from "./QueryView";
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   getKey: (item: Item) => string;
-  /** `previousItem` lets a row start a new group. Rows are recycled: give a stateful one a `key`. */
+  /** `previousItem` lets a row start a new group. */
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
@@ -22,7 +21,6 @@ interface PagedListProps<Item> {
 
 // The bottom padding clears a FloatingButton and the home indicator.
 const CONTENT_STYLE = { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: 72 };
-const SHOW_PREPENDED_ROWS = { disabled: true };
 
 /** A virtualized list with every query state, pull to refresh, and loading on scroll. */
 export function PagedList<Item>({
@@ -45,7 +43,7 @@ export function PagedList<Item>({
   return (
     <QueryView query={query}>
       {(items) => (
-        <FlashList
+        <FlatList
           data={items}
           keyExtractor={getKey}
           renderItem={({ item, index }) => (
@@ -55,7 +53,6 @@ export function PagedList<Item>({
           ListEmptyComponent={<View style={styles.group}>{empty}</View>}
           ListFooterComponent={listFooter}
           contentContainerStyle={CONTENT_STYLE}
-          maintainVisibleContentPosition={SHOW_PREPENDED_ROWS}
           keyboardShouldPersistTaps="handled"
           {...loadingProps}
         />
