@@ -1,48 +1,63 @@
 """Each worker runs one real server on its own database. Each test starts with empty tables."""
 
-import asyncio
 import shutil
-import socket
 from datetime import timedelta
 
 import pytest
-import uvicorn
+import uvloop
 from sqlalchemy import text
 
 from dev.database import get_database_url, prepare_database
 from dev.environment import DevEnvironment, create_dev_settings
 from dev.fakes import FakeClock
-from porchlight.core.database import Base
-from porchlight.serving import create_server_config
+from porchlight.core.database import Base, create_engine
+from porchlight.core.garbage_collection import tune_garbage_collector
+from porchlight.localities.catalogue import load_localities
 from tests.support.harness import START_TIME, Harness
+from tests.support.servers import create_listener, serve_app
+
+# One round trip, and on nearly empty tables much faster than TRUNCATE.
+DELETE_ALL_ROWS = text(
+    "DO $$ BEGIN {} END $$".format(
+        " ".join(f"DELETE FROM {table.name};" for table in reversed(Base.metadata.sorted_tables))
+    )
+)
+
+
+def pytest_asyncio_loop_factories():
+    """Use the event loop that uvicorn selects in production."""
+    return {"uvloop": uvloop.new_event_loop}
+
+
+async def disable_synchronous_commit(database_url):
+    """No test stops PostgreSQL itself, so no commit needs to wait for the disk."""
+    engine = create_engine(database_url)
+    name = engine.dialect.identifier_preparer.quote(engine.url.database)
+    async with engine.begin() as connection:
+        await connection.execute(text(f"ALTER DATABASE {name} SET synchronous_commit = off"))
+    await engine.dispose()
 
 
 @pytest.fixture(scope="session")
 async def environment(worker_id, tmp_path_factory):
     database_url = get_database_url(f"_test_{worker_id}")
     await prepare_database(database_url, replace=True)
-    listener = socket.create_server(("127.0.0.1", 0))
-    host, port = listener.getsockname()
-    media_directory = tmp_path_factory.mktemp("media")
-    settings = create_dev_settings(database_url, f"http://{host}:{port}", media_directory)
+    await disable_synchronous_commit(database_url)
+    listener, url = create_listener()
+    settings = create_dev_settings(database_url, url, tmp_path_factory.mktemp("media"))
     environment = DevEnvironment(settings, FakeClock(frozen_at=START_TIME))
+    # The lifespan's steps, apart from the scheduler.
+    load_localities()
+    tune_garbage_collector()
 
-    config = create_server_config(environment.app, host, port)
-    # Without the lifespan no scheduler starts: jobs run only when a test advances the clock.
-    config.lifespan = "off"
-    server = uvicorn.Server(config)
-    serving = asyncio.create_task(server.serve([listener]))
-    yield environment
-    server.should_exit = True
-    await serving
+    async with serve_app(environment.app, listener):
+        yield environment
     await environment.runtime.engine.dispose()
 
 
 async def reset_environment(environment):
     async with environment.runtime.open_context() as context:
-        await context.session.execute(text("SET LOCAL synchronous_commit = off"))
-        for table in reversed(Base.metadata.sorted_tables):
-            await context.session.execute(table.delete())
+        await context.session.execute(DELETE_ALL_ROWS)
     shutil.rmtree(environment.runtime.settings.media_directory, ignore_errors=True)
     environment.clock.offset = timedelta()
     environment.message_log.messages.clear()

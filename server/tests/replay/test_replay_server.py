@@ -1,27 +1,18 @@
-import asyncio
-import socket
-
 import pytest
 import socketio
-import uvicorn
 
-from dev.replay.server import HOST, create_replay_app
-from porchlight.serving import create_server_config
+from dev.replay.server import create_replay_app
 from porchlight.signals.events import SignalNearbyEvent
+from tests.support.servers import create_listener, serve_app
 from tests.support.signals import CELL
 from tests.support.sockets import TIMEOUT_SECONDS
 
 
 @pytest.fixture
 async def replay_url(harness):
-    listener = socket.create_server((HOST, 0))
-    port = listener.getsockname()[1]
-    app = create_replay_app(0.01, harness.runtime.settings.public_url)
-    server = uvicorn.Server(create_server_config(app, HOST, port))
-    serving = asyncio.create_task(server.serve([listener]))
-    yield f"http://{HOST}:{port}"
-    server.should_exit = True
-    await serving
+    listener, url = create_listener()
+    async with serve_app(create_replay_app(0.01, harness.runtime.settings.public_url), listener):
+        yield url
 
 
 @pytest.fixture

@@ -1,4 +1,4 @@
-"""Further servers on the harness's database: in this process, or as the production entry."""
+"""Starts servers: in this process, or as the production entry."""
 
 import asyncio
 import json
@@ -19,23 +19,36 @@ from tests.support.network import find_free_port, wait_until
 from tests.support.sockets import RecordingSocket
 
 
-@asynccontextmanager
-async def run_local_server(harness, **setting_overrides):
-    """Yield the Harness of a second server in this process."""
+def create_listener():
+    """Return a socket that listens on a free loopback port, and its URL."""
     listener = socket.create_server(("127.0.0.1", 0))
     host, port = listener.getsockname()
-    overrides = {"public_url": f"http://{host}:{port}", **setting_overrides}
-    settings = harness.runtime.settings.model_copy(update=overrides)
-    environment = DevEnvironment(settings, harness.environment.clock)
-    config = create_server_config(environment.app, host, port)
+    return listener, f"http://{host}:{port}"
+
+
+@asynccontextmanager
+async def serve_app(app, listener):
+    config = create_server_config(app, *listener.getsockname())
+    # Without the lifespan no scheduler starts: jobs run only when a test advances the clock.
     config.lifespan = "off"
     server = uvicorn.Server(config)
     serving = asyncio.create_task(server.serve([listener]))
+    try:
+        yield
+    finally:
+        server.should_exit = True
+        await serving
+
+
+@asynccontextmanager
+async def run_local_server(harness, **setting_overrides):
+    """Yield the Harness of a second server in this process."""
+    listener, url = create_listener()
+    settings = harness.runtime.settings.model_copy(update={"public_url": url, **setting_overrides})
+    environment = DevEnvironment(settings, harness.environment.clock)
     server_harness = Harness(environment)
-    yield server_harness
-    await server_harness.exit_stack.aclose()
-    server.should_exit = True
-    await serving
+    async with serve_app(environment.app, listener), server_harness.exit_stack:
+        yield server_harness
     await environment.runtime.engine.dispose()
 
 

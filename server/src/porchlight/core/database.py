@@ -48,7 +48,12 @@ def create_engine(database_url: str, timeout_seconds: float | None = None) -> As
         pool_size=5,
         max_overflow=10,
         pool_timeout=timeout_seconds,
-        connect_args={"timeout": timeout_seconds, "command_timeout": timeout_seconds},
+        connect_args={
+            "timeout": timeout_seconds,
+            "command_timeout": timeout_seconds,
+            # The routes and jobs have several times the default of 100 distinct statements.
+            "prepared_statement_cache_size": 500,
+        },
         # Keeps personal data out of the text of database errors.
         hide_parameters=True,
     )
