@@ -56,6 +56,7 @@ async def seed_members(context: Context) -> Members:
             time_zone=TIME_ZONE,
             terms_accepted_at=context.now,
             created_at=context.now - timedelta(days=60),
+            updated_at=context.now,
         )
     context.session.add_all(members.values())
     await context.session.flush()

@@ -70,6 +70,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_staff_members_email")),
     )
     op.create_table(
+        "sweep_checkpoints",
+        sa.Column("terms_hash", sa.Text(), nullable=False),
+        sa.Column("swept_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("terms_hash", name=op.f("pk_sweep_checkpoints")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("identifier", sa.Text(), nullable=False),
@@ -104,11 +110,13 @@ def upgrade() -> None:
         sa.Column("purge_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("terms_accepted_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("alias_key", name=op.f("uq_users_alias_key")),
         sa.UniqueConstraint("identifier", name=op.f("uq_users_identifier")),
     )
     op.create_index(op.f("ix_users_purge_at"), "users", ["purge_at"], unique=False)
+    op.create_index(op.f("ix_users_updated_at"), "users", ["updated_at"], unique=False)
     op.create_table(
         "blocks",
         sa.Column("blocker_id", sa.Uuid(), nullable=False),
@@ -222,6 +230,7 @@ def upgrade() -> None:
         sa.Column("revision", sa.Integer(), server_default="0", nullable=False),
         sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("start_at < end_at", name=op.f("ck_gatherings_start_before_end")),
         sa.CheckConstraint(
             "taken_seat_count BETWEEN 0 AND capacity",
@@ -244,6 +253,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_gatherings_host_id_start_at"), "gatherings", ["host_id", "start_at"], unique=False
     )
+    op.create_index(op.f("ix_gatherings_updated_at"), "gatherings", ["updated_at"], unique=False)
     op.create_table(
         "listings",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -288,6 +298,7 @@ def upgrade() -> None:
         ["owner_id", "created_at"],
         unique=False,
     )
+    op.create_index(op.f("ix_listings_updated_at"), "listings", ["updated_at"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1179,6 +1190,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
+    op.drop_index(op.f("ix_listings_updated_at"), table_name="listings")
     op.drop_index(op.f("ix_listings_owner_id_created_at"), table_name="listings")
     op.drop_index(
         op.f("ix_listings_kind_feed_cell_published_at_id"),
@@ -1187,6 +1199,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_listings_expires_at"), table_name="listings")
     op.drop_table("listings")
+    op.drop_index(op.f("ix_gatherings_updated_at"), table_name="gatherings")
     op.drop_index(op.f("ix_gatherings_host_id_start_at"), table_name="gatherings")
     op.drop_index(
         op.f("ix_gatherings_feed_cell_start_at_id"),
@@ -1201,8 +1214,10 @@ def downgrade() -> None:
     op.drop_table("cell_subscriptions")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_index(op.f("ix_users_updated_at"), table_name="users")
     op.drop_index(op.f("ix_users_purge_at"), table_name="users")
     op.drop_table("users")
+    op.drop_table("sweep_checkpoints")
     op.drop_table("staff_members")
     op.drop_index(op.f("ix_sign_in_challenges_expires_at"), table_name="sign_in_challenges")
     op.drop_table("sign_in_challenges")

@@ -18,6 +18,7 @@ IMPERSONAL_TABLES = {
     "sign_in_challenges",
     "staff_members",
     "staff_sessions",
+    "sweep_checkpoints",
 }
 
 

@@ -40,6 +40,7 @@ async def insert_signals(harness, signal_count):
                 time_zone="UTC",
                 terms_accepted_at=context.now,
                 created_at=context.now,
+                updated_at=context.now,
             )
             for index in range(signal_count)
         ]

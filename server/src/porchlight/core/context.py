@@ -39,6 +39,13 @@ class Context:
             select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0)))
         )
 
+    async def try_acquire_lock(self, name: str) -> bool:
+        """Like `acquire_lock`, but return False at once if another transaction holds `name`."""
+        is_acquired = await self.session.scalar(
+            select(func.pg_try_advisory_xact_lock(func.hashtextextended(name, 0)))
+        )
+        return bool(is_acquired)
+
     async def commit(self) -> None:
         """Commit now. Only needed for a write that must survive an error raised after it."""
         await self.session.commit()

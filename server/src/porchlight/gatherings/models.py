@@ -107,6 +107,8 @@ class Gathering(Base):
     """Counts edits and the cancellation, for the iCalendar SEQUENCE."""
     cancelled_at: Mapped[datetime | None]
     created_at: Mapped[datetime]
+    updated_at: Mapped[datetime] = mapped_column(index=True)
+    """When the host last saved it. The moderation sweep selects by it."""
 
     @property
     def available_seat_count(self) -> int:

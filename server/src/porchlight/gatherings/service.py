@@ -87,6 +87,7 @@ def apply_input(context: Context, gathering: Gathering, values: GatheringInput) 
     gathering.rules = values.rules
     gathering.phones_away_suggested = values.phones_away_suggested
     gathering.visibility = values.visibility
+    gathering.updated_at = context.now
 
 
 def is_upcoming(context: Context) -> ColumnElement[bool]:

@@ -52,8 +52,8 @@ class Listing(Base):
     """The feed's sort key. Only renewing an expired listing changes it."""
     expires_at: Mapped[datetime] = mapped_column(index=True)
     created_at: Mapped[datetime]
-    updated_at: Mapped[datetime]
-    """When the owner last saved the content."""
+    updated_at: Mapped[datetime] = mapped_column(index=True)
+    """When the owner last saved the content. The moderation sweep selects by it."""
 
     def get_state(self, now: datetime) -> ListingState:
         if self.expires_at <= now:

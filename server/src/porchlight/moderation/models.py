@@ -63,6 +63,15 @@ class Report(Base):
     resolved_at: Mapped[datetime | None] = mapped_column(index=True)
 
 
+class SweepCheckpoint(Base):
+    """When the sweep last ran with one term list. A new list has no row, and reads all text."""
+
+    __tablename__ = "sweep_checkpoints"
+
+    terms_hash: Mapped[str] = mapped_column(primary_key=True)
+    swept_at: Mapped[datetime]
+
+
 class StaffMember(Base):
     """Independent of `User`: staff need no member account."""
 

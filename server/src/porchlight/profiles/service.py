@@ -72,3 +72,4 @@ async def update_profile(context: Context, user: User, profile: ProfileInput) ->
     user.bio = profile.bio
     user.interests = list(profile.interests)
     user.public_interests = list(profile.public_interests)
+    user.updated_at = context.now

@@ -41,6 +41,8 @@ class User(Base):
     purge_at: Mapped[datetime | None] = mapped_column(index=True)
     terms_accepted_at: Mapped[datetime]
     created_at: Mapped[datetime]
+    updated_at: Mapped[datetime] = mapped_column(index=True)
+    """When the member last saved the profile. The moderation sweep selects by it."""
 
 
 class AuthSession(Base):
