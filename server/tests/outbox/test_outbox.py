@@ -35,3 +35,12 @@ async def test_sent_message_is_deleted_after_three_days(harness, wren):
     await harness.advance_clock(days=3, seconds=1)
 
     assert await harness.list_rows(OutboxMessage) == []
+
+
+async def test_undelivered_message_is_deleted_unsent_after_seven_days(harness, wren):
+    await queue_greeting(harness, wren)
+
+    await harness.advance_clock(days=7)
+
+    assert await harness.list_rows(OutboxMessage) == []
+    assert harness.list_messages(wren.identifier) == []

@@ -2,7 +2,7 @@ import logging
 from datetime import timedelta
 from time import monotonic
 
-from sqlalchemy import ColumnElement, delete, or_, select, update
+from sqlalchemy import ColumnElement, delete, or_, select
 
 from porchlight.adapters.interfaces import DeliveryError
 from porchlight.core.context import Context
@@ -14,10 +14,7 @@ logger = logging.getLogger(__name__)
 
 RETRY_DELAY_STEP = timedelta(seconds=10)
 MAX_RETRY_DELAY = timedelta(minutes=2)
-RETRY_WINDOW = timedelta(days=7)
 SENT_RETENTION = timedelta(days=3)
-# An erased row tells a safety plan, which is kept for 30 days, that its alert was never sent.
-UNSENT_RETENTION = timedelta(days=31)
 # Ends a run behind a hanging server before the health check counts it as stalled.
 MAX_RUN_SECONDS = 20
 
@@ -35,7 +32,7 @@ async def claim_due_message(
             has_channel,
             OutboxMessage.sent_at.is_(None),
             OutboxMessage.next_attempt_at <= context.now,
-            OutboxMessage.created_at > context.now - RETRY_WINDOW,
+            or_(OutboxMessage.expires_at.is_(None), OutboxMessage.expires_at > context.now),
         )
         .order_by(OutboxMessage.failure_count, OutboxMessage.next_attempt_at),
     )
@@ -71,29 +68,19 @@ async def send_due_sms(context: Context) -> None:
     await send_due_messages(context, ~IS_EMAIL)
 
 
-async def erase_undeliverable_messages(context: Context) -> None:
+async def delete_expired_messages(context: Context) -> None:
     message_ids = await context.session.scalars(
-        update(OutboxMessage)
-        .where(
-            OutboxMessage.sent_at.is_(None),
-            OutboxMessage.created_at <= context.now - RETRY_WINDOW,
-            OutboxMessage.recipient != "",
-        )
-        .values(recipient="", subject="", body="")
+        delete(OutboxMessage)
+        .where(OutboxMessage.sent_at.is_(None), OutboxMessage.expires_at <= context.now)
         .returning(OutboxMessage.id)
     )
     for message_id in message_ids:
-        logger.error("message_id=%s was abandoned after window=%s", message_id, RETRY_WINDOW)
+        logger.error("message_id=%s expired before it was delivered", message_id)
 
 
-async def delete_old_messages(context: Context) -> None:
+async def delete_sent_messages(context: Context) -> None:
     await context.session.execute(
-        delete(OutboxMessage).where(
-            or_(
-                OutboxMessage.sent_at < context.now - SENT_RETENTION,
-                OutboxMessage.created_at < context.now - UNSENT_RETENTION,
-            )
-        )
+        delete(OutboxMessage).where(OutboxMessage.sent_at < context.now - SENT_RETENTION)
     )
 
 
@@ -101,6 +88,6 @@ async def delete_old_messages(context: Context) -> None:
 JOBS = [
     Job(send_due_sms, interval_seconds=2),
     Job(send_due_emails, interval_seconds=2),
-    Job(erase_undeliverable_messages, interval_seconds=3600),
-    Job(delete_old_messages, interval_seconds=3600),
+    Job(delete_expired_messages, interval_seconds=3600),
+    Job(delete_sent_messages, interval_seconds=3600),
 ]

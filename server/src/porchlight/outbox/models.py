@@ -21,4 +21,6 @@ class OutboxMessage(Base):
     failure_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime]
     sent_at: Mapped[datetime | None] = mapped_column(index=True)
+    expires_at: Mapped[datetime | None]
+    """When retries stop. With None they go on until `discard_unsent_messages` is called."""
     created_at: Mapped[datetime]

@@ -6,6 +6,7 @@ from porchlight.core.context import Context
 from porchlight.core.jobs import Job, claim_next_row
 from porchlight.notifications.models import NotificationTarget
 from porchlight.notifications.service import NotificationContent, notify_user
+from porchlight.outbox.service import discard_unsent_messages
 from porchlight.safety.models import (
     CLOSED_PLAN_RETENTION,
     GRACE_PERIOD,
@@ -44,8 +45,10 @@ async def alert_overdue_plans(context: Context) -> None:
 
 
 async def delete_expired_plans(context: Context) -> None:
-    await context.session.execute(
-        delete(SafetyPlan).where(
+    """An undelivered alert goes with its plan: it quotes the plan, and links to its page."""
+    alert_message_ids = await context.session.scalars(
+        delete(SafetyPlan)
+        .where(
             or_(
                 SafetyPlan.closed_at <= context.now - CLOSED_PLAN_RETENTION,
                 and_(
@@ -54,7 +57,9 @@ async def delete_expired_plans(context: Context) -> None:
                 ),
             )
         )
+        .returning(SafetyPlan.alert_message_id)
     )
+    await discard_unsent_messages(context, list(filter(None, alert_message_ids)))
 
 
 JOBS = [

@@ -10,7 +10,7 @@ async def get_alert_delivery(context: Context, plan: SafetyPlan) -> AlertDeliver
         return None
     message_id = plan.alert_message_id
     message = await context.session.get(OutboxMessage, message_id) if message_id else None
-    # The outbox keeps an unsent message's row for longer than an alerted plan exists.
+    # While the plan is alerted, its message is deleted only after it was sent.
     if message is None or message.sent_at:
         return AlertDelivery.SENT
     return AlertDelivery.FAILING if message.failure_count else AlertDelivery.PENDING

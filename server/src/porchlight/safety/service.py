@@ -4,7 +4,7 @@ import secrets
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from porchlight.core.context import Context
 from porchlight.core.errors import NotFoundError
@@ -12,8 +12,7 @@ from porchlight.core.identifiers import normalize_phone
 from porchlight.core.rate_limits import RateLimit
 from porchlight.localities.catalogue import get_locality
 from porchlight.localities.emergency_numbers import get_emergency_number
-from porchlight.outbox.models import OutboxMessage
-from porchlight.outbox.service import enqueue_message
+from porchlight.outbox.service import discard_unsent_messages, enqueue_message
 from porchlight.realtime.events import StateChangedEvent, emit_to_user
 from porchlight.safety.errors import (
     CheckInTimeInPastError,
@@ -113,12 +112,6 @@ def extend_plan(context: Context, plan: SafetyPlan, check_in_at: datetime) -> No
     emit_to_user(context, plan.user_id, StateChangedEvent())
 
 
-def enqueue_contact_message(context: Context, plan: SafetyPlan, body: str) -> OutboxMessage:
-    return enqueue_message(
-        context, plan.user_id, recipient=plan.contact_phone, subject="Safety plan", body=body
-    )
-
-
 async def alert_contact(context: Context, plan: SafetyPlan, *, is_manual: bool) -> None:
     if plan.state == SafetyPlanState.ALERTED:
         return
@@ -126,7 +119,15 @@ async def alert_contact(context: Context, plan: SafetyPlan, *, is_manual: bool) 
     plan.state = SafetyPlanState.ALERTED
     plan.alerted_at = context.now
     plan.is_manual_alert = is_manual
-    message = enqueue_contact_message(context, plan, format_alert(context, plan))
+    message = enqueue_message(
+        context,
+        plan.user_id,
+        recipient=plan.contact_phone,
+        subject="Safety alert",
+        body=format_alert(context, plan),
+        # Only a check-in or the plan's deletion stops the retries.
+        retry_window=None,
+    )
     await context.session.flush()
     plan.alert_message_id = message.id
     emit_to_user(context, plan.user_id, StateChangedEvent())
@@ -144,12 +145,15 @@ async def check_in_plan(context: Context, plan: SafetyPlan) -> None:
     if plan.state == SafetyPlanState.ALERTED:
         # An alert that is still being retried would otherwise arrive after the all-clear. The
         # all-clear is sent regardless, because an attempt that timed out may have been delivered.
-        await context.session.execute(
-            delete(OutboxMessage).where(
-                OutboxMessage.id == plan.alert_message_id, OutboxMessage.sent_at.is_(None)
-            )
+        if plan.alert_message_id:
+            await discard_unsent_messages(context, [plan.alert_message_id])
+        enqueue_message(
+            context,
+            plan.user_id,
+            recipient=plan.contact_phone,
+            subject="All clear",
+            body=format_all_clear(plan),
         )
-        enqueue_contact_message(context, plan, format_all_clear(plan))
     close_plan(context, plan, SafetyPlanState.CHECKED_IN)
 
 
