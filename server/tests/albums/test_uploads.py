@@ -9,6 +9,7 @@ from PIL import ExifTags, Image, ImageCms
 from porchlight.albums import images
 from porchlight.albums.limits import MAX_PHOTO_BYTES, MAX_PHOTOS_PER_MEMBER
 from porchlight.albums.models import AlbumPhoto
+from porchlight.core.media import MAX_CONCURRENT_CONVERSIONS
 from tests.support.albums import (
     create_attended_gathering,
     create_image,
@@ -167,10 +168,10 @@ async def test_queued_conversions_do_not_block_other_requests(otto, gathering_id
     # More uploads than the connection pool has connections.
     uploads = asyncio.gather(*(upload_photo(otto, gathering_id) for _ in range(20)))
     try:
-        while len(started_files) < images.MAX_CONCURRENT_CONVERSIONS:
+        while len(started_files) < MAX_CONCURRENT_CONVERSIONS:
             assert await list_photos(otto, gathering_id) == []
         assert await list_photos(otto, gathering_id) == []
-        assert len(started_files) == images.MAX_CONCURRENT_CONVERSIONS
+        assert len(started_files) == MAX_CONCURRENT_CONVERSIONS
     finally:
         release_event.set()
         await uploads

@@ -6,7 +6,7 @@ from uuid import uuid4
 
 import pytest
 
-from porchlight.core.media_cleanup import MIN_ORPHAN_AGE
+from porchlight.core.media_cleanup import MIN_ORPHAN_AGE, list_referenced_keys
 from tests.support.albums import create_attended_gathering, list_media_files, post_photo
 from tests.support.harness import get_error
 from tests.support.moderation import create_report
@@ -95,3 +95,10 @@ async def test_empty_database_causes_no_deletion(harness):
     await harness.advance_clock()
 
     assert path.exists()
+
+
+async def test_alias_with_a_slash_is_not_taken_for_a_media_key(harness):
+    await harness.create_member("ac/dc", "band@example.com")
+
+    async with harness.runtime.open_context() as context:
+        assert await list_referenced_keys(context) == set()

@@ -1,7 +1,5 @@
 """Turns an untrusted upload into an upright JPEG without metadata, and its thumbnail."""
 
-import asyncio
-from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
 from io import BytesIO
 from tempfile import TemporaryFile
@@ -15,11 +13,6 @@ from porchlight.albums.limits import MAX_PIXEL_COUNT
 MAX_EDGE_PIXELS = 2048
 THUMBNAIL_SIZE = (400, 400)
 JPEG_QUALITY = 82
-
-# Call audio shares this process. A small pool of its own bounds the CPU and memory that uploads
-# take, and leaves the default executor free for file reads and writes.
-MAX_CONCURRENT_CONVERSIONS = 2
-executor = ThreadPoolExecutor(MAX_CONCURRENT_CONVERSIONS, thread_name_prefix="photo")
 
 
 class EncodedPhoto(NamedTuple):
@@ -77,7 +70,5 @@ def encode_photo(image: Image.Image) -> EncodedPhoto:
     return EncodedPhoto(encode_jpeg(image), encode_jpeg(ImageOps.fit(image, THUMBNAIL_SIZE)))
 
 
-async def convert_upload(file: BinaryIO) -> EncodedPhoto:
-    return await asyncio.get_running_loop().run_in_executor(
-        executor, lambda: encode_photo(convert_to_srgb(decode_photo(file)))
-    )
+def transcode_photo(file: BinaryIO) -> EncodedPhoto:
+    return encode_photo(convert_to_srgb(decode_photo(file)))

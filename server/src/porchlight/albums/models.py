@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from porchlight.core.database import Base, PrimaryKey, UserReference
+from porchlight.core.database import Base, MediaKey, PrimaryKey, UserReference
 
 
 class AlbumPhoto(Base):
@@ -17,8 +17,8 @@ class AlbumPhoto(Base):
     id: Mapped[PrimaryKey]
     gathering_id: Mapped[UUID] = mapped_column(ForeignKey("gatherings.id", ondelete="CASCADE"))
     uploader_id: Mapped[UserReference]
-    image_key: Mapped[str]
-    thumbnail_key: Mapped[str]
+    image_key: Mapped[MediaKey]
+    thumbnail_key: Mapped[MediaKey]
     created_at: Mapped[datetime]
 
 

@@ -1,4 +1,3 @@
-from functools import partial
 from typing import BinaryIO
 from uuid import UUID
 
@@ -6,12 +5,13 @@ from sqlalchemy import Select, delete, func, select
 
 from porchlight.albums.access import get_attended_gathering
 from porchlight.albums.errors import PhotoLimitError
-from porchlight.albums.images import EncodedPhoto, convert_upload
+from porchlight.albums.images import EncodedPhoto, transcode_photo
 from porchlight.albums.limits import MAX_PHOTOS_PER_MEMBER
 from porchlight.albums.models import AlbumPhoto
 from porchlight.albums.schemas import AlbumSummary, Photo
 from porchlight.core.context import Context
 from porchlight.core.errors import ConflictError, ForbiddenError, NotFoundError
+from porchlight.core.media import add_row_with_files, convert_upload, delete_files_after_commit
 from porchlight.core.pagination import Page, PageRequest
 from porchlight.gatherings.models import Gathering
 from porchlight.users.models import User
@@ -92,22 +92,20 @@ async def get_photo(
     return gathering, photo
 
 
-async def store_photo(context: Context, photo: AlbumPhoto, encoded: EncodedPhoto) -> None:
-    """Write the files and commit the row.
-
-    The files outlive a failed commit, which may have been applied before the connection broke.
-    `delete_orphaned_files` removes them if it was not.
-    """
-    storage = context.adapters.media_storage
-    try:
-        await storage.write(photo.image_key, encoded.image)
-        await storage.write(photo.thumbnail_key, encoded.thumbnail)
-    except Exception:
-        await storage.delete(photo.image_key)
-        await storage.delete(photo.thumbnail_key)
-        raise
-    context.session.add(photo)
-    await context.commit()
+async def store_photo(
+    context: Context, uploader: User, gathering_id: UUID, photo_id: UUID, encoded: EncodedPhoto
+) -> AlbumPhoto:
+    photo = AlbumPhoto(
+        id=photo_id,
+        gathering_id=gathering_id,
+        uploader_id=uploader.id,
+        image_key=f"photos/{photo_id}.jpg",
+        thumbnail_key=f"thumbnails/{photo_id}.jpg",
+        created_at=context.now,
+    )
+    files = {photo.image_key: encoded.image, photo.thumbnail_key: encoded.thumbnail}
+    await add_row_with_files(context, photo, files)
+    return photo
 
 
 async def add_photo(
@@ -115,9 +113,7 @@ async def add_photo(
 ) -> Photo:
     """Store `file` as `photo_id`, unless an earlier attempt already did."""
     await get_attended_gathering(context, uploader, gathering_id)
-    # Returns the connection to the pool: a conversion can wait long for a free thread.
-    await context.commit()
-    encoded = await convert_upload(file)
+    encoded = await convert_upload(context, transcode_photo, file)
 
     # The lock makes the limit and the idempotency check hold for concurrent uploads.
     await context.acquire_lock(f"photo_upload:{uploader.id}")
@@ -129,15 +125,7 @@ async def add_photo(
     if await count_remaining_uploads(context, uploader, gathering_id) <= 0:
         raise PhotoLimitError(f"caller has max_photo_count={MAX_PHOTOS_PER_MEMBER} in this album")
 
-    photo = AlbumPhoto(
-        id=photo_id,
-        gathering_id=gathering_id,
-        uploader_id=uploader.id,
-        image_key=f"photos/{photo_id}.jpg",
-        thumbnail_key=f"thumbnails/{photo_id}.jpg",
-        created_at=context.now,
-    )
-    await store_photo(context, photo, encoded)
+    photo = await store_photo(context, uploader, gathering_id, photo_id, encoded)
     return serialize_photo(uploader, gathering, photo, uploader)
 
 
@@ -155,5 +143,4 @@ async def remove_photo(context: Context, photo_id: UUID) -> None:
         .where(AlbumPhoto.id == photo_id)
         .returning(AlbumPhoto.image_key, AlbumPhoto.thumbnail_key)
     )
-    for key in result.one_or_none() or ():
-        context.run_after_commit(partial(context.adapters.media_storage.delete, key))
+    delete_files_after_commit(context, result.one_or_none() or ())

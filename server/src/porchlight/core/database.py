@@ -11,6 +11,8 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
 UserReference = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
+MediaKey = Annotated[str, mapped_column(info={"is_media_key": True})]
+"""Names a stored file. `delete_orphaned_files` deletes each file that no such column names."""
 
 
 class Base(DeclarativeBase):

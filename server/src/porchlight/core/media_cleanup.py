@@ -15,12 +15,11 @@ MIN_ORPHAN_AGE = timedelta(hours=1)
 
 
 async def list_referenced_keys(context: Context) -> set[str]:
-    """A column that names a stored file ends in `_key`, and each such key has a directory."""
     statements = [
-        select(column).where(column.contains("/"))
+        select(column).where(column.is_not(None))
         for table in Base.metadata.tables.values()
         for column in table.columns
-        if column.name.endswith("_key")
+        if column.info.get("is_media_key")
     ]
     return set(await context.session.scalars(union_all(*statements)))
 

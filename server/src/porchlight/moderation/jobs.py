@@ -1,10 +1,10 @@
 from datetime import timedelta
-from functools import partial
 
 from sqlalchemy import delete
 
 from porchlight.core.context import Context
 from porchlight.core.jobs import Job
+from porchlight.core.media import delete_files_after_commit
 from porchlight.moderation.models import AuditEntry, Report, StaffSession
 from porchlight.moderation.sweep import sweep_public_text
 
@@ -19,8 +19,7 @@ async def delete_expired_moderation_records(context: Context) -> None:
         .where(Report.resolved_at <= context.now - REPORT_RETENTION)
         .returning(Report.evidence_key)
     )
-    for key in filter(None, evidence_keys):
-        context.run_after_commit(partial(context.adapters.media_storage.delete, key))
+    delete_files_after_commit(context, filter(None, evidence_keys))
     await context.session.execute(
         delete(AuditEntry).where(AuditEntry.created_at <= context.now - AUDIT_RETENTION)
     )

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Identity, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from porchlight.core.database import Base, PrimaryKey
+from porchlight.core.database import Base, MediaKey, PrimaryKey
 from porchlight.relationships.schemas import TargetType
 from porchlight.users.models import User
 
@@ -56,7 +56,7 @@ class Report(Base):
     details: Mapped[str]
     evidence_alias: Mapped[str]
     evidence_text: Mapped[str]
-    evidence_key: Mapped[str | None]
+    evidence_key: Mapped[MediaKey | None]
     """The report's own copy of the photo or the audio."""
     state: Mapped[ReportState] = mapped_column(default=ReportState.OPEN, index=True)
     created_at: Mapped[datetime]

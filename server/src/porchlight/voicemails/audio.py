@@ -1,4 +1,4 @@
-"""Decodes an upload and writes it again as AAC in M4A. CPU-bound: call it in a thread."""
+"""Decodes an upload and writes it again as AAC in M4A."""
 
 import math
 from array import array
@@ -6,6 +6,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from io import BytesIO
 from itertools import pairwise
+from typing import BinaryIO
 
 import av
 
@@ -36,9 +37,9 @@ class EncodedAudio:
     waveform: list[int]
 
 
-def iterate_mono_frames(content: bytes) -> Iterator[av.AudioFrame]:
+def iterate_mono_frames(file: BinaryIO) -> Iterator[av.AudioFrame]:
     resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
-    with av.open(BytesIO(content), "r", container_options=INPUT_OPTIONS) as container:
+    with av.open(file, "r", container_options=INPUT_OPTIONS) as container:
         if not container.streams.audio:
             raise UnreadableAudioError("upload has no audio stream")
         for frame in container.decode(audio=0):
@@ -46,11 +47,11 @@ def iterate_mono_frames(content: bytes) -> Iterator[av.AudioFrame]:
     yield from resampler.resample(None)
 
 
-def decode_pcm(content: bytes) -> bytes:
+def decode_pcm(file: BinaryIO) -> bytes:
     """Return 16-bit mono samples at SAMPLE_RATE. The duration in the file's header is ignored."""
     pcm = bytearray()
     try:
-        for frame in iterate_mono_frames(content):
+        for frame in iterate_mono_frames(file):
             # A plane is padded beyond its samples.
             pcm += bytes(frame.planes[0])[: frame.samples * frame.format.bytes]
             if len(pcm) > (MAX_DURATION_SECONDS + DURATION_TOLERANCE_SECONDS) * BYTES_PER_SECOND:
@@ -92,5 +93,5 @@ def encode_voicemail(pcm: bytes) -> EncodedAudio:
     return EncodedAudio(encode_m4a(pcm), round(len(pcm) / BYTES_PER_SECOND), compute_waveform(pcm))
 
 
-def transcode_voicemail(content: bytes) -> EncodedAudio:
-    return encode_voicemail(decode_pcm(content))
+def transcode_voicemail(file: BinaryIO) -> EncodedAudio:
+    return encode_voicemail(decode_pcm(file))

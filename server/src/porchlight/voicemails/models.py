@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ARRAY, ForeignKey, SmallInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
-from porchlight.core.database import Base, PrimaryKey, UserReference
+from porchlight.core.database import Base, MediaKey, PrimaryKey, UserReference
 
 
 class Voicemail(Base):
@@ -14,7 +14,7 @@ class Voicemail(Base):
     call_id: Mapped[UUID] = mapped_column(ForeignKey("calls.id", ondelete="CASCADE"), unique=True)
     from_id: Mapped[UserReference] = mapped_column(index=True)
     to_id: Mapped[UserReference] = mapped_column(index=True)
-    audio_key: Mapped[str]
+    audio_key: Mapped[MediaKey]
     duration_sec: Mapped[int]
     waveform: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger))
     """Levels from 0 to 100, evenly spaced over the audio."""

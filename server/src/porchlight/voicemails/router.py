@@ -21,7 +21,7 @@ async def create_voicemail(
     user: CurrentUser,
     row_id: IdempotentRowId,
 ) -> None:
-    await service.create_voicemail(context, user, row_id, body.call_id, await body.audio.read())
+    await service.create_voicemail(context, user, row_id, body.call_id, body.audio.file)
 
 
 @router.get("/voicemails/unheard-count")

@@ -1,8 +1,7 @@
 """Leaving, hearing and deleting voicemail."""
 
-import asyncio
 from datetime import timedelta
-from functools import partial
+from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select, update
@@ -11,6 +10,7 @@ from porchlight.calls.models import UNANSWERED_STATES, Call
 from porchlight.connections.service import get_connection
 from porchlight.core.context import Context
 from porchlight.core.errors import ConflictError, NotFoundError
+from porchlight.core.media import add_row_with_files, convert_upload, delete_files_after_commit
 from porchlight.notifications.models import NotificationTarget
 from porchlight.notifications.service import NotificationContent, notify_user
 from porchlight.realtime.events import StateChangedEvent, emit_to_user
@@ -59,7 +59,7 @@ async def check_accepts_voicemail(context: Context, call: Call) -> None:
 
 async def store_voicemail(
     context: Context, call: Call, voicemail_id: UUID, audio: EncodedAudio
-) -> Voicemail:
+) -> None:
     voicemail = Voicemail(
         id=voicemail_id,
         call_id=call.id,
@@ -70,24 +70,18 @@ async def store_voicemail(
         waveform=audio.waveform,
         created_at=context.now,
     )
-    context.session.add(voicemail)
-    # The row goes first, so that a failed insert leaves no file.
-    await context.session.flush()
-    await context.adapters.media_storage.write(voicemail.audio_key, audio.content)
-    return voicemail
+    await add_row_with_files(context, voicemail, {voicemail.audio_key: audio.content})
 
 
 async def create_voicemail(
-    context: Context, caller: User, voicemail_id: UUID, call_id: UUID, content: bytes
+    context: Context, caller: User, voicemail_id: UUID, call_id: UUID, file: BinaryIO
 ) -> None:
     call = await lock_placed_call(context, caller, call_id)
     if await is_repeated_upload(context, call, voicemail_id):
         return
     await check_accepts_voicemail(context, call)
 
-    # Releases the locks and the database connection while transcoding, so the checks run again.
-    await context.commit()
-    audio = await asyncio.to_thread(transcode_voicemail, content)
+    audio = await convert_upload(context, transcode_voicemail, file)
     call = await lock_placed_call(context, caller, call_id)
     if await is_repeated_upload(context, call, voicemail_id):
         return
@@ -119,7 +113,7 @@ async def dismiss_call(context: Context, call: Call) -> None:
     )
     if audio_key:
         await context.session.merge(CallDismissal(call_id=call.id, had_voicemail=True))
-        context.run_after_commit(partial(context.adapters.media_storage.delete, audio_key))
+        delete_files_after_commit(context, [audio_key])
     elif await context.session.get(CallDismissal, call.id) is None:
         context.session.add(CallDismissal(call_id=call.id, had_voicemail=False))
     emit_to_user(context, call.callee_id, StateChangedEvent())
