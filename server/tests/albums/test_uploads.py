@@ -100,6 +100,12 @@ async def test_bad_file_is_refused_and_not_stored(
     assert list_media_files(harness) == []
 
 
+async def test_photo_of_exactly_15_megabytes_is_accepted(otto, gathering_id):
+    content = create_image().ljust(MAX_PHOTO_BYTES, b"\0")
+
+    assert (await post_photo(otto, gathering_id, content)).status_code == 201
+
+
 async def test_failed_write_leaves_no_file_or_row(harness, otto, gathering_id):
     storage = harness.runtime.adapters.media_storage
     write_file = storage.write

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from porchlight.albums.limits import MAX_PHOTO_BYTES
-from porchlight.core.body_limit import MAX_JSON_BYTES
+from porchlight.core.body_limit import MAX_JSON_BYTES, MAX_MULTIPART_OVERHEAD_BYTES
 from porchlight.voicemails.limits import MAX_VOICEMAIL_BYTES
 
 PHOTOS_PATH = f"/albums/{uuid4()}/photos"
@@ -28,8 +28,8 @@ async def send_headers_only(client, path, content_length):
     [
         ("/gatherings", MAX_JSON_BYTES),
         ("/delete-account", MAX_JSON_BYTES),
-        (PHOTOS_PATH, MAX_PHOTO_BYTES),
-        ("/voicemails", MAX_VOICEMAIL_BYTES),
+        (PHOTOS_PATH, MAX_PHOTO_BYTES + MAX_MULTIPART_OVERHEAD_BYTES),
+        ("/voicemails", MAX_VOICEMAIL_BYTES + MAX_MULTIPART_OVERHEAD_BYTES),
     ],
     ids=["json", "form", "photo", "voicemail"],
 )

@@ -123,3 +123,9 @@ async def test_deleted_message_cannot_be_replaced(otto, wren, call_id):
 async def test_refused_upload_leaves_no_file(harness, otto, call_id, content, expected_error):
     assert get_error(await upload_voicemail(otto, call_id, content)) == expected_error
     assert list_audio_files(harness) == []
+
+
+async def test_recording_of_exactly_5_megabytes_is_accepted(otto, call_id):
+    content = create_wav().ljust(MAX_VOICEMAIL_BYTES, b"\0")
+
+    assert (await upload_voicemail(otto, call_id, content)).status_code == 204

@@ -4,7 +4,9 @@ from fastapi import APIRouter, UploadFile
 from fastapi.responses import FileResponse
 
 from porchlight.albums import selections, service
+from porchlight.albums.limits import MAX_PHOTO_BYTES
 from porchlight.albums.schemas import AlbumSummary, Photo, SelectionOverview
+from porchlight.core.body_limit import check_file_size
 from porchlight.core.context import RequestContext
 from porchlight.core.pagination import Page, Pagination
 from porchlight.users.dependencies import CurrentUser, IdempotentRowId
@@ -33,6 +35,7 @@ async def upload_photo(
     user: CurrentUser,
     row_id: IdempotentRowId,
 ) -> Photo:
+    check_file_size(file, MAX_PHOTO_BYTES)
     return await service.add_photo(context, user, gathering_id, row_id, file.file)
 
 

@@ -1,7 +1,11 @@
-"""Refuses an oversized request body before it is buffered."""
+"""Refuses an oversized request body before it is buffered.
+
+FastAPI's `max_body_size` answers in plain text, without the error code that the app reads.
+"""
 
 from collections.abc import Mapping
 
+from fastapi import UploadFile
 from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -10,18 +14,28 @@ from porchlight.core.error_handlers import create_error_response
 from porchlight.core.errors import PayloadTooLargeError
 
 MAX_JSON_BYTES = 64 * 1024
+# The boundaries, part headers and form fields around an uploaded file.
+MAX_MULTIPART_OVERHEAD_BYTES = 4 * 1024
+
+
+def check_file_size(upload: UploadFile, max_bytes: int) -> None:
+    """Apply the exact limit, which the middleware cannot tell from the size of the body."""
+    if upload.size and upload.size > max_bytes:
+        raise PayloadTooLargeError(f"file exceeds max_bytes={max_bytes}")
 
 
 class BodyLimitMiddleware:
-    """`upload_limits` maps a path suffix to its limit in bytes; other paths get MAX_JSON_BYTES."""
+    """`upload_limits` maps a path suffix to its largest file. Other paths get MAX_JSON_BYTES."""
 
     def __init__(self, app: ASGIApp, upload_limits: Mapping[str, int]) -> None:
         self.app = app
         self.upload_limits = upload_limits
 
     def get_limit(self, path: str) -> int:
-        limits = (limit for suffix, limit in self.upload_limits.items() if path.endswith(suffix))
-        return next(limits, MAX_JSON_BYTES)
+        for suffix, max_file_bytes in self.upload_limits.items():
+            if path.endswith(suffix):
+                return max_file_bytes + MAX_MULTIPART_OVERHEAD_BYTES
+        return MAX_JSON_BYTES
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":

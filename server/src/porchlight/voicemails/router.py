@@ -4,10 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter, File
 from fastapi.responses import FileResponse
 
+from porchlight.core.body_limit import check_file_size
 from porchlight.core.context import RequestContext
 from porchlight.core.pagination import Page, Pagination
 from porchlight.users.dependencies import CurrentUser, IdempotentRowId
 from porchlight.voicemails import queries, service
+from porchlight.voicemails.limits import MAX_VOICEMAIL_BYTES
 from porchlight.voicemails.schemas import MissedCall, UnheardVoicemailCount, VoicemailUpload
 from porchlight.web.media import create_media_response
 
@@ -21,6 +23,7 @@ async def create_voicemail(
     user: CurrentUser,
     row_id: IdempotentRowId,
 ) -> None:
+    check_file_size(body.audio, MAX_VOICEMAIL_BYTES)
     await service.create_voicemail(context, user, row_id, body.call_id, body.audio.file)
 
 
