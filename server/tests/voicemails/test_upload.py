@@ -1,4 +1,5 @@
 import asyncio
+from io import BytesIO
 from uuid import uuid4
 
 import pytest
@@ -7,6 +8,7 @@ from sqlalchemy import delete
 from porchlight.calls.models import CallState
 from porchlight.connections.models import Connection
 from porchlight.users.models import UserStatus
+from porchlight.voicemails.audio import transcode_voicemail
 from porchlight.voicemails.limits import MAX_VOICEMAIL_BYTES
 from porchlight.voicemails.models import Voicemail
 from tests.support.harness import get_error
@@ -127,5 +129,12 @@ async def test_refused_upload_leaves_no_file(harness, otto, call_id, content, ex
 
 async def test_recording_of_exactly_5_megabytes_is_accepted(otto, call_id):
     content = create_wav().ljust(MAX_VOICEMAIL_BYTES, b"\0")
+
+    assert (await upload_voicemail(otto, call_id, content)).status_code == 204
+
+
+async def test_m4a_with_its_index_at_the_end_is_accepted(otto, call_id):
+    """Phones record this layout, which the decoder can read only from a seekable upload."""
+    content = transcode_voicemail(BytesIO(create_wav(20))).content
 
     assert (await upload_voicemail(otto, call_id, content)).status_code == 204

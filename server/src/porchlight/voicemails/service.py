@@ -59,7 +59,7 @@ async def check_accepts_voicemail(context: Context, call: Call) -> None:
 
 async def store_voicemail(
     context: Context, call: Call, voicemail_id: UUID, audio: EncodedAudio
-) -> None:
+) -> Voicemail:
     voicemail = Voicemail(
         id=voicemail_id,
         call_id=call.id,
@@ -71,6 +71,7 @@ async def store_voicemail(
         created_at=context.now,
     )
     await add_row_with_files(context, voicemail, {voicemail.audio_key: audio.content})
+    return voicemail
 
 
 async def create_voicemail(
