@@ -4,6 +4,8 @@ import jwt
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
+from porchlight.realtime import handlers
+from porchlight.users.sessions import authenticate_token
 from tests.support.harness import get_error
 
 
@@ -24,6 +26,18 @@ async def test_sign_out_closes_the_socket(harness, wren):
 
 async def test_revoked_token_cannot_open_a_socket(harness, wren):
     await wren.delete("/auth/session")
+
+    with pytest.raises(SocketConnectionError):
+        await harness.open_socket(wren)
+
+
+async def test_sign_out_during_the_handshake_refuses_the_socket(harness, wren, monkeypatch):
+    async def authenticate_then_sign_out(context, token):
+        principal = await authenticate_token(context, token)
+        await wren.delete("/auth/session")
+        return principal
+
+    monkeypatch.setattr(handlers, "authenticate_token", authenticate_then_sign_out)
 
     with pytest.raises(SocketConnectionError):
         await harness.open_socket(wren)

@@ -1,4 +1,4 @@
-"""The socket handshake, and the plumbing that features use to handle client events."""
+"""The socket handshake, and the registration of features' handlers for client events."""
 
 from collections.abc import Awaitable, Callable
 from typing import TypeVar
@@ -17,7 +17,7 @@ from porchlight.core.schemas import Schema
 from porchlight.realtime.events import ClientEvent, get_session_room, get_user_room
 from porchlight.users.dependencies import get_active_user, get_user_of_any_status
 from porchlight.users.models import User
-from porchlight.users.sessions import authenticate_token
+from porchlight.users.sessions import authenticate_token, decode_session_id
 
 EventT = TypeVar("EventT", bound=ClientEvent)
 EventHandler = Callable[[Context, User, str, EventT], Awaitable[None]]
@@ -28,22 +28,35 @@ class Handshake(Schema):
     token: str
 
 
+async def authenticate_socket(runtime: Runtime, socket_id: str, token: str) -> User:
+    """Put the socket in its session's room, and return the session's member.
+
+    A revocation cannot disconnect a socket in its handshake, but it does empty the room. So the
+    socket enters the room before the query, and must still be in it afterwards.
+    """
+    socket_server = runtime.adapters.socket_server
+    async with runtime.open_context() as context:
+        session_room = get_session_room(decode_session_id(context, token))
+        await socket_server.enter_room(socket_id, session_room)
+        user = await get_user_of_any_status(await authenticate_token(context, token))
+    if socket_id not in dict(socket_server.manager.get_participants("/", session_room)):
+        raise UnauthenticatedError("session was revoked during the handshake")
+    return user
+
+
 def register_handshake(runtime: Runtime) -> None:
     socket_server = runtime.adapters.socket_server
 
     async def handle_connect(socket_id: str, _environ: object, auth: object = None) -> None:
         try:
             token = Handshake.model_validate(auth).token
-            async with runtime.open_context() as context:
-                principal = await authenticate_token(context, token)
-                user = await get_user_of_any_status(principal)
+            user = await authenticate_socket(runtime, socket_id, token)
         except UnavailableError as error:
             raise HandshakeRefusedError(error.code) from error
         except (ValidationError, ApiError) as error:
             raise HandshakeRefusedError(UnauthenticatedError.code) from error
         await socket_server.save_session(socket_id, {"token": token})
         await socket_server.enter_room(socket_id, get_user_room(user.id))
-        await socket_server.enter_room(socket_id, get_session_room(principal.session.id))
 
     socket_server.on("connect", handle_connect)
 

@@ -48,15 +48,19 @@ def create_session(context: Context, identifier: str) -> str:
     return jwt.encode({"sid": str(session.id), "aud": AUDIENCE}, key, ALGORITHM)
 
 
-async def authenticate_token(context: Context, token: str) -> Principal:
+def decode_session_id(context: Context, token: str) -> UUID:
+    """Verify the signature alone. The session may have been revoked."""
     key = load_signing_key(context)
     try:
         claims = jwt.decode(token, key, algorithms=[ALGORITHM], audience=AUDIENCE)
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("token is malformed or has a wrong signature") from error
+    return UUID(claims["sid"])
 
+
+async def authenticate_token(context: Context, token: str) -> Principal:
     result = await context.session.execute(
-        PRINCIPAL_QUERY, {"session_id": UUID(claims["sid"]), "now": context.now}
+        PRINCIPAL_QUERY, {"session_id": decode_session_id(context, token), "now": context.now}
     )
     row = result.one_or_none()
     if row is None:
