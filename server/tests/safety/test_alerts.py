@@ -99,6 +99,18 @@ async def test_alert_omits_urls_that_the_member_typed(harness, wren, url):
     assert "at See (link), " in harness.list_messages(CONTACT_PHONE)[0]
 
 
+@pytest.mark.parametrize(
+    ("location", "expected"),
+    [("example.com", "example. com"), ("St.Pauli", "St. Pauli"), ("Gate 2.10", "Gate 2.10")],
+)
+async def test_alert_splits_a_bare_domain_and_keeps_its_words(harness, wren, location, expected):
+    await create_safety_plan(wren, location=location)
+
+    await harness.advance_clock(minutes=MINUTES_UNTIL_ALERT)
+
+    assert f"at {expected}, " in harness.list_messages(CONTACT_PHONE)[0]
+
+
 async def test_restart_across_the_deadline_sends_one_text(harness, plan):
     pass_deadline_without_jobs(harness)
 

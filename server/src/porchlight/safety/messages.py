@@ -9,6 +9,8 @@ from porchlight.safety.models import SafetyPlan
 from porchlight.web.urls import create_public_url
 
 URL_PATTERN = re.compile(r"\S*(?:://|www\.|\.[a-z]{2,}/)\S*", re.IGNORECASE)
+# Phones also link a bare `example.com`, which cannot be told from a name such as `St.Pauli`.
+DOMAIN_DOT_PATTERN = re.compile(r"(?<=\w)\.(?=[^\W\d]{2})")
 
 
 def get_plan_url(context: Context, plan: SafetyPlan) -> str:
@@ -23,7 +25,8 @@ def format_plan_time(plan: SafetyPlan, instant: datetime) -> str:
 
 def sanitize_member_text(text: str) -> str:
     """Remove URLs and line breaks, so that a member cannot send a link in the operator's name."""
-    return " ".join(URL_PATTERN.sub("(link)", text).split())
+    unlinked_text = DOMAIN_DOT_PATTERN.sub(". ", URL_PATTERN.sub("(link)", text))
+    return " ".join(unlinked_text.split())
 
 
 def format_alert(context: Context, plan: SafetyPlan) -> str:
