@@ -125,6 +125,19 @@ async def test_block_frees_seats_both_ways(wren, otto):
         assert (await host.get_json(f"/gatherings/{gathering_id}"))["availableSeatCount"] == 4
 
 
+@pytest.mark.parametrize("is_host_the_blocker", [True, False])
+async def test_block_removes_a_guest_from_a_gathering_in_progress(
+    harness, wren, otto, is_host_the_blocker
+):
+    gathering_id = await create_attended_gathering(otto, wren)
+    await harness.advance_clock(hours=1)
+    blocker, blocked = (otto, wren) if is_host_the_blocker else (wren, otto)
+
+    await create_block(blocker, blocked.id)
+
+    assert get_error(await wren.get(f"/albums/{gathering_id}/photos")) == (404, "not_found")
+
+
 async def test_block_keeps_a_past_album(harness, wren, otto):
     gathering_id = await create_attended_gathering(otto, wren)
     await upload_photo(wren, gathering_id)

@@ -12,7 +12,10 @@ from porchlight.realtime.events import StateChangedEvent, emit_to_user
 
 
 async def release_seats(context: Context, guest_id: UUID, *, host_id: UUID | None = None) -> None:
-    """Withdraw the guest's requests and seats: everywhere, or only at `host_id`'s gatherings."""
+    """Withdraw the guest's requests and seats: everywhere, or only at `host_id`'s gatherings.
+
+    A gathering in progress is included, because its host can neither see nor remove a hidden guest.
+    """
     live_invites = select(Invite).where(Invite.user_id == guest_id, Invite.state.in_(LIVE_STATES))
     statement = select(Gathering).where(
         Gathering.id.in_(live_invites.with_only_columns(Invite.gathering_id)),
