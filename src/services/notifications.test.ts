@@ -9,7 +9,7 @@ const NOTIFICATION = {
   title: "Hello",
   body: "There",
   channel: "updates",
-  data: { target: "agenda" },
+  data: { target: "signal" },
 } as const;
 
 test("a notification is dropped while muted", async () => {

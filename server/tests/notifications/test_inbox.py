@@ -9,7 +9,7 @@ from porchlight.users.models import UserStatus
 
 async def send_notification(harness, member, title="Hello", **values):
     content = NotificationContent(
-        title, "Some news.", **{"target": NotificationTarget.AGENDA, **values}
+        title, "Some news.", **{"target": NotificationTarget.GATHERING, **values}
     )
     async with harness.runtime.open_context() as context:
         notify_user(context, member.id, content)
@@ -31,7 +31,7 @@ async def test_notification_reaches_the_socket(harness, wren):
     assert await socket.receive("notification:new") == {
         "title": "Hello",
         "body": "Some news.",
-        "data": {"target": "agenda", "targetId": None},
+        "data": {"target": "gathering", "targetId": None},
     }
 
 
@@ -84,7 +84,7 @@ async def test_marking_a_link_leaves_other_links_unread(harness, wren, target_id
     await send_notification(harness, wren, "other id", target_id=uuid4())
     await send_notification(harness, wren, "other target", target=NotificationTarget.SIGNAL)
 
-    await wren.post("/notifications/read", json={"target": "agenda", "targetId": target_id})
+    await wren.post("/notifications/read", json={"target": "gathering", "targetId": target_id})
 
     rows = await wren.get_items("/notifications")
     assert [row["title"] for row in rows if row["readAt"]] == ["opened"]

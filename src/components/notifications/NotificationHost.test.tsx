@@ -9,7 +9,7 @@ import { renderScreen } from "@/testing/renderScreen";
 
 import { NotificationHost } from "./NotificationHost";
 
-const PUSH = { title: "You’re in", body: "You have a seat.", data: { target: "agenda" } };
+const PUSH = { title: "You’re in", body: "You have a seat.", data: { target: "signal" } };
 
 async function receivePush() {
   const listeners = getSocket().listeners("notification:new");
@@ -51,7 +51,6 @@ test.each([
   ["listingResponses", createTabRoute("Connections", { page: "responses" })],
   ["voicemail", createTabRoute("Connections", { page: "voicemail" })],
   ["signal", createTabRoute("Signal")],
-  ["agenda", createTabRoute("Agenda")],
   ["safetyKit", { name: "SafetyKit" }],
 ])("a press on target %s opens its screen", async (target, expectedRoute) => {
   fakeServer.reply("POST /notifications/read");

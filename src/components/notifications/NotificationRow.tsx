@@ -18,7 +18,6 @@ const ICONS: Record<NotificationTarget, IconName> = {
   listingResponses: "mail",
   signal: "radio",
   voicemail: "voicemail",
-  agenda: "calendar",
   safetyKit: "shield",
 };
 

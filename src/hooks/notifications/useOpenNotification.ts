@@ -24,7 +24,6 @@ const SCREEN_OPENERS: Record<NotificationTarget, (id: string | null) => void> = 
   listingResponses: () => openTab({ screen: "Connections", params: { page: "responses" } }),
   voicemail: () => openTab({ screen: "Connections", params: { page: "voicemail" } }),
   signal: () => openTab({ screen: "Signal" }),
-  agenda: () => openTab({ screen: "Agenda" }),
   safetyKit: () => navigationRef.navigate("SafetyKit"),
 };
 

@@ -17,7 +17,6 @@ class NotificationTarget(StrEnum):
     LISTING_RESPONSES = "listingResponses"
     SIGNAL = "signal"
     VOICEMAIL = "voicemail"
-    AGENDA = "agenda"
     SAFETY_KIT = "safetyKit"
 
 
