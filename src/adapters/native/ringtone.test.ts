@@ -29,3 +29,13 @@ test("stopping releases the player and ends the vibration", () => {
   expect(mockPlayer.release).toHaveBeenCalled();
   expect(Vibration.cancel).toHaveBeenCalled();
 });
+
+test("the phone still vibrates when the system refuses playback", () => {
+  mockPlayer.play.mockImplementationOnce(() => {
+    throw new Error("session activation failed");
+  });
+
+  startRinging();
+
+  expect(Vibration.vibrate).toHaveBeenCalled();
+});

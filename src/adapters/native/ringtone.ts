@@ -9,7 +9,11 @@ const PLAYER_OPTIONS = { keepAudioSessionActive: true };
 export function startRinging(): () => void {
   const player = createAudioPlayer(require("../../../assets/ringtone.wav"), PLAYER_OPTIONS);
   player.loop = true;
-  player.play();
+  try {
+    player.play();
+  } catch {
+    // iOS refuses the audio session during a phone call. The vibration still announces the call.
+  }
   Vibration.vibrate(VIBRATION_PATTERN, true);
   return () => {
     Vibration.cancel();
