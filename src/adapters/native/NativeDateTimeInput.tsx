@@ -14,12 +14,14 @@ import type { DateTimeInputProps } from "../views";
 
 const VALUE_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" };
 const DISPLAY_FORMATS = { date: "EEE d MMMM yyyy", time: "HH:mm" };
+/** The day on which a time is picked. Today could be one on which a clock change skips an hour. */
+const REFERENCE_DAY = new Date(2001, 0, 15);
 const CONTROL_STYLE = { minHeight: sizes.touchTarget, justifyContent: "center" } as const;
 
 export function NativeDateTimeInput({ mode, label, value, onChange }: DateTimeInputProps) {
   const { t } = useTranslation();
   const [draft, setDraft] = useState<Date | null>(null);
-  const date = value ? parse(value, VALUE_FORMATS[mode], new Date()) : null;
+  const date = value ? parse(value, VALUE_FORMATS[mode], REFERENCE_DAY) : null;
   const displayText = date ? format(date, DISPLAY_FORMATS[mode]) : t("common.choose");
 
   function commitDate(chosenDate: Date) {

@@ -7,9 +7,10 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 function mockDownload(afterWriting: () => void = () => {}) {
   jest.spyOn(File, "downloadFileAsync").mockImplementation(async (_url, destination) => {
-    await (destination as File).write("audio");
+    const file = new File(destination.uri);
+    await file.write("audio");
     afterWriting();
-    return destination as File;
+    return file;
   });
 }
 

@@ -1,11 +1,12 @@
-import * as Location from "expo-location";
-
 import { location } from "./location";
+
+const mockGetPermissions = jest.fn();
+const mockGetPosition = jest.fn();
 
 jest.mock("expo-location", () => ({
   Accuracy: {},
-  getForegroundPermissionsAsync: jest.fn(),
-  getCurrentPositionAsync: jest.fn(),
+  getForegroundPermissionsAsync: () => mockGetPermissions(),
+  getCurrentPositionAsync: (options: object) => mockGetPosition(options),
 }));
 
 test.each([
@@ -15,13 +16,13 @@ test.each([
   [{ granted: true, ios: { accuracy: "reduced" } }, "approximate"],
   [{ granted: true, ios: { accuracy: "full" } }, "precise"],
 ])("the permission %j is %s", async (response, expected) => {
-  (Location.getForegroundPermissionsAsync as jest.Mock).mockResolvedValue(response);
+  mockGetPermissions.mockResolvedValue(response);
 
   expect(await location.getPermission()).toBe(expected);
 });
 
 test("a position holds only the coordinates", async () => {
-  (Location.getCurrentPositionAsync as jest.Mock).mockResolvedValue({
+  mockGetPosition.mockResolvedValue({
     coords: { latitude: 52.5, longitude: 13.4, speed: 3 },
   });
 
@@ -29,11 +30,11 @@ test("a position holds only the coordinates", async () => {
 });
 
 test("reading the position opens no system dialog", async () => {
-  (Location.getCurrentPositionAsync as jest.Mock).mockResolvedValue({ coords: {} });
+  mockGetPosition.mockResolvedValue({ coords: {} });
 
   await location.getPosition();
 
-  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+  expect(mockGetPosition).toHaveBeenCalledWith(
     expect.objectContaining({ mayShowUserSettingsDialog: false }),
   );
 });
