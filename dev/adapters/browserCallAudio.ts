@@ -48,6 +48,7 @@ async function openSession({ onCapture }: CallAudioListeners): Promise<CallAudio
       source.start(Math.round(startTime * SAMPLE_RATE) / SAMPLE_RATE);
     },
     setSpeakerOn: (isOn) => void recordSystemAction(`Call audio: ${isOn ? "speaker" : "earpiece"}`),
+    showMuted() {},
     async close() {
       stopTracks(stream);
       await context.close();

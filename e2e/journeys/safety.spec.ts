@@ -97,7 +97,7 @@ test("a rescue call rings over phone-away mode and can be answered", async ({ ap
 
   await api.advanceClock(5 * 60);
   await pressButton(page, "Answer");
-  await pressButton(page, "End call");
+  await pressButton(page, "Hang up");
 
   await expect(getText(page, "You’re here.")).toBeVisible();
   expect((await readDevice(page)).systemActions).toEqual(["Ringtone stopped", "Ringtone started"]);

@@ -20,7 +20,7 @@ test("the safety kit and the rescue call", async ({ openApp }) => {
   await capture(page, "rescue-call-ringing");
   await pressButton(page, "Answer");
   await capture(page, "rescue-call-answered");
-  await pressButton(page, "End call");
+  await pressButton(page, "Hang up");
   await pressButton(page, "Make a plan");
   await pressButton(page, "Fill in from a gathering");
   await capture(page, "safety-plan-picker");

@@ -18,7 +18,8 @@ test("the answering machine and call times", async ({ openApp }) => {
   await getButton(page, "Add a time").waitFor();
   await capture(page, "call-schedule");
   await pressButton(page, /^Fri, /);
-  await capture(page, "call-schedule-slot-sheet");
+  await getButton(page, "Save time").waitFor();
+  await capture(page, "call-schedule-slot-editor");
 
   const emptyPage = await openApp("sable");
   await openAnsweringMachine(emptyPage);

@@ -21,6 +21,7 @@ export interface Adapters {
   callAudio: CallAudioAdapter;
   crashReporter: CrashReporter;
   Pager: ComponentType<PagerProps>;
+  /** Do not render it inside a Sheet: on iOS it opens one, and iOS presents one modal at a time. */
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** Null in a build that cannot draw maps. It fills its parent. */
   Map: ComponentType<MapProps> | null;

@@ -6,11 +6,15 @@ export interface CallAudioListeners {
   onCapture: (samples: Samples) => void;
   /** The system took the audio for something else, such as a phone call, or gave it back. */
   onInterruption: (isInterrupted: boolean) => void;
+  /** The member muted or unmuted the call outside the app, from Android's notification. */
+  onMuteChange: (isMuted: boolean) => void;
   onError: (error: Error) => void;
 }
 
 export interface CallAudioSession extends AudioOutput {
   setSpeakerOn: (isOn: boolean) => void;
+  /** Updates the mute control outside the app. Capture continues while muted. */
+  showMuted: (isMuted: boolean) => void;
   close: () => Promise<void>;
 }
 

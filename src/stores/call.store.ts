@@ -14,12 +14,16 @@ const LIVE_STATUSES = [
 type FinishedStatus = "missed" | "ended" | "failed" | "microphoneRefused";
 export type CallStatus = (typeof LIVE_STATUSES)[number] | FinishedStatus;
 
+/** The other member of a call. */
+export interface Peer {
+  id: string;
+  alias: string;
+}
+
 export interface Call {
   id: string;
   connectionId: string;
-  alias: string;
-  /** The other member's user id. An outgoing call loads it while it rings. */
-  peerId?: string;
+  peer: Peer;
   isIncoming: boolean;
   status: CallStatus;
   isMuted?: boolean;

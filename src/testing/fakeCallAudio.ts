@@ -4,6 +4,7 @@ export const fakeCallAudioSession = {
   getCurrentTime: () => 0,
   playChunk: jest.fn(),
   setSpeakerOn: jest.fn(),
+  showMuted: jest.fn(),
   close: jest.fn(async () => {}),
 } satisfies CallAudioSession;
 

@@ -21,9 +21,14 @@ jest.mock("react-native-audio-api", () => ({
     getDevicesInfo: async () => ({ availableOutputs: [] }),
     observeAudioInterruptions: jest.fn(),
     addSystemEventListener: jest.fn(() => ({ remove: jest.fn() })),
+    checkRecordingPermissions: jest.fn(async () => "Undetermined"),
     requestRecordingPermissions: jest.fn(async () => "Denied"),
   },
-  RecordingNotificationManager: { show: jest.fn(), hide: jest.fn() },
+  RecordingNotificationManager: {
+    show: jest.fn(),
+    hide: jest.fn(),
+    addEventListener: jest.fn(() => ({ remove: jest.fn() })),
+  },
 }));
 jest.mock("react-native-incall-manager", () => ({
   start: jest.fn(),
@@ -32,21 +37,41 @@ jest.mock("react-native-incall-manager", () => ({
   setForceSpeakerphoneOn: jest.fn(),
 }));
 
-const listeners = { onCapture: jest.fn(), onInterruption: jest.fn(), onError: jest.fn() };
+const AUDIOFOCUS_LOSS = -1;
+const AUDIOFOCUS_LOSS_TRANSIENT = -2;
+
+const listeners = {
+  onCapture: jest.fn(),
+  onInterruption: jest.fn(),
+  onMuteChange: jest.fn(),
+  onError: jest.fn(),
+};
 let session: CallAudioSession | undefined;
 
 function beginInterruption() {
-  if (Platform.OS === "android") DeviceEventEmitter.emit("onAudioFocusChange", { eventCode: -2 });
-  else {
+  if (Platform.OS === "android") {
+    DeviceEventEmitter.emit("onAudioFocusChange", { eventCode: AUDIOFOCUS_LOSS_TRANSIENT });
+  } else {
     const [, listener] = getFirstCall(jest.mocked(AudioManager.addSystemEventListener));
     listener({ type: "began", shouldResume: false });
   }
 }
 
-afterEach(() => session?.close());
+afterEach(async () => {
+  await session?.close();
+  session = undefined;
+});
 
 test("a refused permission is reported", async () => {
   expect(await callAudio.requestMicrophonePermission()).toBe(false);
+});
+
+test("a granted permission is not requested again", async () => {
+  jest.mocked(AudioManager.checkRecordingPermissions).mockResolvedValueOnce("Granted");
+
+  await callAudio.requestMicrophonePermission();
+
+  expect(AudioManager.requestRecordingPermissions).not.toHaveBeenCalled();
 });
 
 test("only the frames that the recorder filled are captured", async () => {
@@ -54,6 +79,7 @@ test("only the frames that the recorder filled are captured", async () => {
   session = await callAudio.openSession(listeners);
 
   const [, deliver] = getFirstCall(onAudioReady);
+  // The event's AudioBuffer wraps a native object, so this has only the method that is read.
   deliver({ buffer: { getChannelData: () => createTone() }, numFrames: 100 } as never);
 
   expect(listeners.onCapture).toHaveBeenCalledWith(createTone(0.5, 100));
@@ -104,3 +130,35 @@ test("a recorder that cannot start releases the audio session", async () => {
 
   expect(InCallManager.stop).toHaveBeenCalled();
 });
+
+if (Platform.OS === "android") {
+  test("the notification's pause action mutes the call and keeps the recorder running", async () => {
+    const resume = jest.spyOn(AudioRecorder.prototype, "resume");
+    session = await callAudio.openSession(listeners);
+
+    const [, onPause] = getFirstCall(jest.mocked(RecordingNotificationManager.addEventListener));
+    onPause({});
+
+    expect(listeners.onMuteChange).toHaveBeenCalledWith(true);
+    expect(resume).toHaveBeenCalled();
+  });
+
+  test("the notification shows that the call is muted", async () => {
+    session = await callAudio.openSession(listeners);
+
+    session.showMuted(true);
+
+    expect(RecordingNotificationManager.show).toHaveBeenLastCalledWith(
+      expect.objectContaining({ paused: true }),
+    );
+  });
+
+  test("a permanent loss of the audio focus ends an interruption", async () => {
+    session = await callAudio.openSession(listeners);
+    beginInterruption();
+
+    DeviceEventEmitter.emit("onAudioFocusChange", { eventCode: AUDIOFOCUS_LOSS });
+
+    expect(listeners.onInterruption).toHaveBeenLastCalledWith(false);
+  });
+}

@@ -2,26 +2,21 @@
  * InCallManager owns the audio session: route, proximity sensor, audio focus and ringtone.
  * react-native-audio-api moves the samples, and runs Android's foreground service.
  */
-import { t } from "i18next";
 import { AppState, DeviceEventEmitter, PermissionsAndroid, Platform } from "react-native";
-import {
-  AudioContext,
-  AudioManager,
-  AudioRecorder,
-  RecordingNotificationManager,
-} from "react-native-audio-api";
+import { AudioContext, AudioManager, AudioRecorder } from "react-native-audio-api";
 import InCallManager from "react-native-incall-manager";
 
 import type { AudioOutput } from "@/audio/CallStream";
 import { CHUNK_SAMPLE_COUNT, SAMPLE_RATE, type Samples } from "@/audio/format";
 
+import { showCallNotification, startForegroundService } from "./callForegroundService";
+import { getAdapters } from "../adapters";
 import type { CallAudioAdapter, CallAudioListeners, CallAudioSession } from "../callAudio";
 
 const RING_SECONDS = 30;
 /** Alternates pauses and vibrations, in milliseconds. InCallManager does not repeat it. */
 const VIBRATION_PATTERN = [0, ...Array<number>(RING_SECONDS).fill(1000)];
 const ANDROID_12_API_LEVEL = 31;
-const ANDROID_AUDIOFOCUS_GAIN = 1;
 const ANDROID_AUDIOFOCUS_LOSS_TRANSIENT = -2;
 
 type Cleanup = () => unknown;
@@ -73,10 +68,9 @@ function observeInterruptions(listener: (isInterrupted: boolean) => void): Clean
     // audio-api's observer would request the audio focus that InCallManager holds.
     const subscription = DeviceEventEmitter.addListener(
       "onAudioFocusChange",
-      ({ eventCode }: { eventCode: number }) => {
-        if (eventCode === ANDROID_AUDIOFOCUS_LOSS_TRANSIENT) listener(true);
-        if (eventCode === ANDROID_AUDIOFOCUS_GAIN) listener(false);
-      },
+      // A permanent loss ends an interruption too, because no gain will follow it.
+      ({ eventCode }: { eventCode: number }) =>
+        listener(eventCode === ANDROID_AUDIOFOCUS_LOSS_TRANSIENT),
     );
     return () => subscription.remove();
   }
@@ -108,16 +102,6 @@ function pauseDuringInterruptions(
   });
 }
 
-/** The library runs its microphone service for as long as this notification is shown. */
-function startForegroundService() {
-  return RecordingNotificationManager.show({
-    title: t("calls.ongoingNotification.title"),
-    contentText: t("calls.ongoingNotification.body"),
-    pauseActionTitle: t("calls.ongoingNotification.pause"),
-    resumeActionTitle: t("calls.ongoingNotification.resume"),
-  });
-}
-
 /** Runs `cleanups` last to first. One that fails does not stop the others. */
 async function runCleanups([cleanup, ...laterCleanups]: Cleanup[]): Promise<void> {
   if (!cleanup) return;
@@ -145,12 +129,11 @@ async function openSession(listeners: CallAudioListeners): Promise<CallAudioSess
   try {
     // `start` returns no promise. On iOS this query resolves after it, on the same queue.
     await InCallManager.getIsWiredHeadsetPluggedIn();
-    if (Platform.OS === "android") {
-      await startForegroundService();
-      cleanups.push(() => RecordingNotificationManager.hide());
-    }
 
     const recorder = new AudioRecorder();
+    if (Platform.OS === "android") {
+      cleanups.push(await startForegroundService(recorder, listeners.onMuteChange));
+    }
     cleanups.push(() => stopRecorder(recorder));
     await startRecorder(recorder, listeners);
 
@@ -158,7 +141,7 @@ async function openSession(listeners: CallAudioListeners): Promise<CallAudioSess
     cleanups.push(() => context.close(), pauseDuringInterruptions(context, recorder, listeners));
     const output = createOutput(context);
     await context.resume();
-    return { ...output, setSpeakerOn, close: () => runCleanups(cleanups) };
+    return { ...output, setSpeakerOn, showMuted, close: () => runCleanups(cleanups) };
   } catch (error) {
     await runCleanups(cleanups);
     throw error;
@@ -171,10 +154,20 @@ function setSpeakerOn(isOn: boolean): void {
   InCallManager.setForceSpeakerphoneOn((isOn || null) as boolean);
 }
 
+function showMuted(isMuted: boolean): void {
+  if (Platform.OS !== "android") return;
+  showCallNotification(isMuted).catch(getAdapters().crashReporter.recordError);
+}
+
+async function hasMicrophonePermission(): Promise<boolean> {
+  return (await AudioManager.checkRecordingPermissions()) === "Granted";
+}
+
 export const callAudio: CallAudioAdapter = {
-  hasMicrophonePermission: async () =>
-    (await AudioManager.checkRecordingPermissions()) === "Granted",
+  hasMicrophonePermission,
+  // On Android a request pauses the activity even when the permission is already granted.
   requestMicrophonePermission: async () =>
+    (await hasMicrophonePermission()) ||
     (await AudioManager.requestRecordingPermissions()) === "Granted",
   startRingtone: () =>
     InCallManager.startRingtone("_DEFAULT_", VIBRATION_PATTERN, "default", RING_SECONDS),

@@ -14,6 +14,7 @@ import notifee, {
 import { t } from "i18next";
 import { Platform } from "react-native";
 
+import { ANDROID_RINGTONE, ANDROID_SMALL_ICON, IOS_RINGTONE } from "./notificationResources";
 import { startRinging } from "./ringtone";
 import { getAdapters } from "../adapters";
 import {
@@ -23,11 +24,6 @@ import {
   type NotificationPermission,
   RING_TIMEOUT_MS,
 } from "../notifications";
-
-/** The names under which plugins/withNotificationResources.js bundles these files. */
-const ANDROID_SMALL_ICON = "notification_icon";
-const ANDROID_RINGTONE = "ringtone";
-const IOS_RINGTONE = "ringtone.wav";
 
 const pressListeners = new Set<(data: NotificationData) => void>();
 let unreportedPress: NotificationData | undefined;

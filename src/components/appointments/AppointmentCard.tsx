@@ -92,7 +92,7 @@ function AcceptedAction({ appointment }: { appointment: AppointmentDetail }) {
   const navigation = useNavigation();
   const { connectionId, location, startAt, endAt, otherMember } = appointment;
   if (location === null) {
-    return <CallButton connectionId={connectionId} alias={otherMember.alias} variant="icon" />;
+    return <CallButton connectionId={connectionId} peer={otherMember} variant="icon" />;
   }
   const plan = { who: otherMember.alias, where: location, startAt, endAt };
   return (

@@ -20,7 +20,7 @@ export function CallActivityBar() {
     <ActivityBar
       icon="phone-call"
       tone="primary"
-      label={t(`calls.activity.${selectActivity(call)}`, { alias: call.alias })}
+      label={t(`calls.activity.${selectActivity(call)}`, { alias: call.peer.alias })}
       onPress={() => navigation.navigate("Call")}
     >
       {call.acceptedAt !== undefined && (

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { getAdapters } from "@/adapters/adapters";
 import { placeCall } from "@/services/calls/actions";
-import { getLiveCall } from "@/stores/call.store";
+import { getLiveCall, type Peer } from "@/stores/call.store";
 import { useIsRealtimeAvailable } from "@/stores/connectivity.store";
 import { showDialog } from "@/stores/dialog.store";
 
@@ -12,17 +12,17 @@ import { IconButton } from "../ui/IconButton";
 
 interface CallButtonProps {
   connectionId: string;
-  alias: string;
+  peer: Peer;
   variant: "icon" | "call" | "callBack";
 }
 
-export function CallButton({ connectionId, alias, variant }: CallButtonProps) {
+export function CallButton({ connectionId, peer: { id, alias }, variant }: CallButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isDisabled = !useIsRealtimeAvailable();
 
   async function handlePress() {
-    const startCall = () => void placeCall(connectionId, alias);
+    const startCall = () => void placeCall(connectionId, { id, alias });
     if (getLiveCall()) navigation.navigate("Call");
     else if (await getAdapters().callAudio.hasMicrophonePermission()) startCall();
     else {
@@ -38,8 +38,9 @@ export function CallButton({ connectionId, alias, variant }: CallButtonProps) {
 
   const shared = { onPress: () => void handlePress(), isDisabled };
   const label = t("calls.callAlias", { alias });
-  if (variant === "icon")
+  if (variant === "icon") {
     return <IconButton {...shared} icon="phone" tone="primary" label={label} />;
+  }
   if (variant === "call") {
     return <Button {...shared} icon="phone" label={t("calls.call")} accessibilityLabel={label} />;
   }
@@ -51,6 +52,7 @@ export function CallButton({ connectionId, alias, variant }: CallButtonProps) {
       isCompact
       isFlexible
       label={t("calls.callBack")}
+      accessibilityLabel={`${t("calls.callBack")}, ${alias}`}
     />
   );
 }

@@ -7,67 +7,25 @@ import {
   declineCall,
   dismissFinishedCall,
   hangUpCall,
-  toggleMute,
-  toggleSpeaker,
+  setMuted,
+  setSpeakerOn,
 } from "@/services/calls/actions";
 import { type Call, isCallLive } from "@/stores/call.store";
 
-import { CallControl } from "./CallControl";
+import { IncomingControls, LiveControls } from "./CallControlRows";
 import { Button } from "../ui/Button";
-import { Column, Row } from "../ui/Stack";
-
-function IncomingControls() {
-  const { t } = useTranslation();
-  return (
-    <Row align="flex-start">
-      <CallControl
-        icon="phone-off"
-        tone="hangUp"
-        label={t("calls.controls.decline")}
-        onPress={declineCall}
-      />
-      <CallControl
-        icon="phone"
-        tone="answer"
-        label={t("calls.controls.accept")}
-        onPress={() => void acceptCall()}
-      />
-    </Row>
-  );
-}
-
-function LiveControls({ call }: { call: Call }) {
-  const { t } = useTranslation();
-  return (
-    <Row align="flex-start">
-      <CallControl
-        icon="mic-off"
-        label={t("calls.controls.mute")}
-        isOn={Boolean(call.isMuted)}
-        onPress={toggleMute}
-      />
-      <CallControl
-        icon="phone-off"
-        tone="hangUp"
-        label={t("calls.controls.hangUp")}
-        onPress={hangUpCall}
-      />
-      <CallControl
-        icon="volume-2"
-        label={t("calls.controls.speaker")}
-        isOn={Boolean(call.isSpeakerOn)}
-        onPress={toggleSpeaker}
-      />
-    </Row>
-  );
-}
+import { Column } from "../ui/Stack";
 
 function FinishedControls({ call }: { call: Call }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const leaveMessage = () =>
     navigation.dispatch(
-      StackActions.replace("LeaveMessage", { callId: call.id, alias: call.alias }),
+      StackActions.replace("LeaveMessage", {
+        callId: call.id,
+        connectionId: call.connectionId,
+        peer: call.peer,
+      }),
     );
   return (
     <Column gap="sm">
@@ -82,20 +40,27 @@ function FinishedControls({ call }: { call: Call }) {
       {call.status === "microphoneRefused" && (
         <Button
           tone="accent"
-          label={t("calls.controls.openSettings")}
+          label={t("common.openSettings")}
           onPress={() => void getAdapters().system.openAppSettings()}
         />
       )}
-      <Button
-        tone="nightTranslucent"
-        label={t("calls.controls.close")}
-        onPress={dismissFinishedCall}
-      />
+      <Button tone="nightTranslucent" label={t("common.close")} onPress={dismissFinishedCall} />
     </Column>
   );
 }
 
 export function CallControls({ call }: { call: Call }) {
-  if (call.status === "incoming") return <IncomingControls />;
-  return isCallLive(call) ? <LiveControls call={call} /> : <FinishedControls call={call} />;
+  if (!isCallLive(call)) return <FinishedControls call={call} />;
+  if (call.status === "incoming") {
+    return <IncomingControls onAccept={() => void acceptCall()} onDecline={declineCall} />;
+  }
+  return (
+    <LiveControls
+      isMuted={Boolean(call.isMuted)}
+      isSpeakerOn={Boolean(call.isSpeakerOn)}
+      onMuteChange={setMuted}
+      onSpeakerChange={setSpeakerOn}
+      onHangUp={hangUpCall}
+    />
+  );
 }

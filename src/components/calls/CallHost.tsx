@@ -1,18 +1,10 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Keyboard } from "react-native";
+import { AccessibilityInfo } from "react-native";
 
-import { navigationRef } from "@/navigation/stack";
+import { openCallScreen } from "@/navigation/openCallScreen";
 import { subscribeToCalls } from "@/services/calls/events";
 import { useCallStore } from "@/stores/call.store";
-import { closeDialog } from "@/stores/dialog.store";
-
-function openCallScreen() {
-  if (!navigationRef.isReady()) return;
-  Keyboard.dismiss();
-  closeDialog();
-  navigationRef.navigate("Call");
-}
 
 /** Listens for calls, and opens the call screen over whatever is on screen. */
 export function CallHost() {
@@ -25,10 +17,10 @@ export function CallHost() {
       useCallStore.subscribe(({ call }, { call: previousCall }) => {
         if (!call || call.status === previousCall?.status) return;
         // A missed call reopens a hidden call screen, to offer "Leave message".
-        if (["incoming", "preparing", "missed"].includes(call.status)) openCallScreen();
+        if (["incoming", "preparing", "missed"].includes(call.status)) openCallScreen("Call");
         AccessibilityInfo.announceForAccessibility(
           call.status === "incoming" || call.status === "active"
-            ? t(`calls.activity.${call.status}`, { alias: call.alias })
+            ? t(`calls.activity.${call.status}`, { alias: call.peer.alias })
             : t(`calls.status.${call.status}`),
         );
       }),

@@ -30,7 +30,7 @@ export function CallSummary({ call }: { call: Call }) {
   return (
     <Column gap="xs" align="center">
       <Text variant="display" role="heading" color="onNight" align="center">
-        {call.alias}
+        {call.peer.alias}
       </Text>
       {call.status === "active" ? (
         call.acceptedAt !== undefined && (

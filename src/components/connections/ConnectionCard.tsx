@@ -38,7 +38,7 @@ export function ConnectionCard({ connection }: { connection: ConnectionDetail })
           isFlexible
           onPress={() => navigation.navigate("AppointmentEditor", { connectionId, kind: "call" })}
         />
-        <CallButton connectionId={connectionId} alias={profile.alias} variant="icon" />
+        <CallButton connectionId={connectionId} peer={profile} variant="icon" />
       </Row>
     </Card>
   );

@@ -15,10 +15,8 @@ import { SafetyHost } from "./SafetyHost";
 
 const CALL_ROUTE = expect.objectContaining({ name: "SimulatedCall" });
 
-afterEach(() => {
-  focusManager.setFocused(undefined);
-  jest.useRealTimers();
-});
+beforeEach(installFakeTimers);
+afterEach(() => focusManager.setFocused(undefined));
 
 test("the check-in reminder is scheduled in phone-away mode too", async () => {
   useMuteStore.setState({ mutedUntil: Infinity });
@@ -45,7 +43,6 @@ test("the reminder is cancelled once no plan is open", async () => {
 });
 
 test("a check-in queued before a restart is sent", async () => {
-  installFakeTimers();
   useSafetyStore.setState({ queuedCheckInPlanId: "plan" });
   fakeServer.reply("POST /safety-plans/plan/check-in", createSafetyPlan({ state: "checkedIn" }));
 
@@ -56,7 +53,6 @@ test("a check-in queued before a restart is sent", async () => {
 });
 
 test("a due call opens the call screen in place of its notification", async () => {
-  installFakeTimers();
   useSimulatedCallStore.setState({ ringAt: Date.now() + 500 });
 
   const { onNavigate } = renderScreen(SafetyHost);

@@ -2,6 +2,7 @@ import { type AudioPlayer, useAudioPlayerStatus } from "expo-audio";
 
 import { formatDuration } from "@/utils/dates";
 
+import { KeepAwake } from "./KeepAwake";
 import { PlayButton } from "./PlayButton";
 import { Waveform } from "./Waveform";
 import { Row } from "../ui/Stack";
@@ -34,6 +35,7 @@ export function PlaybackBar({
   const positionMs = isLoaded ? status.currentTime * 1000 : 0;
   return (
     <Row>
+      {isPlaying && <KeepAwake />}
       <PlayButton
         label={isPlaying ? pauseLabel : playLabel}
         isPlaying={isPlaying}

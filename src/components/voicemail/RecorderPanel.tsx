@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { MAX_RECORDING_MS } from "@/hooks/voicemail/useVoicemailRecorder";
 import { formatDuration } from "@/utils/dates";
 
+import { KeepAwake } from "./KeepAwake";
 import { BAR_COUNT, Waveform } from "./Waveform";
 import { Icon } from "../ui/Icon";
 import { ProgressRing } from "../ui/ProgressRing";
@@ -23,13 +24,14 @@ export function RecorderPanel({ isRecording, durationMs, levels }: RecorderPanel
   const { t } = useTranslation();
   return (
     <Column align="center" gap="lg">
+      {isRecording && <KeepAwake />}
       <ProgressRing size={168} fraction={durationMs / MAX_RECORDING_MS} color="accent">
         <Icon name="mic" size={24} color={isRecording ? "danger" : "textMuted"} />
         <Text variant="monoLarge" maxFontSizeMultiplier={1.3}>
           {formatDuration(durationMs)}
         </Text>
         <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
-          {t("voicemail.record.remaining", { duration: formatDuration(MAX_RECORDING_MS) })}
+          {t("voicemail.record.limit", { duration: formatDuration(MAX_RECORDING_MS) })}
         </Text>
       </ProgressRing>
       <Row style={styles.meter}>

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { useKeepAwake } from "expo-keep-awake";
 
 import { getAdapters } from "@/adapters/adapters";
 import { useVoicemailDownloadCleanup } from "@/hooks/voicemail/useVoicemails";
@@ -11,6 +12,8 @@ import { fakeServer } from "@/testing/fakeServer";
 import { pressButton, renderScreen } from "@/testing/renderScreen";
 
 import { VoicemailPage } from "./VoicemailPage";
+
+jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 
 const CALL: MissedCall = {
   id: "call-id",
@@ -67,6 +70,14 @@ test("playing an unheard message marks it heard", async () => {
   );
 });
 
+test("the screen is kept awake while a message plays", async () => {
+  renderPage([CALL]);
+
+  await playMessage();
+
+  expect(useKeepAwake).toHaveBeenCalled();
+});
+
 test("a downloaded message plays offline", async () => {
   jest.mocked(getAdapters().files.findDownload).mockResolvedValue("file:///saved.m4a");
   await renderOffline();
@@ -100,8 +111,8 @@ test("a message does not play during a call", async () => {
   useCallStore.setState({
     call: {
       id: "live-id",
-      connectionId: "otto-id",
-      alias: "otto",
+      connectionId: "other-connection-id",
+      peer: { id: "otto-id", alias: "otto" },
       isIncoming: true,
       status: "active",
     },

@@ -6,7 +6,8 @@ import { useVoicemailPlayback } from "@/hooks/voicemail/useVoicemailPlayback";
 import { useMissedCalls } from "@/hooks/voicemail/useVoicemails";
 
 import { AvailabilityCard } from "./AvailabilityCard";
-import { MissedCallCard, VoicemailCard } from "./MissedCallCard";
+import { MissedCallCard } from "./MissedCallCard";
+import { VoicemailCard } from "./VoicemailCard";
 import { Card } from "../ui/Card";
 import { EmptyState } from "../ui/EmptyState";
 import { ListRow } from "../ui/ListRow";

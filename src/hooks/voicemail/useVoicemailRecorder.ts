@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import {
+  type RecorderState as NativeRecorderState,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -14,7 +15,7 @@ import { getLiveCall } from "@/stores/call.store";
 
 export const MAX_RECORDING_MS = limits.VoicemailDetail.durationSec.maximum * 1000;
 const MIN_RECORDING_MS = limits.VoicemailDetail.durationSec.minimum * 1000;
-const METERING_INTERVAL_MS = 100;
+export const METERING_INTERVAL_MS = 100;
 const SILENCE_DBFS = -55;
 // Android's low-quality preset is AMR, so this starts from the AAC preset.
 const RECORDING_OPTIONS = {
@@ -23,6 +24,11 @@ const RECORDING_OPTIONS = {
   bitRate: 64_000,
   isMeteringEnabled: true,
 };
+const RECORDING_MODE = {
+  allowsRecording: true,
+  playsInSilentMode: true,
+  interruptionMode: "doNotMix",
+} as const;
 
 interface RecordingProgress {
   durationMs: number;
@@ -42,23 +48,46 @@ type RecorderState =
   | ({ phase: "recording" | "stopping" } & RecordingProgress)
   | { phase: "recorded"; recording: Recording };
 
+export interface VoicemailRecorder {
+  state: RecorderState;
+  startRecording: () => Promise<void>;
+  stopRecording: () => Promise<void>;
+  discardRecording: () => void;
+}
+
 function convertToLevel(dbfs = SILENCE_DBFS): number {
   return Math.max(0, Math.min(100, 100 * (1 - dbfs / SILENCE_DBFS)));
 }
 
+function appendReading(
+  progress: RecordingProgress,
+  status: NativeRecorderState,
+): RecordingProgress {
+  // The native duration returns to 0 if the system stops the recorder.
+  const durationMs = Math.max(status.durationMillis, progress.durationMs);
+  return {
+    durationMs: Math.min(durationMs, MAX_RECORDING_MS),
+    levels: [...progress.levels, convertToLevel(status.metering)],
+  };
+}
+
+/** Returns a setter for a file's URI. The file is deleted when another replaces it, and on unmount. */
+function useTemporaryFile(): (uri: string | null) => void {
+  const [uri, setUri] = useState<string | null>(null);
+  useEffect(() => {
+    if (!uri) return;
+    const { files, crashReporter } = getAdapters();
+    return () => void files.removeTemporaryFile(uri).catch(crashReporter.recordError);
+  }, [uri]);
+  return setUri;
+}
+
 /** Records one message. It stops at the duration limit, and when another screen opens. */
-export function useVoicemailRecorder() {
+export function useVoicemailRecorder(): VoicemailRecorder {
   const isFocused = useIsFocused();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const [state, setState] = useState<RecorderState>({ phase: "idle" });
-  const [fileUri, setFileUri] = useState<string | null>(null);
-
-  // Deletes the file on unmount, and when Android starts another. iOS overwrites the same file.
-  useEffect(() => {
-    if (!fileUri) return;
-    const { files, crashReporter } = getAdapters();
-    return () => void files.removeTemporaryFile(fileUri).catch(crashReporter.recordError);
-  }, [fileUri]);
+  const setFileUri = useTemporaryFile();
 
   async function startRecording() {
     if (getLiveCall()) return setState({ phase: "idle", failure: "inCall" });
@@ -66,11 +95,7 @@ export function useVoicemailRecorder() {
     try {
       const { granted } = await requestRecordingPermissionsAsync();
       if (!granted) return setState({ phase: "idle", failure: "denied" });
-      await setAudioModeAsync({
-        allowsRecording: true,
-        playsInSilentMode: true,
-        interruptionMode: "doNotMix",
-      });
+      await setAudioModeAsync(RECORDING_MODE);
       await recorder.prepareToRecordAsync();
       setFileUri(recorder.uri);
       recorder.record();
@@ -98,16 +123,9 @@ export function useVoicemailRecorder() {
   const readMeter = useEffectEvent(() => {
     if (state.phase !== "recording") return;
     if (state.durationMs >= MAX_RECORDING_MS || !isFocused) return void stopRecording();
-    const { durationMillis, metering } = recorder.getStatus();
+    const status = recorder.getStatus();
     setState((current) =>
-      current.phase === "recording"
-        ? {
-            ...current,
-            // The native duration returns to 0 if the system stops the recorder.
-            durationMs: Math.min(Math.max(durationMillis, current.durationMs), MAX_RECORDING_MS),
-            levels: [...current.levels, convertToLevel(metering)],
-          }
-        : current,
+      current.phase === "recording" ? { ...current, ...appendReading(current, status) } : current,
     );
   });
 

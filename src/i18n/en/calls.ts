@@ -7,13 +7,12 @@ export const calls = {
   blockOrReport: "Block or report",
   controls: {
     mute: "Mute",
+    unmute: "Unmute",
     speaker: "Speaker",
     hangUp: "Hang up",
     accept: "Answer",
     decline: "Decline",
     leaveMessage: "Leave message",
-    close: "Close",
-    openSettings: "Open settings",
   },
   status: {
     outgoing: "Calling…",
@@ -52,8 +51,6 @@ export const calls = {
   ongoingNotification: {
     title: "On a call",
     body: "Tap to return to Porchlight.",
-    pause: "Pause microphone",
-    resume: "Resume microphone",
   },
   errors: {
     already_in_call: "You’re already on a call.",

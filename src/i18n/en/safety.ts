@@ -111,11 +111,6 @@ export const safety = {
     cancel: "Cancel call",
     incoming: "Incoming call",
     announcement: "Incoming call from {{callerName}}",
-    answer: "Answer",
-    decline: "Decline",
-    hangUp: "End call",
-    mute: "Mute",
-    speaker: "Speaker",
   },
   errors: {
     check_in_time_in_past: "That check-in time has already passed.",

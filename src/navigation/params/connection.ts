@@ -1,1 +1,6 @@
-export type ConnectionParams = { Connection: { connectionId: string } };
+import type { AppointmentKind } from "@/services/generated/api";
+
+export type ConnectionParams = {
+  Connection: { connectionId: string };
+  AppointmentEditor: { connectionId: string; kind: AppointmentKind };
+};

@@ -1,5 +1,8 @@
+import type { Peer } from "@/stores/call.store";
+
 export type VoicemailParams = {
-  LeaveMessage: { callId: string; alias: string };
+  LeaveMessage: { callId: string; connectionId: string; peer: Peer };
   CallSchedule: undefined;
-  AppointmentEditor: { connectionId: string; kind: "call" | "meeting" };
+  /** The slots to change. Without it the editor adds slots. */
+  SlotEditor: { weekdays: number[]; startMin: number; endMin: number } | undefined;
 };

@@ -1,6 +1,6 @@
-import { AppointmentEditorScreen } from "@/screens/appointments/AppointmentEditorScreen";
 import { CallScheduleScreen } from "@/screens/voicemail/CallScheduleScreen";
 import { LeaveMessageScreen } from "@/screens/voicemail/LeaveMessageScreen";
+import { SlotEditorScreen } from "@/screens/voicemail/SlotEditorScreen";
 
 import { Stack } from "../stack";
 
@@ -8,6 +8,6 @@ export const voicemailRoutes = (
   <Stack.Group>
     <Stack.Screen name="LeaveMessage" component={LeaveMessageScreen} />
     <Stack.Screen name="CallSchedule" component={CallScheduleScreen} />
-    <Stack.Screen name="AppointmentEditor" component={AppointmentEditorScreen} />
+    <Stack.Screen name="SlotEditor" component={SlotEditorScreen} />
   </Stack.Group>
 );

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import { getAdapters } from "@/adapters/adapters";
 import { placeCall } from "@/services/calls/actions";
@@ -27,6 +28,7 @@ jest.mock("@/services/socket", () => {
 });
 
 const CALL = { callId: "call-id", connectionId: "connection-id" };
+const JUNIPER = { id: "juniper-id", alias: "juniper" };
 let unsubscribe: () => void;
 
 function receiveEvent<Name extends keyof ServerEvents>(name: Name, payload: ServerEvents[Name]) {
@@ -46,13 +48,17 @@ async function answerCall() {
 }
 
 async function dialCall() {
-  await act(() => placeCall("connection-id", "juniper"));
+  await act(() => placeCall("connection-id", JUNIPER));
   return useCallStore.getState().call?.id ?? "";
 }
 
-function captureSpeech() {
+function getAudioListeners() {
   const [listeners] = getFirstCall(jest.mocked(getAdapters().callAudio.openSession));
-  listeners.onCapture(createTone());
+  return listeners;
+}
+
+function captureSpeech() {
+  getAudioListeners().onCapture(createTone());
 }
 
 function setSocketConnected(isSocketConnected: boolean) {
@@ -62,14 +68,13 @@ function setSocketConnected(isSocketConnected: boolean) {
 let onNavigate: jest.Mock;
 
 beforeEach(() => {
+  installFakeTimers();
+  AppState.currentState = "active";
   unsubscribe = subscribeToCalls();
   ({ onNavigate } = renderScreen(CallScreen));
 });
 
-afterEach(async () => {
-  await act(async () => unsubscribe());
-  jest.useRealTimers();
-});
+afterEach(() => act(async () => unsubscribe()));
 
 test("an incoming call rings until it is declined", async () => {
   receiveRing();
@@ -79,6 +84,16 @@ test("an incoming call rings until it is declined", async () => {
 
   expect(getAdapters().callAudio.stopRingtone).toHaveBeenCalled();
   expect(sendEvent).toHaveBeenCalledWith("call:decline", { callId: "call-id", isAutomatic: false });
+});
+
+test("in the background a call rings as a notification, and not twice", () => {
+  const { callAudio, notifications } = getAdapters();
+  AppState.currentState = "background";
+
+  receiveRing();
+
+  expect(notifications.show).toHaveBeenCalledWith(expect.objectContaining({ channel: "ringing" }));
+  expect(callAudio.startRingtone).not.toHaveBeenCalled();
 });
 
 test("phone-away mode sends a call to voicemail without ringing", () => {
@@ -107,6 +122,14 @@ test("a muted call sends nothing", async () => {
   expect(getSocket().emit).not.toHaveBeenCalled();
 });
 
+test("muting from outside the app turns the mute switch on", async () => {
+  await answerCall();
+
+  act(() => getAudioListeners().onMuteChange(true));
+
+  expect(screen.getByRole("switch", { name: "Mute" })).toBeChecked();
+});
+
 test("the speaker switch changes the route", async () => {
   await answerCall();
 
@@ -132,7 +155,7 @@ test("a missed call offers to leave a message", async () => {
 
   expect(onNavigate).toHaveBeenCalledWith({
     name: "LeaveMessage",
-    params: { callId, alias: "juniper" },
+    params: { callId, connectionId: "connection-id", peer: JUNIPER },
   });
 });
 
@@ -175,7 +198,6 @@ test("a reconnect resumes the call", async () => {
 
 test("a drop of 15 seconds ends the call", async () => {
   await answerCall();
-  installFakeTimers();
   await setSocketConnected(false);
 
   act(() => jest.advanceTimersByTime(15_000));

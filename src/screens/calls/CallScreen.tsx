@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
@@ -18,15 +18,16 @@ import { Text } from "@/components/ui/Text";
 import { useReportMenu } from "@/hooks/moderation/useReportMenu";
 import type { ScreenProps } from "@/navigation/params";
 import { dismissFinishedCall } from "@/services/calls/actions";
-import { type Call, useCallStore } from "@/stores/call.store";
+import { type Peer, useCallStore } from "@/stores/call.store";
 import { spacing } from "@/theme/tokens";
 
+const MIN_RINGS_SIZE = 110;
 const MAX_RINGS_SIZE = 248;
 /** The height of everything on the screen but the rings. */
 const RESERVED_HEIGHT = 430;
-const MIN_RINGS_SIZE = 110;
+const SCROLL_CONTENT = { flexGrow: 1, justifyContent: "center" } as const;
 
-function ReportButton({ call: { peerId, alias } }: { call: Call }) {
+function ReportButton({ peer }: { peer: Peer }) {
   const { t } = useTranslation();
   const openMenu = useReportMenu();
   return (
@@ -34,14 +35,39 @@ function ReportButton({ call: { peerId, alias } }: { call: Call }) {
       tone="nightPlain"
       isCompact
       label={t("calls.blockOrReport")}
-      isDisabled={!peerId}
-      onPress={() => peerId && openMenu({ targetType: "user", targetId: peerId, alias })}
+      onPress={() => openMenu({ targetType: "user", targetId: peer.id, alias: peer.alias })}
     />
   );
 }
 
-export function CallScreen({ navigation }: ScreenProps<"Call">) {
+function CallHeader() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row gap="sm">
+      <IconButton
+        icon="chevron-down"
+        tone="nightTranslucent"
+        label={t("calls.minimize")}
+        onPress={navigation.goBack}
+      />
+      <Row gap="xs" justify="center" isFlexible>
+        <Icon name="lock" size={13} color="onNightMuted" />
+        <Text variant="caption" color="onNightMuted" maxFontSizeMultiplier={1.2}>
+          {t("calls.privacy")}
+        </Text>
+      </Row>
+      <IconButton
+        icon="shield"
+        tone="nightTranslucent"
+        label={t("common.safetyKit")}
+        onPress={() => navigation.navigate("SafetyKit")}
+      />
+    </Row>
+  );
+}
+
+export function CallScreen({ navigation }: ScreenProps<"Call">) {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const isFocused = useIsFocused();
@@ -60,32 +86,13 @@ export function CallScreen({ navigation }: ScreenProps<"Call">) {
       <LightStatusBar />
       <CallBackdrop />
       <View style={styles.content(insets.top, insets.bottom)}>
-        <Row gap="sm">
-          <IconButton
-            icon="chevron-down"
-            tone="nightTranslucent"
-            label={t("calls.minimize")}
-            onPress={navigation.goBack}
-          />
-          <Row gap="xs" justify="center" isFlexible>
-            <Icon name="lock" size={13} color="onNightMuted" />
-            <Text variant="caption" color="onNightMuted" maxFontSizeMultiplier={1.2}>
-              {t("calls.privacy")}
-            </Text>
-          </Row>
-          <IconButton
-            icon="shield"
-            tone="nightTranslucent"
-            label={t("common.safetyKit")}
-            onPress={() => navigation.navigate("SafetyKit")}
-          />
-        </Row>
+        <CallHeader />
         {call && (
           <>
             <ScrollView alwaysBounceVertical={false} contentContainerStyle={SCROLL_CONTENT}>
               <Column gap="lg" align="center" style={styles.summary}>
                 <VoiceRings
-                  alias={call.alias}
+                  alias={call.peer.alias}
                   size={ringsSize}
                   isRinging={call.status === "incoming" || call.status === "outgoing"}
                 />
@@ -94,7 +101,7 @@ export function CallScreen({ navigation }: ScreenProps<"Call">) {
             </ScrollView>
             <Column style={styles.controls}>
               <CallControls call={call} />
-              <ReportButton call={call} />
+              <ReportButton peer={call.peer} />
             </Column>
           </>
         )}
@@ -102,8 +109,6 @@ export function CallScreen({ navigation }: ScreenProps<"Call">) {
     </View>
   );
 }
-
-const SCROLL_CONTENT = { flexGrow: 1, justifyContent: "center" } as const;
 
 const styles = StyleSheet.create((theme) => ({
   screen: { flex: 1, backgroundColor: theme.colors.night },

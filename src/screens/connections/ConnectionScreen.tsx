@@ -33,14 +33,21 @@ export function ConnectionScreen({ route }: ScreenProps<"Connection">) {
     <Screen
       title={t("connections.detailTitle")}
       action={
-        member && <ReportMenuButton targetType="user" targetId={member.id} alias={member.alias} />
+        member && (
+          <ReportMenuButton
+            targetType="user"
+            targetId={member.id}
+            alias={member.alias}
+            tone="surface"
+          />
+        )
       }
     >
       <QueryView query={query}>
         {({ profile, source, createdAt }) => (
           <ScrollBody>
             <ProfileCard profile={profile}>
-              <CallButton connectionId={connectionId} alias={profile.alias} variant="call" />
+              <CallButton connectionId={connectionId} peer={profile} variant="call" />
               <Text variant="caption" color="textMuted" align="center">
                 {t("connections.privacy")}
               </Text>

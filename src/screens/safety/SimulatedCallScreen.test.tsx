@@ -2,9 +2,12 @@ import { screen } from "@testing-library/react-native";
 
 import { getAdapters } from "@/adapters/adapters";
 import { useSimulatedCallStore } from "@/stores/simulatedCall.store";
+import { installFakeTimers } from "@/testing/fakeTimers";
 import { pressButton, renderScreen } from "@/testing/renderScreen";
 
 import { SimulatedCallScreen } from "./SimulatedCallScreen";
+
+beforeEach(installFakeTimers);
 
 test("rings under the chosen name", async () => {
   useSimulatedCallStore.setState({ callerName: "Aunt Jo" });
@@ -23,5 +26,5 @@ test("answering stops the ringtone", async () => {
   await pressButton("Answer");
 
   expect(stopRinging).toHaveBeenCalledTimes(1);
-  expect(screen.getByRole("button", { name: "End call" })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Hang up" })).toBeOnTheScreen();
 });

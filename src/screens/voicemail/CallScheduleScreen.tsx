@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
@@ -11,13 +11,11 @@ import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
 import { Text } from "@/components/ui/Text";
 import { AvailabilityCard } from "@/components/voicemail/AvailabilityCard";
-import { SlotSheet } from "@/components/voicemail/SlotSheet";
 import {
   formatRange,
   formatWeekday,
   groupSlots,
   isOvernight,
-  type SlotGroup,
 } from "@/components/voicemail/weeklySlots";
 import { useAvailability } from "@/hooks/voicemail/useAvailability";
 import type { Availability } from "@/services/generated/api";
@@ -27,7 +25,7 @@ function ScheduleEditor({ availability }: { availability: Availability }) {
   const { t } = useTranslation();
   const { callMode, slots } = availability;
   const isOffline = useIsOffline();
-  const [sheet, setSheet] = useState<{ group?: SlotGroup } | null>(null);
+  const navigation = useNavigation();
 
   return (
     <ScrollBody>
@@ -42,7 +40,7 @@ function ScheduleEditor({ availability }: { availability: Availability }) {
               icon={isOvernight(group) ? "moon" : "clock"}
               title={group.weekdays.map((weekday) => formatWeekday(weekday, "EEE")).join(", ")}
               subtitle={formatRange(group)}
-              onPress={isOffline ? undefined : () => setSheet({ group })}
+              onPress={isOffline ? undefined : () => navigation.navigate("SlotEditor", group)}
             />
           ))}
         </Card>
@@ -52,12 +50,11 @@ function ScheduleEditor({ availability }: { availability: Availability }) {
         icon="plus"
         tone="secondary"
         isDisabled={isOffline}
-        onPress={() => setSheet({})}
+        onPress={() => navigation.navigate("SlotEditor")}
       />
       <Text variant="caption" color="textMuted" align="center">
         {t(isOffline ? "common.offline.actionDisabled" : "voicemail.availability.privacy")}
       </Text>
-      {sheet && <SlotSheet slots={slots} group={sheet.group} onClose={() => setSheet(null)} />}
     </ScrollBody>
   );
 }

@@ -3,11 +3,10 @@ import { randomUUID } from "expo-crypto";
 import { t } from "i18next";
 
 import { getAdapters } from "@/adapters/adapters";
-import { getLiveCall, useCallStore } from "@/stores/call.store";
+import { getLiveCall, type Peer } from "@/stores/call.store";
 
-import { connectionsApi } from "../connections.api";
 import { sendEvent } from "../socket";
-import { openCallAudio, routeCallAudio } from "./audio";
+import { getCallAudioSession, openCallAudio } from "./audio";
 import { abandonCall, handleRequestError, sendBestEffort, setCall, updateLiveCall } from "./state";
 
 function handleInterruption(isInterrupted: boolean): void {
@@ -29,27 +28,24 @@ async function prepareAudio(callId: string): Promise<boolean> {
       abandonCall(callId, "microphoneRefused");
     }
     if (!isLive()) return false;
-    await openCallAudio({ onInterruption: handleInterruption, onError: handleAudioError });
-    if (getLiveCall()?.isSpeakerOn) routeCallAudio(true);
+    await openCallAudio({
+      onInterruption: handleInterruption,
+      onMuteChange: setMuted,
+      onError: handleAudioError,
+    });
+    // The member may have pressed these while the microphone was opening.
+    if (getLiveCall()?.isSpeakerOn) setSpeakerOn(true);
+    if (getLiveCall()?.isMuted) setMuted(true);
   } catch {
     abandonCall(callId, "failed", t("calls.hints.audioFailed"));
   }
   return isLive();
 }
 
-async function loadPeerId(connectionId: string): Promise<void> {
-  const connection = await connectionsApi.get(connectionId).catch(() => null);
-  const { call } = useCallStore.getState();
-  if (connection && call?.connectionId === connectionId) {
-    setCall({ ...call, peerId: connection.profile.id });
-  }
-}
-
-export async function placeCall(connectionId: string, alias: string): Promise<void> {
+export async function placeCall(connectionId: string, peer: Peer): Promise<void> {
   if (getLiveCall()) return;
   const callId = randomUUID();
-  setCall({ id: callId, connectionId, alias, isIncoming: false, status: "preparing" });
-  void loadPeerId(connectionId);
+  setCall({ id: callId, connectionId, peer, isIncoming: false, status: "preparing" });
   if (!(await prepareAudio(callId))) return;
   updateLiveCall(callId, { status: "outgoing" });
   await sendEvent("call:ring", { callId, connectionId }).catch((error: unknown) =>
@@ -86,14 +82,16 @@ export function dismissFinishedCall(): void {
   if (!getLiveCall()) setCall(null);
 }
 
-export function toggleMute(): void {
-  const call = getLiveCall();
-  if (call) updateLiveCall(call.id, { isMuted: !call.isMuted });
-}
-
-export function toggleSpeaker(): void {
+export function setMuted(isMuted: boolean): void {
   const call = getLiveCall();
   if (!call) return;
-  updateLiveCall(call.id, { isSpeakerOn: !call.isSpeakerOn });
-  routeCallAudio(!call.isSpeakerOn);
+  updateLiveCall(call.id, { isMuted });
+  getCallAudioSession()?.showMuted(isMuted);
+}
+
+export function setSpeakerOn(isSpeakerOn: boolean): void {
+  const call = getLiveCall();
+  if (!call) return;
+  updateLiveCall(call.id, { isSpeakerOn });
+  getCallAudioSession()?.setSpeakerOn(isSpeakerOn);
 }

@@ -9,7 +9,7 @@ import { getSocket } from "../socket";
 
 const MAX_QUEUED_PACKET_COUNT = 5;
 
-let current: { session: CallAudioSession; stream: CallStream } | undefined;
+let openAudio: { session: CallAudioSession; stream: CallStream } | undefined;
 let lastOperation: Promise<unknown> = Promise.resolve();
 
 /** Opens and closes never overlap, even when the member hangs up while the microphone opens. */
@@ -34,9 +34,9 @@ function sendPacket({ sequence, data }: AudioPacket): void {
 
 function handleCapture(samples: Samples): void {
   const call = getLiveCall();
-  if (!call || !current) return;
+  if (!call || !openAudio) return;
   const settings = { mode: selectCaptureMode(call), isSpeakerOn: Boolean(call.isSpeakerOn) };
-  for (const packet of current.stream.processCapture(samples, settings)) sendPacket(packet);
+  for (const packet of openAudio.stream.processCapture(samples, settings)) sendPacket(packet);
 }
 
 export function openCallAudio(listeners: Omit<CallAudioListeners, "onCapture">): Promise<void> {
@@ -45,24 +45,24 @@ export function openCallAudio(listeners: Omit<CallAudioListeners, "onCapture">):
       ...listeners,
       onCapture: handleCapture,
     });
-    current = { session, stream: new CallStream(session) };
+    openAudio = { session, stream: new CallStream(session) };
   });
 }
 
 export function closeCallAudio(): void {
   void enqueueOperation(async () => {
-    const session = current?.session;
-    current = undefined;
+    const session = openAudio?.session;
+    openAudio = undefined;
     await session?.close();
   });
 }
 
-export function routeCallAudio(isSpeakerOn: boolean): void {
-  current?.session.setSpeakerOn(isSpeakerOn);
+export function getCallAudioSession(): CallAudioSession | undefined {
+  return openAudio?.session;
 }
 
 export function playCallAudio(packet: AudioPacket): void {
   const call = getLiveCall();
-  if (!current || call?.status !== "active" || call.isInterrupted) return;
-  useVoiceLevelStore.setState({ level: current.stream.playPacket(packet) });
+  if (!openAudio || call?.status !== "active" || call.isInterrupted) return;
+  useVoiceLevelStore.setState({ level: openAudio.stream.playPacket(packet) });
 }

@@ -20,8 +20,7 @@ function handleRing(event: ServerEvents["call:ring"]): void {
   setCall({
     id: event.callId,
     connectionId: event.connectionId,
-    peerId: event.callerId,
-    alias: event.callerAlias,
+    peer: { id: event.callerId, alias: event.callerAlias },
     isIncoming: true,
     status: "incoming",
   });

@@ -17,13 +17,16 @@ const RECONNECT_TIMEOUT_MS = 15_000;
 
 let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
-function startRinging({ alias }: Call): void {
+/** In the background the notification rings instead: the OS can refuse the app's own audio there. */
+function startRinging({ peer }: Call): void {
   const { callAudio, crashReporter } = getAdapters();
-  callAudio.startRingtone();
-  if (AppState.currentState !== "background") return;
+  if (AppState.currentState !== "background") {
+    callAudio.startRingtone();
+    return;
+  }
   presentNotification({
     id: INCOMING_NOTIFICATION_ID,
-    title: t("calls.activity.incoming", { alias }),
+    title: t("calls.activity.incoming", { alias: peer.alias }),
     body: t("calls.incomingNotification"),
     channel: "ringing",
     data: { target: "call" },

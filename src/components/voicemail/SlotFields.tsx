@@ -1,0 +1,45 @@
+import { type Control, useController, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { toggleItem } from "@/utils/arrays";
+
+import type { SlotFormValues } from "./slotForm";
+import { formatWeekday, WEEKDAYS } from "./weeklySlots";
+import { Chip } from "../ui/Chip";
+import { FieldError } from "../ui/Field";
+import { FormTimeRange } from "../ui/FormFields";
+import { Section } from "../ui/Section";
+import { Row } from "../ui/Stack";
+
+export function SlotFields({ control }: { control: Control<SlotFormValues> }) {
+  const { t } = useTranslation();
+  const { field: weekdays, fieldState } = useController({ control, name: "weekdays" });
+  const [start, end] = useWatch({ control, name: ["start", "end"] });
+  return (
+    <>
+      <Section title={t("voicemail.availability.days")}>
+        <Row gap="sm" isWrapping>
+          {WEEKDAYS.map((weekday) => (
+            <Chip
+              key={weekday}
+              label={formatWeekday(weekday, "EEE")}
+              accessibilityLabel={formatWeekday(weekday, "EEEE")}
+              isSelected={weekdays.value.includes(weekday)}
+              onPress={() => weekdays.onChange(toggleItem(weekdays.value, weekday))}
+            />
+          ))}
+        </Row>
+        <FieldError message={fieldState.error?.message} />
+      </Section>
+      <FormTimeRange
+        control={control}
+        start={{ name: "start", label: t("voicemail.availability.start") }}
+        end={{
+          name: "end",
+          label: t("voicemail.availability.end"),
+          hint: end <= start ? t("voicemail.availability.nextDay") : undefined,
+        }}
+      />
+    </>
+  );
+}
