@@ -1,10 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, UniqueConstraint
+from sqlalchemy import ForeignKeyConstraint, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchlight.core.database import Base, MediaKey, PrimaryKey, UserReference
+from porchlight.gatherings.models import GatheringReference
 
 
 class AlbumPhoto(Base):
@@ -15,7 +16,7 @@ class AlbumPhoto(Base):
     )
 
     id: Mapped[PrimaryKey]
-    gathering_id: Mapped[UUID] = mapped_column(ForeignKey("gatherings.id", ondelete="CASCADE"))
+    gathering_id: Mapped[GatheringReference]
     uploader_id: Mapped[UserReference]
     image_key: Mapped[MediaKey]
     thumbnail_key: Mapped[MediaKey]
@@ -29,7 +30,7 @@ class AttendeeOptIn(Base):
     __table_args__ = (UniqueConstraint("gathering_id", "user_id"),)
 
     id: Mapped[PrimaryKey]
-    gathering_id: Mapped[UUID] = mapped_column(ForeignKey("gatherings.id", ondelete="CASCADE"))
+    gathering_id: Mapped[GatheringReference]
     user_id: Mapped[UserReference] = mapped_column(index=True)
     created_at: Mapped[datetime]
 

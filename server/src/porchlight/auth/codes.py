@@ -27,16 +27,20 @@ MAX_FAILURE_COUNT = 5
 CODE_LIMIT = RateLimit(5, timedelta(hours=1), CodeLimitError)
 
 
+def create_lock_error(remaining: timedelta) -> SignInLockedError:
+    return SignInLockedError(
+        f"sign-in is locked after failure_count={MAX_FAILURE_COUNT}",
+        retry_after_seconds=math.ceil(remaining.total_seconds()),
+    )
+
+
 async def lock_challenge(context: Context, identifier: str) -> SignInChallenge | None:
     """Load the identifier's challenge for update. Raises while sign-in is locked."""
     identifier_hash = compute_keyed_hash(context.settings, identifier)
     await context.acquire_lock(identifier_hash)
     challenge = await context.session.get(SignInChallenge, identifier_hash)
     if challenge and challenge.locked_until and challenge.locked_until > context.now:
-        raise SignInLockedError(
-            f"sign-in is locked after failure_count={MAX_FAILURE_COUNT}",
-            retry_after_seconds=math.ceil((challenge.locked_until - context.now).total_seconds()),
-        )
+        raise create_lock_error(challenge.locked_until - context.now)
     return challenge
 
 
@@ -97,7 +101,4 @@ async def consume_code(context: Context, identifier: str, typed_code: str) -> No
     challenge.code_hash = None
     challenge.locked_until = context.now + LOCK_DURATION
     await context.commit()
-    raise SignInLockedError(
-        f"sign-in is locked after failure_count={MAX_FAILURE_COUNT}",
-        retry_after_seconds=int(LOCK_DURATION.total_seconds()),
-    )
+    raise create_lock_error(LOCK_DURATION)

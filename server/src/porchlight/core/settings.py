@@ -1,9 +1,8 @@
 """Settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
-from typing import Annotated
 
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings
 
 
@@ -19,7 +18,7 @@ class ListenerSettings(BaseSettings):
 class Settings(DatabaseSettings):
     database_timeout_seconds: float = Field(default=5, gt=0)
     secret_key: SecretStr = Field(min_length=32)
-    public_url: Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
+    public_url: str
     media_directory: Path
     operator_name: str
     operator_address: str

@@ -28,8 +28,5 @@ async def export_data(context: RequestContext, user: UserOfAnyStatus) -> Streami
     return StreamingResponse(
         read_chunks(await create_export(context, user)),
         media_type="application/zip",
-        headers={
-            "Content-Disposition": 'attachment; filename="porchlight-export.zip"',
-            "Cache-Control": "no-store",
-        },
+        headers={"Content-Disposition": 'attachment; filename="porchlight-export.zip"'},
     )

@@ -22,12 +22,8 @@ from porchlight.gatherings.models import (
     InviteState,
 )
 from porchlight.gatherings.schemas import AgendaSection, GatheringDetail, Guest
-from porchlight.gatherings.serializers import (
-    get_sort_key,
-    load_viewer_state,
-    select_invited_ids,
-    serialize_detail,
-)
+from porchlight.gatherings.serializers import get_sort_key, serialize_detail
+from porchlight.gatherings.viewer_state import load_viewer_state, select_invited_ids
 from porchlight.users.models import User
 from porchlight.users.schemas import FullProfile
 from porchlight.users.visibility import has_block_between, is_visible_to

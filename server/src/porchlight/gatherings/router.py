@@ -174,4 +174,4 @@ async def export_calendar(
     gathering_id: UUID, context: RequestContext, user: CurrentUser
 ) -> Response:
     content = await calendar_export.export_calendar(context, user, gathering_id)
-    return Response(content, media_type="text/calendar", headers={"Cache-Control": "no-store"})
+    return Response(content, media_type="text/calendar")

@@ -1,37 +1,18 @@
 """Chooses what each viewer is told about a gathering."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
-from uuid import UUID
-
-from sqlalchemy import Select, func, select
-
 from porchlight.core.context import Context
 from porchlight.core.pagination import SortKey
 from porchlight.gatherings.access import GatheringView
 from porchlight.gatherings.models import (
     SEATED_STATES,
-    AccessGrant,
     Gathering,
-    Invite,
-    InviteState,
-    SeatSubscription,
 )
 from porchlight.gatherings.schemas import GatheringDetail, Pin, PublicGathering, Venue
+from porchlight.gatherings.viewer_state import ViewerState
 from porchlight.localities.catalogue import get_locality
 from porchlight.localities.schemas import serialize_locality
 from porchlight.users.models import User
 from porchlight.users.schemas import PublicProfile
-from porchlight.users.visibility import is_visible_to
-
-
-@dataclass(frozen=True)
-class ViewerState:
-    """What a GatheringDetail needs beyond its GatheringView, by gathering id."""
-
-    request_counts: dict[UUID, int]
-    invited_ids: set[UUID]
-    subscribed_ids: set[UUID]
 
 
 def get_sort_key(view: GatheringView) -> SortKey:
@@ -88,45 +69,3 @@ def serialize_detail(
         has_seat_subscription=gathering.id in state.subscribed_ids,
         needs_rules_acceptance=invite is not None and invite.needs_rules_acceptance(gathering),
     )
-
-
-def select_invited_ids(viewer_id: UUID) -> Select[UUID]:
-    return select(AccessGrant.gathering_id).where(
-        AccessGrant.user_id == viewer_id, ~AccessGrant.is_dismissed
-    )
-
-
-async def load_viewer_state(
-    context: Context, viewer: User, views: Sequence[GatheringView]
-) -> ViewerState:
-    gathering_ids = [view.gathering.id for view in views]
-    invited_ids = await context.session.scalars(
-        select_invited_ids(viewer.id).where(AccessGrant.gathering_id.in_(gathering_ids))
-    )
-    subscribed_ids = await context.session.scalars(
-        select(SeatSubscription.gathering_id).where(
-            SeatSubscription.user_id == viewer.id, SeatSubscription.gathering_id.in_(gathering_ids)
-        )
-    )
-    request_counts = await count_pending_requests(context, viewer, views)
-    return ViewerState(request_counts, set(invited_ids), set(subscribed_ids))
-
-
-async def count_pending_requests(
-    context: Context, viewer: User, views: Sequence[GatheringView]
-) -> dict[UUID, int]:
-    """Count by gathering id, for those of `views` that the viewer hosts."""
-    hosted_ids = [view.gathering.id for view in views if view.gathering.host_id == viewer.id]
-    if not hosted_ids:
-        return {}
-    rows = await context.session.execute(
-        select(Invite.gathering_id, func.count())
-        .join(User, User.id == Invite.user_id)
-        .where(
-            Invite.gathering_id.in_(hosted_ids),
-            Invite.state == InviteState.REQUESTED,
-            is_visible_to(viewer.id),
-        )
-        .group_by(Invite.gathering_id)
-    )
-    return dict(rows.all())

@@ -12,6 +12,6 @@ router.include_router(console_router.router)
 
 @router.post("/reports", status_code=204)
 async def create_report(
-    body: ReportInput, context: RequestContext, user: CurrentUser, report_id: IdempotentRowId
+    body: ReportInput, context: RequestContext, user: CurrentUser, row_id: IdempotentRowId
 ) -> None:
-    await reports.create_report(context, user, report_id, body)
+    await reports.create_report(context, user, row_id, body)

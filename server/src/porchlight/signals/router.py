@@ -28,9 +28,9 @@ async def get_own_signal(context: RequestContext, user: CurrentUser) -> SignalSt
 
 @router.put("/me/signal")
 async def start_signal(
-    signal_input: SignalInput, context: RequestContext, user: CurrentUser
+    body: SignalInput, context: RequestContext, user: CurrentUser
 ) -> SignalStatus:
-    signal = await service.start_signal(context, user, signal_input.geohash)
+    signal = await service.start_signal(context, user, body.geohash)
     return SignalStatus.model_validate({"signal": signal})
 
 
@@ -52,9 +52,9 @@ async def list_nearby_signals(
 
 @router.post("/signals/{signal_id}/waves")
 async def send_wave(
-    signal_id: UUID, wave_input: WaveInput, context: RequestContext, user: CurrentUser
+    signal_id: UUID, body: WaveInput, context: RequestContext, user: CurrentUser
 ) -> WaveResult:
-    connection = await waves.send_wave(context, user, signal_id, wave_input.line)
+    connection = await waves.send_wave(context, user, signal_id, body.line)
     return WaveResult(connection_id=connection.id if connection else None)
 
 

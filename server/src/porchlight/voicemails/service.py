@@ -57,6 +57,17 @@ async def check_accepts_voicemail(context: Context, call: Call) -> None:
         raise VoicemailExistsError(f"call_id={call.id} already has a voicemail")
 
 
+async def lock_call_for_upload(
+    context: Context, caller: User, voicemail_id: UUID, call_id: UUID
+) -> Call | None:
+    """Return None if an earlier attempt has stored `voicemail_id`."""
+    call = await lock_placed_call(context, caller, call_id)
+    if await is_repeated_upload(context, call, voicemail_id):
+        return None
+    await check_accepts_voicemail(context, call)
+    return call
+
+
 async def store_voicemail(
     context: Context, call: Call, voicemail_id: UUID, audio: EncodedAudio
 ) -> Voicemail:
@@ -77,16 +88,13 @@ async def store_voicemail(
 async def create_voicemail(
     context: Context, caller: User, voicemail_id: UUID, call_id: UUID, file: BinaryIO
 ) -> None:
-    call = await lock_placed_call(context, caller, call_id)
-    if await is_repeated_upload(context, call, voicemail_id):
+    if await lock_call_for_upload(context, caller, voicemail_id, call_id) is None:
         return
-    await check_accepts_voicemail(context, call)
 
     audio = await convert_upload(context, transcode_voicemail, file)
-    call = await lock_placed_call(context, caller, call_id)
-    if await is_repeated_upload(context, call, voicemail_id):
+    call = await lock_call_for_upload(context, caller, voicemail_id, call_id)
+    if call is None:
         return
-    await check_accepts_voicemail(context, call)
 
     await store_voicemail(context, call, voicemail_id, audio)
     notice = NotificationContent(

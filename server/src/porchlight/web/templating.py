@@ -11,14 +11,13 @@ from porchlight.core.context import Context
 PACKAGE_DIRECTORY = Path(__file__).parent.parent
 STATIC_DIRECTORY = Path(__file__).with_name("static")
 
-# Some pages have a secret in their URL, so none is cached, indexed, framed or sent as a referrer.
+# Some pages have a secret in their URL, so none is indexed, framed or sent as a referrer.
 PAGE_HEADERS = {
     "Content-Security-Policy": (
         "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; media-src 'self'; "
         "form-action 'self'; frame-ancestors 'none'; base-uri 'none'"
     ),
     "Referrer-Policy": "no-referrer",
-    "Cache-Control": "no-store",
     "X-Content-Type-Options": "nosniff",
     "X-Robots-Tag": "noindex",
 }
