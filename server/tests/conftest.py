@@ -14,6 +14,9 @@ from porchlight.core.database import Base, create_engine
 from porchlight.core.garbage_collection import tune_garbage_collector
 from porchlight.localities.catalogue import load_localities
 from tests.support.harness import START_TIME, Harness
+from tests.support.live_calls import connect_parties
+from tests.support.network import run_sms_gateway
+from tests.support.scenario import create_scenario
 from tests.support.servers import create_listener, serve_app
 
 # One round trip, and on nearly empty tables much faster than TRUNCATE.
@@ -85,3 +88,20 @@ async def otto(harness):
 @pytest.fixture
 async def sable(harness):
     return await harness.create_member("sable")
+
+
+@pytest.fixture
+async def parties(harness, wren, otto):
+    """wren calls otto."""
+    return await connect_parties(harness, wren, otto)
+
+
+@pytest.fixture
+async def scenario(harness):
+    return await create_scenario(harness)
+
+
+@pytest.fixture
+async def sms_gateway():
+    async with run_sms_gateway() as gateway:
+        yield gateway

@@ -4,13 +4,12 @@ from porchlight.users.models import UserStatus
 from tests.support.albums import (
     create_attended_gathering,
     insert_photo_rows,
-    list_media_files,
     list_photos,
     post_photo,
     upload_photo,
 )
 from tests.support.gatherings import seat_guest
-from tests.support.harness import get_error
+from tests.support.harness import INACTIVE_STATUSES, get_error
 
 
 async def delete_photo(member, gathering_id, photo):
@@ -90,7 +89,7 @@ async def test_block_hides_photos_in_both_directions(harness, otto, sable, gathe
         assert (await viewer.get(hidden["thumbnailUrl"])).status_code == 404
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING])
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
 async def test_photos_of_an_inactive_member_are_unreachable(
     harness, wren, otto, gathering_id, status
 ):
@@ -116,7 +115,7 @@ async def test_uploader_deletes_a_photo_and_its_files(harness, otto, gathering_i
     await delete_photo(otto, gathering_id, photo)
 
     assert await list_photos(otto, gathering_id) == []
-    assert list_media_files(harness) == []
+    assert harness.list_media_files() == []
 
 
 async def test_host_deletes_any_photo(wren, otto, gathering_id):
@@ -133,11 +132,8 @@ async def test_guest_cannot_delete_the_photo_of_another(otto, sable, gathering_i
 
 async def test_pages_cover_2000_photos_once(harness, otto, gathering_id):
     await insert_photo_rows(harness, otto, gathering_id, 2000)
-    path = f"/albums/{gathering_id}/photos"
 
-    pages = [await otto.get_json(path, limit=50)]
-    while cursor := pages[-1]["nextCursor"]:
-        pages.append(await otto.get_json(path, limit=50, cursor=cursor))
+    pages = await otto.get_pages(f"/albums/{gathering_id}/photos", limit=50)
 
     assert len(pages) == 40
-    assert len({photo["id"] for page in pages for photo in page["items"]}) == 2000
+    assert len({photo["id"] for page in pages for photo in page}) == 2000

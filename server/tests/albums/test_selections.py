@@ -1,13 +1,11 @@
 import asyncio
 
 import pytest
-from sqlalchemy import delete
 
 from porchlight.albums.models import AttendeeOptIn, AttendeeSelection
 from porchlight.connections.models import Connection, ConnectionSource
-from porchlight.users.models import UserStatus
 from tests.support.albums import add_opt_in, select_attendee
-from tests.support.harness import get_error
+from tests.support.harness import INACTIVE_STATUSES, get_error
 
 
 @pytest.fixture
@@ -100,8 +98,7 @@ async def test_withdrawn_selection_forms_no_connection(harness, otto, sable, end
 async def test_one_member_cannot_restore_a_removed_connection(harness, otto, sable, ended_id):
     await select_attendee(otto, ended_id, sable)
     await select_attendee(sable, ended_id, otto)
-    async with harness.runtime.open_context() as context:
-        await context.session.execute(delete(Connection))
+    await harness.delete_rows(Connection)
 
     (await select_attendee(sable, ended_id, otto)).raise_for_status()
 
@@ -117,7 +114,7 @@ async def test_block_hides_both_members(harness, otto, sable, ended_id):
     assert get_error(await select_attendee(sable, ended_id, otto)) == (404, "not_found")
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING])
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
 async def test_inactive_member_is_not_listed(harness, otto, sable, ended_id, status):
     await harness.update_user(sable, status=status)
 

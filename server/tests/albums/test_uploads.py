@@ -14,13 +14,11 @@ from tests.support.albums import (
     create_attended_gathering,
     create_image,
     insert_photo_rows,
-    list_media_files,
     list_photos,
     post_photo,
     upload_photo,
 )
-from tests.support.gatherings import create_idempotency_header
-from tests.support.harness import get_error
+from tests.support.harness import create_idempotency_header, get_error
 
 START_OF_FRAME_MARKER = b"\xff\xc0"
 
@@ -97,7 +95,7 @@ async def test_bad_file_is_refused_and_not_stored(
     response = await post_photo(otto, gathering_id, content)
 
     assert get_error(response) == expected_error
-    assert list_media_files(harness) == []
+    assert harness.list_media_files() == []
 
 
 async def test_photo_of_exactly_15_megabytes_is_accepted(otto, gathering_id):
@@ -106,7 +104,7 @@ async def test_photo_of_exactly_15_megabytes_is_accepted(otto, gathering_id):
     assert (await post_photo(otto, gathering_id, content)).status_code == 201
 
 
-async def test_failed_write_leaves_no_file_or_row(harness, otto, gathering_id):
+async def test_failed_write_leaves_no_file_or_row(harness, otto, gathering_id, monkeypatch):
     storage = harness.runtime.adapters.media_storage
     write_file = storage.write
 
@@ -115,12 +113,12 @@ async def test_failed_write_leaves_no_file_or_row(harness, otto, gathering_id):
             raise OSError("No space left on device")
         await write_file(key, content)
 
-    with pytest.MonkeyPatch.context() as monkeypatch:
-        monkeypatch.setattr(storage, "write", fail_on_thumbnail)
-        response = await post_photo(otto, gathering_id)
+    monkeypatch.setattr(storage, "write", fail_on_thumbnail)
+
+    response = await post_photo(otto, gathering_id)
 
     assert response.is_server_error
-    assert list_media_files(harness) == []
+    assert harness.list_media_files() == []
     assert await harness.list_rows(AlbumPhoto) == []
 
 
@@ -151,7 +149,7 @@ async def test_concurrent_uploads_stop_at_the_limit(harness, otto, gathering_id)
 
     errors = [get_error(response) for response in responses if response.is_error]
     assert errors == [(429, "album_photo_limit")] * 6
-    assert len(list_media_files(harness)) == 4
+    assert len(harness.list_media_files()) == 4
 
 
 async def test_limit_is_per_member(harness, otto, sable, gathering_id):

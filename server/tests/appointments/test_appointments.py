@@ -1,20 +1,23 @@
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
-from sqlalchemy import delete
 
 from porchlight.appointments.models import Appointment
 from porchlight.calls.models import ScheduleSlot
 from porchlight.connections.models import Connection
-from porchlight.users.models import CallMode, UserStatus
+from porchlight.users.models import CallMode
 from tests.support.appointments import (
     APPOINTMENT_TIME,
     MEETING,
     create_appointment,
-    propose_appointment,
+    post_appointment,
 )
-from tests.support.harness import START_TIME, get_error
+from tests.support.harness import (
+    INACTIVE_STATUSES,
+    START_TIME,
+    create_idempotency_header,
+    get_error,
+)
 
 
 @pytest.fixture
@@ -50,16 +53,16 @@ async def test_notification_names_no_location(harness, otto, wren, connection_id
 
 
 async def test_retried_proposal_makes_one_appointment(otto, connection_id):
-    key = uuid4()
+    headers = create_idempotency_header()
 
     for _ in range(2):
-        await create_appointment(otto, connection_id, idempotency_key=key)
+        await create_appointment(otto, connection_id, headers=headers)
 
     assert await list_states(otto) == ["proposed"]
 
 
 async def test_stranger_cannot_propose(sable, connection_id):
-    assert get_error(await propose_appointment(sable, connection_id)) == (404, "not_found")
+    assert get_error(await post_appointment(sable, connection_id)) == (404, "not_found")
 
 
 @pytest.mark.parametrize(
@@ -73,7 +76,7 @@ async def test_stranger_cannot_propose(sable, connection_id):
     ],
 )
 async def test_invalid_proposal_is_refused(otto, connection_id, overrides, expected_code):
-    response = await propose_appointment(otto, connection_id, **overrides)
+    response = await post_appointment(otto, connection_id, **overrides)
 
     assert get_error(response) == (422, expected_code)
 
@@ -82,7 +85,7 @@ async def test_proposals_are_limited_to_twenty_a_day(otto, connection_id):
     for _ in range(20):
         await create_appointment(otto, connection_id)
 
-    assert get_error(await propose_appointment(otto, connection_id)) == (429, "appointment_limit")
+    assert get_error(await post_appointment(otto, connection_id)) == (429, "appointment_limit")
 
 
 async def test_list_filters_by_connection(harness, wren, sable, appointment_id):
@@ -183,7 +186,7 @@ async def test_block_hides_the_appointment(harness, otto, wren, appointment_id):
     assert await list_states(otto) == await list_states(wren) == []
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING])
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
 async def test_inactive_proposer_is_hidden(harness, otto, wren, appointment_id, status):
     await harness.update_user(otto, status=status)
 
@@ -191,8 +194,7 @@ async def test_inactive_proposer_is_hidden(harness, otto, wren, appointment_id, 
 
 
 async def test_appointment_is_deleted_with_its_connection(harness, appointment_id):
-    async with harness.runtime.open_context() as context:
-        await context.session.execute(delete(Connection))
+    await harness.delete_rows(Connection)
 
     assert await harness.list_rows(Appointment) == []
 

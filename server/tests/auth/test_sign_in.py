@@ -125,10 +125,9 @@ async def test_codes_are_limited_per_client_address(harness, monkeypatch):
     monkeypatch.setattr(harness.runtime.settings, "hourly_codes_per_client_address", 1)
     await request_code(harness)
 
-    assert get_error(await post_code_request(harness, "otto@example.com")) == (
-        429,
-        "client_code_limit",
-    )
+    response = await post_code_request(harness, "otto@example.com")
+
+    assert get_error(response) == (429, "client_code_limit")
 
 
 async def test_web_request_over_the_client_limit_does_not_count_for_the_identifier(

@@ -13,7 +13,7 @@ async def dropped_call(parties):
     return call
 
 
-async def test_a_call_with_connected_sockets_does_not_expire(harness, parties):
+async def test_call_with_connected_sockets_does_not_expire(harness, parties):
     await parties.start_call()
 
     await harness.advance_clock(hours=1)
@@ -21,7 +21,7 @@ async def test_a_call_with_connected_sockets_does_not_expire(harness, parties):
     assert await list_call_states(harness) == ["active"]
 
 
-async def test_a_call_resumes_without_stale_audio(harness, parties, otto, dropped_call):
+async def test_call_resumes_without_stale_audio(harness, parties, otto, dropped_call):
     await send_audio(parties.caller, sequence=1)
     await flush_socket(parties.caller)
     await harness.advance_clock(seconds=5)
@@ -34,13 +34,13 @@ async def test_a_call_resumes_without_stale_audio(harness, parties, otto, droppe
     assert await parties.caller.receive("call:peer") == {**dropped_call, "isConnected": True}
 
 
-async def test_a_drop_of_15_seconds_ends_the_call(harness, parties, dropped_call):
+async def test_drop_of_15_seconds_ends_the_call(harness, parties, dropped_call):
     await harness.advance_clock(seconds=15)
 
     assert await parties.caller.receive("call:end") == dropped_call
 
 
-async def test_a_late_reconnect_learns_that_the_call_ended(harness, otto, dropped_call):
+async def test_late_reconnect_learns_that_the_call_ended(harness, otto, dropped_call):
     await harness.advance_clock(seconds=16)
     new_socket = await harness.open_socket(otto)
 
@@ -49,7 +49,7 @@ async def test_a_late_reconnect_learns_that_the_call_ended(harness, otto, droppe
     assert await new_socket.receive("call:end") == dropped_call
 
 
-async def test_a_new_socket_replaces_one_that_is_still_open(harness, parties, otto):
+async def test_new_socket_replaces_one_that_is_still_open(harness, parties, otto):
     call = await parties.start_call()
     new_socket = await harness.open_socket(otto)
 
@@ -60,7 +60,7 @@ async def test_a_new_socket_replaces_one_that_is_still_open(harness, parties, ot
     assert await parties.callee.list_received("call:audio") == []
 
 
-async def test_a_device_that_connects_during_the_ring_is_rung(harness, parties, otto):
+async def test_device_that_connects_during_the_ring_is_rung(harness, parties, otto):
     call = await parties.place_call()
     new_socket = await harness.open_socket(otto)
 
@@ -69,7 +69,7 @@ async def test_a_device_that_connects_during_the_ring_is_rung(harness, parties, 
     assert (await new_socket.receive("call:ring"))["callId"] == call["callId"]
 
 
-async def test_the_calls_of_a_crashed_process_expire(harness, parties):
+async def test_calls_of_a_crashed_process_expire(harness, parties):
     await parties.start_call()
     async with harness.runtime.open_context() as context:
         await context.session.execute(

@@ -23,7 +23,7 @@ async def test_audio_is_relayed_in_both_directions(parties):
     assert await parties.caller.receive("call:audio") == {"sequence": 2, "data": CHUNK_DATA}
 
 
-async def test_a_chunk_needs_no_query(harness, parties):
+async def test_chunk_needs_no_query(harness, parties):
     await parties.start_call()
 
     with harness.record_statements() as statements:
@@ -49,7 +49,7 @@ async def test_no_audio_is_relayed_after_the_call_has_ended(parties):
     assert await list_relayed_audio(parties.caller, parties.callee) == []
 
 
-async def test_a_members_other_device_hears_nothing(harness, parties, otto):
+async def test_members_other_device_hears_nothing(harness, parties, otto):
     other_device = await harness.open_socket(otto)
     await parties.start_call()
 
@@ -58,7 +58,7 @@ async def test_a_members_other_device_hears_nothing(harness, parties, otto):
     assert await list_relayed_audio(parties.caller, other_device) == []
 
 
-async def test_a_members_other_device_cannot_send_audio(harness, parties, wren):
+async def test_members_other_device_cannot_send_audio(harness, parties, wren):
     other_device = await harness.open_socket(wren)
     await parties.start_call()
 
@@ -68,7 +68,7 @@ async def test_a_members_other_device_cannot_send_audio(harness, parties, wren):
 
 
 @pytest.mark.parametrize("data", [CHUNK_DATA + "AAAA", "not base64", "", None])
-async def test_an_oversized_or_malformed_chunk_is_dropped(parties, data):
+async def test_oversized_or_malformed_chunk_is_dropped(parties, data):
     await parties.start_call()
 
     await send_audio(parties.caller, data=data)
@@ -87,7 +87,7 @@ async def test_chunks_over_the_rate_limit_are_dropped(parties, monkeypatch):
     assert chunks[-1]["sequence"] == MAX_CHUNKS_PER_SECOND - 1
 
 
-async def test_a_stalled_receiver_keeps_only_the_newest_chunks():
+async def test_stalled_receiver_keeps_only_the_newest_chunks():
     is_writable = asyncio.Event()
     sent_frames = asyncio.Queue()
 

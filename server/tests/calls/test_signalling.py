@@ -6,7 +6,8 @@ import pytest
 from porchlight.calls.models import ScheduleSlot
 from porchlight.calls.service import end_calls_between, end_calls_of
 from porchlight.notifications.models import Notification
-from porchlight.users.models import CallMode, UserStatus
+from porchlight.users.models import CallMode
+from tests.support.harness import INACTIVE_STATUSES
 from tests.support.live_calls import connect_parties, list_call_states, send_ring
 
 
@@ -21,7 +22,7 @@ async def list_missed_call_recipients(harness):
     return [str(row.user_id) for row in notifications if row.target == "voicemail"]
 
 
-async def test_the_callee_is_rung_with_the_callers_alias(parties, wren):
+async def test_callee_is_rung_with_the_callers_alias(parties, wren):
     call = await parties.place_call()
 
     assert await parties.callee.receive("call:ring") == {
@@ -47,7 +48,7 @@ async def test_hanging_up_ends_the_call_for_the_other_side(harness, parties):
     assert await list_call_states(harness) == ["ended"]
 
 
-async def test_a_call_still_rings_after_29_seconds(harness, parties):
+async def test_call_still_rings_after_29_seconds(harness, parties):
     await parties.place_call()
 
     await harness.advance_clock(seconds=29)
@@ -55,7 +56,7 @@ async def test_a_call_still_rings_after_29_seconds(harness, parties):
     assert await list_call_states(harness) == ["ringing"]
 
 
-async def test_a_call_is_missed_after_30_seconds(harness, parties, otto):
+async def test_call_is_missed_after_30_seconds(harness, parties, otto):
     call = await parties.place_call()
 
     await harness.advance_clock(seconds=30)
@@ -66,7 +67,7 @@ async def test_a_call_is_missed_after_30_seconds(harness, parties, otto):
 
 
 @pytest.mark.parametrize(("is_automatic", "state"), [(False, "declined"), (True, "missed")])
-async def test_a_declined_call_looks_missed_to_the_caller(harness, parties, is_automatic, state):
+async def test_declined_call_looks_missed_to_the_caller(harness, parties, is_automatic, state):
     call = await parties.place_call()
 
     await parties.callee.send("call:decline", {**call, "isAutomatic": is_automatic})
@@ -75,14 +76,14 @@ async def test_a_declined_call_looks_missed_to_the_caller(harness, parties, is_a
     assert await list_call_states(harness) == [state]
 
 
-async def test_a_cancelled_call_is_a_missed_call_for_the_callee(harness, parties, otto):
+async def test_cancelled_call_is_a_missed_call_for_the_callee(harness, parties, otto):
     await parties.caller.send("call:end", await parties.place_call())
 
     assert await list_missed_call_recipients(harness) == [otto.id]
 
 
 @pytest.mark.parametrize("call_mode", [CallMode.MACHINE, CallMode.SCHEDULED])
-async def test_an_unavailable_callee_is_not_rung(harness, parties, otto, call_mode):
+async def test_unavailable_callee_is_not_rung(harness, parties, otto, call_mode):
     await harness.update_user(otto, call_mode=call_mode)
 
     call = await parties.place_call()
@@ -91,7 +92,7 @@ async def test_an_unavailable_callee_is_not_rung(harness, parties, otto, call_mo
     assert await parties.callee.list_received("call:ring") == []
 
 
-async def test_a_weekly_slot_rings_in_the_callees_time_zone(harness, parties, otto):
+async def test_weekly_slot_rings_in_the_callees_time_zone(harness, parties, otto):
     await harness.update_user(otto, time_zone="Asia/Tokyo")
     await insert_slot(harness, otto, weekday=4, start_min=21 * 60, end_min=22 * 60)
 
@@ -100,7 +101,7 @@ async def test_a_weekly_slot_rings_in_the_callees_time_zone(harness, parties, ot
     assert await list_call_states(harness) == ["ringing"]
 
 
-async def test_a_one_off_slot_rings_only_for_its_connection(harness, parties, otto, sable):
+async def test_one_off_slot_rings_only_for_its_connection(harness, parties, otto, sable):
     other_parties = await connect_parties(harness, sable, otto)
     await insert_slot(
         harness, otto, connection_id=UUID(parties.connection_id), starts_at=harness.now
@@ -113,7 +114,7 @@ async def test_a_one_off_slot_rings_only_for_its_connection(harness, parties, ot
     assert [ring["callerAlias"] for ring in rings] == ["wren"]
 
 
-async def test_a_busy_callee_misses_a_second_call(harness, parties, otto, sable):
+async def test_busy_callee_misses_a_second_call(harness, parties, otto, sable):
     await parties.start_call()
 
     await (await connect_parties(harness, sable, otto)).place_call()
@@ -121,7 +122,7 @@ async def test_a_busy_callee_misses_a_second_call(harness, parties, otto, sable)
     assert await list_call_states(harness) == ["active", "missed"]
 
 
-async def test_a_member_in_a_call_cannot_place_another(harness, parties, otto, sable):
+async def test_member_in_a_call_cannot_place_another(harness, parties, otto, sable):
     await parties.start_call()
     connection_id = await harness.create_connection(otto, sable)
 
@@ -169,35 +170,35 @@ async def test_declining_after_accepting_changes_nothing(harness, parties):
     assert await list_call_states(harness) == ["active"]
 
 
-async def test_the_caller_cannot_accept_their_own_call(parties):
+async def test_caller_cannot_accept_their_own_call(parties):
     assert await parties.caller.send("call:accept", await parties.place_call()) == "forbidden"
 
 
 @pytest.mark.parametrize("event_name", ["call:accept", "call:end", "call:sync"])
-async def test_a_third_member_cannot_act_on_a_call(harness, parties, sable, event_name):
+async def test_third_member_cannot_act_on_a_call(harness, parties, sable, event_name):
     call = await parties.place_call()
 
     assert await (await harness.open_socket(sable)).send(event_name, call) == "not_found"
 
 
-async def test_a_member_outside_the_connection_cannot_call(harness, parties, sable):
+async def test_member_outside_the_connection_cannot_call(harness, parties, sable):
     assert await send_ring(await harness.open_socket(sable), parties.connection_id) == "not_found"
 
 
-async def test_a_blocked_member_cannot_call(harness, parties, wren, otto):
+async def test_blocked_member_cannot_call(harness, parties, wren, otto):
     await harness.insert_block(otto, wren)
 
     assert await send_ring(parties.caller, parties.connection_id) == "not_found"
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING])
-async def test_an_inactive_member_cannot_be_called(harness, parties, otto, status):
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
+async def test_inactive_member_cannot_be_called(harness, parties, otto, status):
     await harness.update_user(otto, status=status)
 
     assert await send_ring(parties.caller, parties.connection_id) == "not_found"
 
 
-async def test_the_seventh_attempt_in_an_hour_is_refused(harness, parties, otto):
+async def test_seventh_attempt_in_an_hour_is_refused(harness, parties, otto):
     await harness.update_user(otto, call_mode=CallMode.MACHINE)
 
     error_codes = [await send_ring(parties.caller, parties.connection_id) for _ in range(7)]

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.harness import get_error
+from tests.support.harness import INACTIVE_STATUSES, get_error
 
 
 async def test_each_member_sees_the_others_full_profile(harness, wren, otto):
@@ -17,19 +17,19 @@ async def test_each_member_sees_the_others_full_profile(harness, wren, otto):
     }
 
 
-async def test_a_pair_has_one_connection(harness, wren, otto):
+async def test_pair_has_one_connection(harness, wren, otto):
     connection_id = await harness.create_connection(wren, otto)
 
     assert await harness.create_connection(otto, wren) == connection_id
 
 
-async def test_a_third_member_cannot_read_a_connection(harness, wren, otto, sable):
+async def test_third_member_cannot_read_a_connection(harness, wren, otto, sable):
     connection_id = await harness.create_connection(wren, otto)
 
     assert get_error(await sable.get(f"/connections/{connection_id}")) == (404, "not_found")
 
 
-async def test_a_block_hides_the_connection_from_both(harness, wren, otto):
+async def test_block_hides_the_connection_from_both(harness, wren, otto):
     await harness.create_connection(wren, otto)
 
     await harness.insert_block(wren, otto)
@@ -37,8 +37,8 @@ async def test_a_block_hides_the_connection_from_both(harness, wren, otto):
     assert await wren.get_items("/connections") == await otto.get_items("/connections") == []
 
 
-@pytest.mark.parametrize("status", ["suspended", "deletionPending"])
-async def test_a_restricted_members_connection_is_hidden(harness, wren, otto, status):
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
+async def test_restricted_members_connection_is_hidden(harness, wren, otto, status):
     await harness.create_connection(wren, otto)
 
     await harness.update_user(otto, status=status)

@@ -7,11 +7,10 @@ from uuid import uuid4
 import pytest
 
 from porchlight.core.media_cleanup import MIN_ORPHAN_AGE, list_referenced_keys
-from tests.support.albums import create_attended_gathering, list_media_files, post_photo
+from tests.support.albums import create_attended_gathering, post_photo
 from tests.support.harness import get_error
 from tests.support.moderation import create_report
-from tests.support.scenario import create_scenario
-from tests.support.voicemails import create_voicemail, insert_call, upload_voicemail
+from tests.support.voicemails import create_voicemail, insert_call, post_voicemail
 
 
 def raise_disk_full(*_arguments):
@@ -20,7 +19,7 @@ def raise_disk_full(*_arguments):
 
 def backdate_media_files(harness):
     modified_at = time.time() - MIN_ORPHAN_AGE.total_seconds() - 1
-    for path in list_media_files(harness):
+    for path in harness.list_media_files():
         os.utime(path, (modified_at, modified_at))
 
 
@@ -37,17 +36,17 @@ async def test_photo_on_a_full_disk_gets_503_and_leaves_no_file(harness, wren, m
     response = await post_photo(wren, gathering_id)
 
     assert get_error(response) == (503, "unavailable")
-    assert list_media_files(harness) == []
+    assert harness.list_media_files() == []
 
 
 async def test_voicemail_is_accepted_once_the_disk_has_space(harness, wren, otto, monkeypatch):
     call_id = await insert_call(harness, wren, otto)
     monkeypatch.setattr(os, "fsync", raise_disk_full)
-    assert get_error(await upload_voicemail(wren, call_id)) == (503, "unavailable")
+    assert get_error(await post_voicemail(wren, call_id)) == (503, "unavailable")
 
     monkeypatch.undo()
 
-    assert (await upload_voicemail(wren, call_id)).status_code == 204
+    assert (await post_voicemail(wren, call_id)).status_code == 204
 
 
 async def test_full_spool_directory_gets_503(wren, monkeypatch):
@@ -77,15 +76,14 @@ async def test_file_of_an_uncommitted_upload_is_kept(harness, wren, otto):
     assert path.exists()
 
 
-async def test_every_referenced_file_is_kept(harness):
-    scenario = await create_scenario(harness)
+async def test_every_referenced_file_is_kept(harness, scenario):
     await create_report(harness, scenario.friend, scenario.ids["photo_id"][0], "photo")
-    paths = set(list_media_files(harness))
+    paths = set(harness.list_media_files())
     backdate_media_files(harness)
 
     await harness.advance_clock()
 
-    assert set(list_media_files(harness)) == paths
+    assert set(harness.list_media_files()) == paths
 
 
 async def test_empty_database_causes_no_deletion(harness):

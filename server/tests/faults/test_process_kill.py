@@ -1,7 +1,6 @@
 """SIGKILL of the production entry. The harness's server plays the process that takes over."""
 
 import asyncio
-from uuid import uuid4
 
 import httpx
 import pytest
@@ -9,10 +8,11 @@ from sqlalchemy import text
 
 from porchlight.outbox.service import enqueue_message
 from porchlight.voicemails.models import Voicemail
+from tests.support.harness import create_idempotency_header
 from tests.support.live_calls import CallParties, list_call_states, send_audio
 from tests.support.network import wait_until
 from tests.support.safety import CONTACT_PHONE
-from tests.support.voicemails import insert_call, list_audio_files, upload_voicemail
+from tests.support.voicemails import insert_call, post_voicemail
 
 
 @pytest.fixture
@@ -30,30 +30,30 @@ async def interrupted_call(harness, process, wren, otto):
 async def test_upload_killed_before_its_commit_is_stored_once_by_the_retry(
     harness, process, wren, otto
 ):
-    call_id, idempotency_key = await insert_call(harness, wren, otto), uuid4()
+    call_id, headers = await insert_call(harness, wren, otto), create_idempotency_header()
     client = process.create_client(harness, wren.token)
 
     async def has_written_file():
-        return any(path.suffix == ".m4a" for path in list_audio_files(harness))
+        return any(path.suffix == ".m4a" for path in harness.list_media_files())
 
     async with harness.runtime.open_context() as context:
         # The upload's last write is a notice, so it blocks between its file and its commit.
         await context.session.execute(text("LOCK TABLE notifications"))
-        upload = asyncio.create_task(upload_voicemail(client, call_id, None, idempotency_key))
+        upload = asyncio.create_task(post_voicemail(client, call_id, headers=headers))
         await wait_until(has_written_file)
         await process.kill()
     with pytest.raises(httpx.TransportError):
         await upload
     assert await harness.list_rows(Voicemail) == []
 
-    (await upload_voicemail(wren, call_id, None, idempotency_key)).raise_for_status()
+    (await post_voicemail(wren, call_id, headers=headers)).raise_for_status()
 
-    assert (len(await harness.list_rows(Voicemail)), len(list_audio_files(harness))) == (1, 1)
+    assert (len(await harness.list_rows(Voicemail)), len(harness.list_media_files())) == (1, 1)
 
 
 async def test_acknowledged_upload_survives(harness, process, wren, otto):
     call_id = await insert_call(harness, wren, otto)
-    (await upload_voicemail(process.create_client(harness, wren.token), call_id)).raise_for_status()
+    (await post_voicemail(process.create_client(harness, wren.token), call_id)).raise_for_status()
 
     await process.kill()
 

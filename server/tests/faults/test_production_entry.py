@@ -60,7 +60,7 @@ async def test_log_is_json_and_holds_nothing_private(harness, process, sms_gatew
     await client.post("/auth/code", json={"identifier": wren.identifier})
     await client.get_json("/signals", geohash=CELL)
     await process.open_socket(harness, wren)
-    _, sms = await sms_gateway.receive_request()
+    sms = (await sms_gateway.receive_request()).payload
 
     log = json.dumps(await process.read_log())
 

@@ -2,13 +2,12 @@ import pytest
 
 from tests.support.gatherings import (
     HIDDEN_REASONS,
-    create_idempotency_header,
     hide_member,
     list_pushes,
     post_announcement,
     request_invite,
 )
-from tests.support.harness import get_error
+from tests.support.harness import create_idempotency_header, get_error
 
 NOTICE_TITLE = "A note from your host"
 

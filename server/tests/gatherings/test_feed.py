@@ -82,15 +82,9 @@ async def test_hidden_hosts_do_not_shorten_a_page(harness, wren, otto, sable):
 async def test_pages_cover_equal_start_times_once(wren, otto):
     expected_ids = sorted([await create_gathering(otto) for _ in range(5)])
 
-    listed_ids, cursor = [], ""
-    while cursor is not None:
-        page = await wren.get_json(
-            "/feed", geohash=KREUZBERG_CELL, radiusKm=5, limit=2, cursor=cursor
-        )
-        listed_ids += [item["id"] for item in page["items"]]
-        cursor = page["nextCursor"]
+    pages = await wren.get_pages("/feed", geohash=KREUZBERG_CELL, radiusKm=5, limit=2)
 
-    assert listed_ids == expected_ids
+    assert [item["id"] for page in pages for item in page] == expected_ids
 
 
 async def test_query_count_does_not_grow_with_the_page(harness, wren, otto):

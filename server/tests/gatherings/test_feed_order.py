@@ -56,12 +56,9 @@ async def test_pages_list_the_area_in_order(harness, wren, otto, radius_km, page
     gatherings = await insert_scattered_gatherings(harness, otto, row_count=300)
     gatherings.sort(key=lambda gathering: (gathering.start_at, gathering.id))
 
-    listed_ids, cursor = [], ""
-    while cursor is not None:
-        page = await wren.get_json(
-            "/feed", geohash=KREUZBERG_CELL, radiusKm=radius_km, limit=page_size, cursor=cursor
-        )
-        listed_ids += [item["id"] for item in page["items"]]
-        cursor = page["nextCursor"]
+    pages = await wren.get_pages(
+        "/feed", geohash=KREUZBERG_CELL, radiusKm=radius_km, limit=page_size
+    )
 
+    listed_ids = [item["id"] for page in pages for item in page]
     assert listed_ids == [str(row.id) for row in gatherings if get_distance_km(row) <= radius_km]

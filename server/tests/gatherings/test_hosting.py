@@ -2,9 +2,9 @@ import pytest
 
 from tests.support.gatherings import (
     GATHERING,
+    LONDON_ID,
     MARKUP_TITLE,
     create_gathering,
-    create_idempotency_header,
     list_guests,
     list_pushes,
     post_gathering,
@@ -12,9 +12,7 @@ from tests.support.gatherings import (
     seat_guest,
     update_gathering,
 )
-from tests.support.harness import get_error
-
-LONDON_ID = 2643743
+from tests.support.harness import create_idempotency_header, get_error
 
 
 async def test_times_are_read_in_the_locality_time_zone(harness):

@@ -4,13 +4,12 @@ from porchlight.gatherings.invitations import INVITATION_LIMIT
 from tests.support.gatherings import (
     GATHERING,
     HIDDEN_REASONS,
-    create_idempotency_header,
     hide_member,
     list_pushes,
     request_invite,
     seat_guest,
 )
-from tests.support.harness import get_error
+from tests.support.harness import create_idempotency_header, get_error
 
 NOTICE_TITLE = "You’re invited"
 

@@ -1,12 +1,12 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import event, text
+from sqlalchemy import text
 
 from porchlight.listings.schemas import NewListing
 from porchlight.listings.service import build_listing
-from porchlight.users.models import User, UserStatus
-from tests.support.harness import get_error
+from porchlight.users.models import User
+from tests.support.harness import INACTIVE_STATUSES, get_error
 from tests.support.listings import LISTING, create_listing, get_listing_page, list_listing_ids
 
 # The centre of this cell is about 15 km north of Kreuzberg.
@@ -69,7 +69,7 @@ async def test_block_hides_listings_in_both_directions(harness, wren, otto):
     assert await list_listing_ids(otto) == [otto_listing_id]
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING])
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
 async def test_listing_of_an_inactive_member_is_hidden(harness, wren, otto, status):
     listing_id = await create_listing(otto)
 
@@ -92,18 +92,11 @@ async def insert_listings(harness, owner, listing_count):
 
 async def explain_listing_page(harness, viewer):
     """Return the executed plan of the statement that reads one page."""
-    executions = []
+    with harness.record_statements() as statements:
+        await get_listing_page(viewer)
 
-    def record_execution(_connection, _cursor, statement, parameters, *_details):
-        executions.append((statement, parameters))
-
-    engine = harness.runtime.engine
-    event.listen(engine.sync_engine, "before_cursor_execute", record_execution)
-    await get_listing_page(viewer)
-    event.remove(engine.sync_engine, "before_cursor_execute", record_execution)
-
-    [(statement, parameters)] = [row for row in executions if "FROM listings" in row[0]]
-    async with engine.connect() as connection:
+    [(statement, parameters)] = [row for row in statements if "FROM listings" in row[0]]
+    async with harness.runtime.engine.connect() as connection:
         result = await connection.exec_driver_sql(
             f"EXPLAIN (ANALYZE, FORMAT JSON) {statement}", parameters
         )

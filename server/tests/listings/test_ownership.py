@@ -5,8 +5,8 @@ import pytest
 
 from porchlight.listings.models import Listing, ListingResponse
 from porchlight.listings.service import MAX_ACTIVE_LISTING_COUNT, remove_listing
-from tests.support.gatherings import KREUZBERG_CELL, create_idempotency_header
-from tests.support.harness import get_error
+from tests.support.gatherings import KREUZBERG_CELL
+from tests.support.harness import create_idempotency_header, get_error
 from tests.support.listings import (
     LISTING,
     create_listing,

@@ -1,12 +1,10 @@
 import asyncio
 
 import pytest
-from sqlalchemy import delete
 
 from porchlight.connections.models import Connection, ConnectionSource
 from porchlight.listings.responses import RESPONSE_LIMIT
-from porchlight.users.models import UserStatus
-from tests.support.harness import PROFILE, get_error
+from tests.support.harness import INACTIVE_STATUSES, PROFILE, get_error
 from tests.support.listings import create_listing, create_response, send_response
 
 
@@ -129,8 +127,7 @@ async def test_retried_acceptance_returns_the_same_connection(wren, response_pat
 
 async def test_accepting_again_does_not_restore_a_removed_connection(harness, wren, response_path):
     await wren.post(f"{response_path}/accept")
-    async with harness.runtime.open_context() as context:
-        await context.session.execute(delete(Connection))
+    await harness.delete_rows(Connection)
 
     assert get_error(await wren.post(f"{response_path}/accept")) == (409, "conflict")
 
@@ -182,7 +179,7 @@ async def test_response_is_hidden_after_a_block(harness, wren, otto, response_pa
     await assert_response_is_hidden(wren, response_path)
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING])
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
 async def test_response_of_an_inactive_member_is_hidden(harness, wren, otto, response_path, status):
     await harness.update_user(otto, status=status)
 

@@ -32,9 +32,9 @@ async def test_locality_carries_its_emergency_number(wren):
 
 
 async def test_nearest_locality_is_the_neighbourhood(wren):
-    assert (await wren.get_json("/localities/nearest", geohash=KREUZBERG_CELL))[
-        "name"
-    ] == "Kreuzberg"
+    locality = await wren.get_json("/localities/nearest", geohash=KREUZBERG_CELL)
+
+    assert locality["name"] == "Kreuzberg"
 
 
 def test_every_listed_number_is_an_emergency_number_in_its_country():

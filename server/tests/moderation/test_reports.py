@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import delete
 
 from porchlight.moderation.models import AuditEntry
 from porchlight.users.models import User, UserStatus
@@ -7,11 +6,11 @@ from tests.support.appointments import create_appointment
 from tests.support.gatherings import (
     GATHERING,
     create_gathering,
-    create_idempotency_header,
+    post_announcement,
     request_invite,
     seat_guest,
 )
-from tests.support.harness import get_error
+from tests.support.harness import INACTIVE_STATUSES, create_idempotency_header, get_error
 from tests.support.listings import LISTING, create_listing
 from tests.support.moderation import (
     TARGET_TYPES,
@@ -45,7 +44,7 @@ async def test_report_after_a_block_keeps_evidence(harness, wren, otto, target_t
     assert report.evidence_text or get_evidence_path(harness, report).stat().st_size
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING])
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
 async def test_inactive_member_can_be_reported(harness, wren, otto, status):
     await harness.update_user(otto, status=status)
 
@@ -103,11 +102,7 @@ async def test_announcements_are_evidence_only_for_a_guest(harness, wren, otto, 
     gathering_id = await create_gathering(otto)
     if is_seated:
         await seat_guest(otto, wren, gathering_id)
-    await otto.post(
-        f"/gatherings/{gathering_id}/announcements",
-        json={"body": "Bring cash"},
-        headers=create_idempotency_header(),
-    )
+    await post_announcement(otto, gathering_id, "Bring cash")
 
     report = await create_report(harness, wren, gathering_id, "gathering")
 
@@ -148,8 +143,7 @@ async def test_report_survives_the_purge_of_both_members(harness, wren, otto):
     report = await create_report(harness, wren, otto.id)
     moderator = await create_moderator(harness)
 
-    async with harness.runtime.open_context() as context:
-        await context.session.execute(delete(User))
+    await harness.delete_rows(User)
 
     page = await moderator.read_page(f"/reports/{report.id}")
     assert "Reads on trams." in page

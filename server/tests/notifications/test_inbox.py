@@ -4,7 +4,7 @@ import pytest
 
 from porchlight.notifications.models import Notification, NotificationTarget
 from porchlight.notifications.service import NotificationContent, notify_user
-from porchlight.users.models import UserStatus
+from tests.support.harness import INACTIVE_STATUSES
 
 
 async def send_notification(harness, member, title="Hello", **values):
@@ -15,8 +15,8 @@ async def send_notification(harness, member, title="Hello", **values):
         notify_user(context, member.id, content)
 
 
-async def list_titles(member, **query):
-    return [row["title"] for row in await member.get_items("/notifications", **query)]
+async def list_titles(member):
+    return [row["title"] for row in await member.get_items("/notifications")]
 
 
 async def get_unread_count(member):
@@ -40,10 +40,9 @@ async def test_inbox_is_paged_newest_first(harness, wren):
         await send_notification(harness, wren, title)
         await harness.advance_clock(minutes=1)
 
-    first_page = await wren.get_json("/notifications", limit=2)
+    pages = await wren.get_pages("/notifications", limit=2)
 
-    assert [row["title"] for row in first_page["items"]] == ["third", "second"]
-    assert await list_titles(wren, cursor=first_page["nextCursor"]) == ["first"]
+    assert [[row["title"] for row in page] for page in pages] == [["third", "second"], ["first"]]
 
 
 async def test_inbox_holds_only_the_members_own_rows(harness, wren, otto):
@@ -68,7 +67,7 @@ async def test_row_of_a_blocked_actor_is_left_out(harness, wren, otto):
     assert await get_unread_count(wren) == 0
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING])
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
 async def test_row_of_an_inactive_actor_is_left_out(harness, wren, otto, status):
     await send_notification(harness, wren, actor_id=otto.id)
 

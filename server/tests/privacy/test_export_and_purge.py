@@ -7,7 +7,7 @@ from zipfile import ZipFile
 import pytest
 
 from porchlight.core.database import Base
-from tests.support.albums import list_media_files, list_photos
+from tests.support.albums import list_photos
 from tests.support.safety import CONTACT_PHONE
 from tests.support.scenario import ADDRESS, BIRTH_DATE, MARKER, PHONE, PIN
 
@@ -70,7 +70,7 @@ async def test_export_holds_the_members_photo_and_both_voicemails(archive):
 
 
 async def test_export_skips_a_file_that_was_just_deleted(harness, scenario):
-    for path in list_media_files(harness):
+    for path in harness.list_media_files():
         path.unlink()
 
     assert (await scenario.subject.get("/me/export")).status_code == 200
@@ -89,4 +89,4 @@ async def test_purge_leaves_only_report_evidence(harness, purged_scenario):
 async def test_purge_leaves_only_the_friends_photo_on_disk(harness, purged_scenario):
     [photo] = await list_photos(purged_scenario.friend, purged_scenario.ids["gathering_id"][0])
 
-    assert [photo["id"] in path.name for path in list_media_files(harness)] == [True, True]
+    assert [photo["id"] in path.name for path in harness.list_media_files()] == [True, True]

@@ -169,10 +169,8 @@ async def test_hidden_members_files_are_unreachable(harness, scenario, hide_subj
 
     await hide_subject(harness, scenario)
 
-    assert [(await scenario.friend.get(path.format(**ids))).status_code for path in paths] == [
-        404,
-        404,
-    ]
+    responses = [await scenario.friend.get(path.format(**ids)) for path in paths]
+    assert [response.status_code for response in responses] == [404, 404]
 
 
 @pytest.mark.parametrize(

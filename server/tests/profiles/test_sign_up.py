@@ -43,11 +43,10 @@ async def test_underage_ban_ends_after_180_days(harness):
     assert (await verify_new_code(harness, TEEN_EMAIL)).status_code == 200
 
 
-async def test_future_birth_date_is_a_slip_and_not_a_ban(harness):
-    assert get_error(await post_sign_up(harness, birthDate="2090-05-17")) == (
-        422,
-        "invalid_birth_date",
-    )
+async def test_future_birth_date_is_invalid_and_not_underage(harness):
+    response = await post_sign_up(harness, birthDate="2090-05-17")
+
+    assert get_error(response) == (422, "invalid_birth_date")
 
 
 @pytest.mark.parametrize(

@@ -21,11 +21,10 @@ from tests.support.bad_requests import (
     create_json_bodies,
     generate_mutations,
 )
-from tests.support.gatherings import create_idempotency_header
+from tests.support.harness import create_idempotency_header
 from tests.support.moderation import create_moderator, create_report
 from tests.support.routes import OPERATIONS, QUERY_VALUES
 from tests.support.safety import create_safety_plan
-from tests.support.scenario import create_scenario
 
 DESCRIPTIONS = {
     f"{method.upper()} {path}": description
@@ -52,11 +51,6 @@ json_values = st.recursive(
     lambda children: st.lists(children, max_size=3) | st.dictionaries(st.text(), children),
     max_leaves=4,
 )
-
-
-@pytest.fixture
-async def scenario(harness):
-    return await create_scenario(harness)
 
 
 def encode_fields(fields):

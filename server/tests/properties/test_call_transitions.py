@@ -1,15 +1,13 @@
 from datetime import timedelta
 from uuid import uuid4
 
-import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
-from sqlalchemy import delete
 
 from porchlight.calls.jobs import expire_calls
 from porchlight.calls.models import Call
 from porchlight.core.rate_limits import RateLimitHit
-from tests.support.live_calls import connect_parties, flush_socket, send_audio, send_ring
+from tests.support.live_calls import flush_socket, send_audio, send_ring
 
 NEXT_STATES = {
     None: {"ringing", "missed"},
@@ -26,17 +24,10 @@ steps = st.tuples(
 )
 
 
-@pytest.fixture
-async def parties(harness, wren, otto):
-    return await connect_parties(harness, wren, otto)
-
-
 async def reset_calls(harness, parties):
     for call in await harness.list_rows(Call):
         await parties.caller.send("call:end", {"callId": str(call.id)})
-    async with harness.runtime.open_context() as context:
-        for model in (Call, RateLimitHit):
-            await context.session.execute(delete(model))
+    await harness.delete_rows(Call, RateLimitHit)
 
 
 async def apply_step(harness, parties, name, side):

@@ -3,7 +3,6 @@ import asyncio
 import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
-from sqlalchemy import delete
 
 from porchlight.core.rate_limits import RateLimitHit
 from porchlight.gatherings.models import SEATED_STATES, Gathering, Invite
@@ -33,9 +32,7 @@ async def guests(harness):
 @settings(max_examples=12)
 @given(batches=concurrent_batches)
 async def test_seat_count_equals_the_seated_guests(harness, wren, guests, batches):
-    async with harness.runtime.open_context() as context:
-        for model in (Gathering, Block, RateLimitHit):
-            await context.session.execute(delete(model))
+    await harness.delete_rows(Gathering, Block, RateLimitHit)
     gathering_id = await create_gathering(wren, capacity=2, **TIMES)
     invite_paths = [await create_request(wren, guest, gathering_id) for guest in guests]
 

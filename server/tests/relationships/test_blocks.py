@@ -6,10 +6,10 @@ import pytest
 from porchlight.connections.models import Connection
 from porchlight.listings.models import ListingResponse
 from porchlight.signals.models import Wave
-from porchlight.users.models import Block, UserStatus
+from porchlight.users.models import Block
 from tests.support.albums import create_attended_gathering, upload_photo
 from tests.support.gatherings import create_gathering, grant_access, seat_guest
-from tests.support.harness import get_error
+from tests.support.harness import INACTIVE_STATUSES, get_error
 from tests.support.listings import create_listing, create_response, list_listing_ids
 from tests.support.live_calls import connect_parties
 from tests.support.moderation import TARGET_TYPES, create_block, create_target, post_block
@@ -180,7 +180,7 @@ async def test_blocking_back_reveals_no_alias(wren, otto):
     assert await list_blocked_aliases(wren) == [None]
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING])
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
 async def test_inactive_member_is_listed_without_an_alias(harness, wren, otto, status):
     await create_block(wren, otto.id)
 
@@ -194,10 +194,9 @@ async def test_blocked_list_is_paged_newest_first(harness, wren, otto, sable):
     await harness.advance_clock(seconds=1)
     await create_block(wren, sable.id)
 
-    first_page = await wren.get_json("/blocks", limit=1)
-    second_items = await wren.get_items("/blocks", limit=1, cursor=first_page["nextCursor"])
+    pages = await wren.get_pages("/blocks", limit=1)
 
-    assert [row["alias"] for row in first_page["items"] + second_items] == ["sable", "otto"]
+    assert [[row["alias"] for row in page] for page in pages] == [["sable"], ["otto"]]
 
 
 async def test_unblock_restores_visibility_but_not_the_connection(harness, wren, otto):

@@ -22,7 +22,7 @@ async def client(replay_url):
         yield client
 
 
-async def test_the_script_is_replayed_in_order(client):
+async def test_script_is_replayed_in_order(client):
     expected_names = [
         "signal:nearby",
         "wave:new",
@@ -39,13 +39,13 @@ async def test_the_script_is_replayed_in_order(client):
     assert [name for name, _payload in events] == expected_names
 
 
-async def test_a_payload_has_the_real_servers_format(client):
+async def test_payload_has_the_real_servers_format(client):
     _name, payload = await client.receive(TIMEOUT_SECONDS)
 
     assert payload == SignalNearbyEvent.model_validate(payload).model_dump(mode="json")
 
 
-async def test_a_client_event_is_acknowledged(client):
+async def test_client_event_is_acknowledged(client):
     assert await client.call("call:decline", {}, timeout=TIMEOUT_SECONDS) == {"errorCode": None}
 
 

@@ -11,6 +11,7 @@ from porchlight.safety.jobs import alert_overdue_plans, claim_overdue_plan
 from porchlight.safety.models import SafetyPlan
 from porchlight.safety.service import alert_contact, check_in_plan, lock_plan
 from porchlight.users.models import User, UserStatus
+from tests.support.network import wait_until
 from tests.support.safety import (
     CONTACT_PHONE,
     MINUTES_UNTIL_ALERT,
@@ -42,12 +43,9 @@ async def run_all_jobs(runtime):
         await run_job(runtime, job)
 
 
-async def wait_until_blocked_on_lock(harness):
-    async with asyncio.timeout(20):
-        while True:
-            async with harness.runtime.open_context() as context:
-                if await context.session.scalar(COUNT_LOCK_WAITERS):
-                    return
+async def count_lock_waiters(harness):
+    async with harness.runtime.open_context() as context:
+        return await context.session.scalar(COUNT_LOCK_WAITERS)
 
 
 async def test_no_alert_is_sent_within_the_grace_period(harness, plan):
@@ -219,7 +217,7 @@ async def test_check_in_that_waits_for_the_alert_ends_with_an_all_clear(harness,
     async with harness.runtime.open_context() as context:
         locked_plan = await claim_overdue_plan(context)
         check_in = asyncio.create_task(post_plan_action(wren, plan, "check-in"))
-        await wait_until_blocked_on_lock(harness)
+        await wait_until(lambda: count_lock_waiters(harness))
         await alert_contact(context, locked_plan, is_manual=False)
     await check_in
     await harness.advance_clock()

@@ -4,8 +4,8 @@ import pytest
 
 from porchlight.safety.models import SafetyPlan
 from porchlight.users.models import UserStatus
-from tests.support.gatherings import create_idempotency_header
-from tests.support.harness import get_error
+from tests.support.gatherings import LONDON_ID
+from tests.support.harness import INACTIVE_STATUSES, create_idempotency_header, get_error
 from tests.support.safety import (
     CONTACT_PHONE,
     MINUTES_UNTIL_ALERT,
@@ -17,7 +17,6 @@ from tests.support.safety import (
 )
 
 LATER_CHECK_IN = "2027-01-14T13:30:00Z"
-LONDON_ID = 2643743
 
 
 async def test_new_plan_is_armed_with_a_ten_minute_grace_period(plan):
@@ -133,7 +132,7 @@ async def test_plan_is_hidden_from_other_members(otto, plan, action):
     assert get_error(response) == (404, "not_found")
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING])
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
 @pytest.mark.parametrize("action", ["check-in", "extend", "cancel", "alert"])
 async def test_restricted_member_can_act_on_an_open_plan(harness, wren, plan, status, action):
     await harness.update_user(wren, status=status)

@@ -7,6 +7,7 @@ from porchlight.signals.models import CellSubscription, Signal
 from porchlight.signals.service import SIGNAL_DURATION
 from porchlight.signals.subscriptions import SUBSCRIPTION_DURATION, hash_cell
 from porchlight.users.models import User
+from tests.support.harness import INACTIVE_STATUSES
 from tests.support.signals import (
     ADJACENT_CELL,
     CELL,
@@ -62,7 +63,7 @@ async def insert_signals(harness, signal_count):
 
 
 @pytest.mark.parametrize("geohash", [CELL, ADJACENT_CELL])
-async def test_a_subscriber_receives_the_new_list_item(harness, wren, otto, geohash):
+async def test_subscriber_receives_the_new_list_item(harness, wren, otto, geohash):
     socket = await open_subscribed_socket(harness, otto, geohash)
 
     signal_id = await start_signal(wren)
@@ -73,7 +74,7 @@ async def test_a_subscriber_receives_the_new_list_item(harness, wren, otto, geoh
     ]
 
 
-async def test_the_event_has_the_subscribers_own_relation(harness, wren, otto, sable):
+async def test_event_has_the_subscribers_own_relation(harness, wren, otto, sable):
     await harness.create_connection(wren, otto)
     sockets = [await open_subscribed_socket(harness, member) for member in (otto, sable)]
 
@@ -85,7 +86,7 @@ async def test_the_event_has_the_subscribers_own_relation(harness, wren, otto, s
     assert relations == ["connected", "none"]
 
 
-async def test_a_subscriber_is_told_when_a_signal_ends(harness, wren, otto):
+async def test_subscriber_is_told_when_a_signal_ends(harness, wren, otto):
     signal_id = await start_signal(wren)
     socket = await open_subscribed_socket(harness, otto)
 
@@ -94,7 +95,7 @@ async def test_a_subscriber_is_told_when_a_signal_ends(harness, wren, otto):
     assert await socket.receive("signal:nearby") == {"signalId": signal_id, "signal": None}
 
 
-async def test_a_new_lookup_replaces_the_subscription(harness, wren, otto):
+async def test_new_lookup_replaces_the_subscription(harness, wren, otto):
     socket = await open_subscribed_socket(harness, otto)
     await list_nearby_signals(otto, DISTANT_CELL)
 
@@ -103,7 +104,7 @@ async def test_a_new_lookup_replaces_the_subscription(harness, wren, otto):
     assert await socket.list_received("signal:nearby") == []
 
 
-async def test_a_subscription_lapses(harness, wren, otto):
+async def test_subscription_lapses(harness, wren, otto):
     socket = await open_subscribed_socket(harness, otto)
     await harness.advance_clock(minutes=10)
 
@@ -112,7 +113,7 @@ async def test_a_subscription_lapses(harness, wren, otto):
     assert await socket.list_received("signal:nearby") == []
 
 
-async def test_a_subscription_lapses_before_the_job_runs(harness, wren, otto):
+async def test_subscription_lapses_before_the_job_runs(harness, wren, otto):
     socket = await open_subscribed_socket(harness, otto)
     harness.advance_clock_without_jobs(minutes=10)
 
@@ -121,7 +122,7 @@ async def test_a_subscription_lapses_before_the_job_runs(harness, wren, otto):
     assert await socket.list_received("signal:nearby") == []
 
 
-async def test_a_block_stops_events_in_both_directions(harness, wren, otto):
+async def test_block_stops_events_in_both_directions(harness, wren, otto):
     sockets = [await open_subscribed_socket(harness, member) for member in (wren, otto)]
     await harness.insert_block(wren, otto)
 
@@ -132,8 +133,8 @@ async def test_a_block_stops_events_in_both_directions(harness, wren, otto):
     assert [await socket.list_received("signal:nearby") for socket in sockets] == [[], []]
 
 
-@pytest.mark.parametrize("status", ["suspended", "deletionPending"])
-async def test_a_restricted_subscriber_receives_nothing(harness, wren, otto, status):
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
+async def test_restricted_subscriber_receives_nothing(harness, wren, otto, status):
     socket = await open_subscribed_socket(harness, otto)
     await harness.update_user(otto, status=status)
 
@@ -142,7 +143,7 @@ async def test_a_restricted_subscriber_receives_nothing(harness, wren, otto, sta
     assert await socket.list_received("signal:nearby") == []
 
 
-async def test_the_recipient_receives_the_wave(harness, wren, otto):
+async def test_recipient_receives_the_wave(harness, wren, otto):
     socket = await harness.open_socket(otto)
 
     await create_wave(wren, otto)
@@ -151,7 +152,7 @@ async def test_the_recipient_receives_the_wave(harness, wren, otto):
     assert await socket.receive("wave:new") == {"wave": wave}
 
 
-async def test_the_sender_is_told_of_a_returned_wave(harness, wren, otto):
+async def test_sender_is_told_of_a_returned_wave(harness, wren, otto):
     socket = await harness.open_socket(wren)
 
     response = await send_wave(otto, await create_wave(wren, otto))
@@ -173,7 +174,7 @@ async def test_no_response_or_event_has_a_cell_or_user_id(harness, wren, otto):
     assert [secret for secret in (CELL[:5], wren.id, otto.id) if secret in text] == []
 
 
-async def test_a_start_runs_as_many_queries_among_500_signals_as_alone(harness, wren, otto):
+async def test_start_runs_as_many_queries_among_500_signals_as_alone(harness, wren, otto):
     with harness.record_statements() as statements_alone:
         await start_signal(otto)
     await insert_signals(harness, 500)
@@ -184,7 +185,7 @@ async def test_a_start_runs_as_many_queries_among_500_signals_as_alone(harness, 
     assert len(statements_among_500) == len(statements_alone)
 
 
-async def test_a_start_among_500_signals_sends_one_small_event(harness, wren, otto):
+async def test_start_among_500_signals_sends_one_small_event(harness, wren, otto):
     await insert_signals(harness, 500)
     socket = await open_subscribed_socket(harness, otto)
 
@@ -194,10 +195,9 @@ async def test_a_start_among_500_signals_sends_one_small_event(harness, wren, ot
     assert len(json.dumps(event)) < 300
 
 
-async def test_the_list_is_paged(harness, wren):
+async def test_list_is_paged(harness, wren):
     await insert_signals(harness, 25)
 
-    first_page = await wren.get_json("/signals", geohash=CELL)
-    second_page = await wren.get_json("/signals", geohash=CELL, cursor=first_page["nextCursor"])
+    pages = await wren.get_pages("/signals", geohash=CELL)
 
-    assert (len(first_page["items"]), len(second_page["items"])) == (20, 5)
+    assert [len(page) for page in pages] == [20, 5]

@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 import pytest
 
 from porchlight.signals.models import CellSubscription, Signal, Wave
-from tests.support.harness import get_error
+from tests.support.harness import INACTIVE_STATUSES, get_error
 from tests.support.signals import (
     ADJACENT_CELL,
     CELL,
@@ -15,13 +15,13 @@ from tests.support.signals import (
 )
 
 
-async def use_up_cell_changes(member):
+async def exhaust_cell_change_limit(member):
     for _ in range(10):
         await list_nearby_signals(member, ADJACENT_CELL)
         await list_nearby_signals(member, CELL)
 
 
-async def test_a_signal_lasts_sixty_minutes(harness, wren):
+async def test_signal_lasts_sixty_minutes(harness, wren):
     await start_signal(wren)
 
     signal = (await wren.get_json("/me/signal"))["signal"]
@@ -29,7 +29,7 @@ async def test_a_signal_lasts_sixty_minutes(harness, wren):
     assert datetime.fromisoformat(signal["expiresAt"]) == harness.now + timedelta(minutes=60)
 
 
-async def test_a_nearby_signal_shows_only_alias_interests_and_band(wren, otto):
+async def test_nearby_signal_shows_only_alias_interests_and_band(wren, otto):
     signal_id = await start_signal(wren)
 
     assert await list_nearby_signals(otto) == [
@@ -53,19 +53,19 @@ async def test_nearby_means_the_same_or_an_adjacent_cell(wren, otto, geohash, ex
     assert [signal["distanceBand"] for signal in await list_nearby_signals(otto)] == expected_bands
 
 
-async def test_a_lookup_broadcasts_nothing(wren, otto):
+async def test_lookup_broadcasts_nothing(wren, otto):
     await list_nearby_signals(wren)
 
     assert await list_nearby_signals(otto) == []
 
 
-async def test_the_list_omits_the_viewers_own_signal(wren):
+async def test_list_omits_the_viewers_own_signal(wren):
     await start_signal(wren)
 
     assert await list_nearby_signals(wren) == []
 
 
-async def test_an_active_signals_cell_overrides_the_lookup_cell(wren, otto):
+async def test_active_signals_cell_overrides_the_lookup_cell(wren, otto):
     await start_signal(wren, DISTANT_CELL)
     await start_signal(otto, CELL)
 
@@ -112,7 +112,7 @@ async def test_ending_a_signal_erases_its_cell(harness, wren):
     assert (signal.active, signal.geohash6) == (False, None)
 
 
-async def test_the_job_ends_a_signal_after_an_hour(harness, wren):
+async def test_job_ends_a_signal_after_an_hour(harness, wren):
     await start_signal(wren)
 
     await harness.advance_clock(minutes=60)
@@ -121,7 +121,7 @@ async def test_the_job_ends_a_signal_after_an_hour(harness, wren):
     assert (signal.active, signal.geohash6) == (False, None)
 
 
-async def test_an_expired_signal_is_hidden_before_the_job_runs(harness, wren, otto):
+async def test_expired_signal_is_hidden_before_the_job_runs(harness, wren, otto):
     await start_signal(wren)
 
     harness.advance_clock_without_jobs(minutes=60)
@@ -135,14 +135,11 @@ async def test_no_history_remains_an_hour_after_expiry(harness, wren, otto):
 
     await harness.advance_clock(hours=2)
 
-    assert [await harness.list_rows(model) for model in (Signal, Wave, CellSubscription)] == [
-        [],
-        [],
-        [],
-    ]
+    for model in (Signal, Wave, CellSubscription):
+        assert await harness.list_rows(model) == []
 
 
-async def test_a_block_hides_both_signals(harness, wren, otto):
+async def test_block_hides_both_signals(harness, wren, otto):
     await start_signal(wren)
     await start_signal(otto)
 
@@ -151,8 +148,8 @@ async def test_a_block_hides_both_signals(harness, wren, otto):
     assert await list_nearby_signals(wren) == await list_nearby_signals(otto) == []
 
 
-@pytest.mark.parametrize("status", ["suspended", "deletionPending"])
-async def test_a_restricted_members_signal_is_hidden(harness, wren, otto, status):
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
+async def test_restricted_members_signal_is_hidden(harness, wren, otto, status):
     await start_signal(wren)
 
     await harness.update_user(wren, status=status)
@@ -160,7 +157,7 @@ async def test_a_restricted_members_signal_is_hidden(harness, wren, otto, status
     assert await list_nearby_signals(otto) == []
 
 
-async def test_a_connections_signal_is_marked(harness, wren, otto):
+async def test_connections_signal_is_marked(harness, wren, otto):
     await harness.create_connection(wren, otto)
     await start_signal(wren)
 
@@ -169,8 +166,8 @@ async def test_a_connections_signal_is_marked(harness, wren, otto):
     assert signal["relation"] == "connected"
 
 
-async def test_the_twenty_first_lookup_cell_in_an_hour_is_refused(wren):
-    await use_up_cell_changes(wren)
+async def test_twenty_first_lookup_cell_in_an_hour_is_refused(wren):
+    await exhaust_cell_change_limit(wren)
 
     response = await wren.get("/signals", params={"geohash": DISTANT_CELL})
 
@@ -178,15 +175,15 @@ async def test_the_twenty_first_lookup_cell_in_an_hour_is_refused(wren):
 
 
 async def test_starting_a_signal_shares_the_cell_change_limit(wren):
-    await use_up_cell_changes(wren)
+    await exhaust_cell_change_limit(wren)
 
     response = await wren.put("/me/signal", json={"geohash": DISTANT_CELL})
 
     assert get_error(response) == (429, "cell_change_limit")
 
 
-async def test_the_current_cell_stays_usable_at_the_limit(wren):
-    await use_up_cell_changes(wren)
+async def test_current_cell_stays_usable_at_the_limit(wren):
+    await exhaust_cell_change_limit(wren)
 
     assert await list_nearby_signals(wren, CELL) == []
     assert await start_signal(wren, CELL)

@@ -4,7 +4,7 @@ import pytest
 
 from porchlight.connections.models import Connection
 from porchlight.signals.models import Wave
-from tests.support.harness import get_error
+from tests.support.harness import INACTIVE_STATUSES, get_error
 from tests.support.signals import (
     DISTANT_CELL,
     create_wave,
@@ -14,7 +14,7 @@ from tests.support.signals import (
 )
 
 
-async def test_the_recipient_sees_the_line_and_the_senders_signal(wren, otto):
+async def test_recipient_sees_the_line_and_the_senders_signal(wren, otto):
     signal_id = await start_signal(wren)
 
     await send_wave(wren, await start_signal(otto), "coffee")
@@ -55,7 +55,7 @@ async def test_crossing_waves_form_one_connection(harness, wren, otto):
     assert len(await harness.list_rows(Connection)) == 1
 
 
-async def test_a_repeated_wave_notifies_once(harness, wren, otto):
+async def test_repeated_wave_notifies_once(harness, wren, otto):
     await create_wave(wren, otto)
 
     await create_wave(wren, otto)
@@ -69,7 +69,7 @@ async def test_waving_needs_the_senders_signal(wren, otto):
     assert get_error(response) == (409, "signal_inactive")
 
 
-async def test_a_distant_signal_cannot_be_waved_at(wren, otto):
+async def test_distant_signal_cannot_be_waved_at(wren, otto):
     await start_signal(wren)
 
     response = await send_wave(wren, await start_signal(otto, DISTANT_CELL))
@@ -77,7 +77,7 @@ async def test_a_distant_signal_cannot_be_waved_at(wren, otto):
     assert get_error(response) == (404, "not_found")
 
 
-async def test_a_member_cannot_wave_at_their_own_signal(wren):
+async def test_member_cannot_wave_at_their_own_signal(wren):
     response = await send_wave(wren, await start_signal(wren))
 
     assert get_error(response) == (404, "not_found")
@@ -91,7 +91,7 @@ async def test_free_text_is_refused(wren, otto):
     assert get_error(response) == (422, "invalid_input")
 
 
-async def test_the_eleventh_wave_in_an_hour_is_refused(wren, otto):
+async def test_eleventh_wave_in_an_hour_is_refused(wren, otto):
     for _ in range(10):
         await create_wave(wren, otto)
         await wren.delete("/me/signal")
@@ -102,7 +102,7 @@ async def test_the_eleventh_wave_in_an_hour_is_refused(wren, otto):
     assert get_error(response) == (429, "wave_limit")
 
 
-async def test_a_wave_expires_when_the_senders_signal_ends(harness, wren, otto):
+async def test_wave_expires_when_the_senders_signal_ends(harness, wren, otto):
     await create_wave(wren, otto)
 
     await wren.delete("/me/signal")
@@ -111,7 +111,7 @@ async def test_a_wave_expires_when_the_senders_signal_ends(harness, wren, otto):
     assert await otto.get_items("/me/waves") == []
 
 
-async def test_a_wave_from_an_earlier_activation_cannot_be_returned(harness, wren, otto):
+async def test_wave_from_an_earlier_activation_cannot_be_returned(harness, wren, otto):
     await create_wave(wren, otto)
     harness.advance_clock_without_jobs(minutes=60)
 
@@ -120,7 +120,7 @@ async def test_a_wave_from_an_earlier_activation_cannot_be_returned(harness, wre
     assert await harness.list_rows(Connection) == []
 
 
-async def test_a_wave_outlasts_the_recipients_signal(wren, otto):
+async def test_wave_outlasts_the_recipients_signal(wren, otto):
     await create_wave(wren, otto)
 
     await otto.delete("/me/signal")
@@ -128,7 +128,7 @@ async def test_a_wave_outlasts_the_recipients_signal(wren, otto):
     assert len(await otto.get_items("/me/waves")) == 1
 
 
-async def test_a_wave_is_hidden_once_the_pair_is_connected(harness, wren, otto):
+async def test_wave_is_hidden_once_the_pair_is_connected(harness, wren, otto):
     await create_wave(wren, otto)
 
     await harness.create_connection(wren, otto)
@@ -136,7 +136,7 @@ async def test_a_wave_is_hidden_once_the_pair_is_connected(harness, wren, otto):
     assert await otto.get_items("/me/waves") == []
 
 
-async def test_a_blocked_members_wave_is_hidden_and_cannot_be_returned(harness, wren, otto):
+async def test_blocked_members_wave_is_hidden_and_cannot_be_returned(harness, wren, otto):
     signal_id = await create_wave(wren, otto)
 
     await harness.insert_block(wren, otto)
@@ -145,8 +145,8 @@ async def test_a_blocked_members_wave_is_hidden_and_cannot_be_returned(harness, 
     assert get_error(await send_wave(otto, signal_id)) == (404, "not_found")
 
 
-@pytest.mark.parametrize("status", ["suspended", "deletionPending"])
-async def test_a_restricted_members_wave_is_hidden(harness, wren, otto, status):
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
+async def test_restricted_members_wave_is_hidden(harness, wren, otto, status):
     await create_wave(wren, otto)
 
     await harness.update_user(wren, status=status)

@@ -4,7 +4,8 @@ from uuid import uuid4
 from PIL import Image
 
 from porchlight.albums.models import AlbumPhoto
-from tests.support.gatherings import create_gathering, create_idempotency_header, seat_guest
+from tests.support.gatherings import create_gathering, seat_guest
+from tests.support.harness import create_idempotency_header
 
 
 def create_image(size=(64, 48), image_format="JPEG", mode="RGB", **options):
@@ -51,10 +52,6 @@ async def insert_photo_rows(harness, member, gathering_id, row_count):
             )
             for _ in range(row_count)
         )
-
-
-def list_media_files(harness):
-    return [path for path in harness.runtime.settings.media_directory.rglob("*") if path.is_file()]
 
 
 async def add_opt_in(member, gathering_id):

@@ -1,8 +1,9 @@
-from uuid import uuid4
+from tests.support.harness import INACTIVE_STATUSES, create_idempotency_header
 
 KREUZBERG_ID = 2884161
+LONDON_ID = 2643743
 KREUZBERG_CELL = "u33d9j"
-HIDDEN_REASONS = ["blocked", "suspended", "deletionPending"]
+HIDDEN_REASONS = ["blocked", *INACTIVE_STATUSES]
 MARKUP_TITLE = '<b>Soup</b>, "bread";\nand more'
 
 # Starts 6.5 hours after START_TIME, and ends 3 hours later.
@@ -22,10 +23,6 @@ GATHERING = {
     "phonesAwaySuggested": True,
     "visibility": "public",
 }
-
-
-def create_idempotency_header():
-    return {"Idempotency-Key": str(uuid4())}
 
 
 async def post_gathering(host, **overrides):

@@ -2,19 +2,21 @@
 
 from contextlib import AsyncExitStack, contextmanager
 from datetime import UTC, datetime, timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import httpx
-from sqlalchemy import event, select, update
+from sqlalchemy import delete, event, select, update
 
 from porchlight.connections.models import ConnectionSource
 from porchlight.connections.service import connect_users
-from porchlight.users.models import Block, User
+from porchlight.users.models import Block, User, UserStatus
 from porchlight.users.sessions import create_session
 from tests.support.sockets import RecordingSocket
 
 # A Thursday, 13:00 in Berlin.
 START_TIME = datetime(2027, 1, 14, 12, 0, tzinfo=UTC)
+
+INACTIVE_STATUSES = [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING]
 
 PROFILE = {
     "bio": "Reads on trams.",
@@ -32,6 +34,13 @@ class ApiClient(httpx.AsyncClient):
 
     async def get_items(self, path, **params):
         return (await self.get_json(path, **params))["items"]
+
+    async def get_pages(self, path, **params):
+        """Follow `nextCursor` to the end, and return each page's items."""
+        pages = [await self.get_json(path, **params)]
+        while cursor := pages[-1]["nextCursor"]:
+            pages.append(await self.get_json(path, **params, cursor=cursor))
+        return [page["items"] for page in pages]
 
     async def get_profile(self):
         return (await self.get_json("/me"))["profile"]
@@ -98,6 +107,14 @@ class Harness:
         async with self.runtime.open_context() as context:
             return (await context.session.scalars(select(model))).all()
 
+    async def delete_rows(self, *models):
+        async with self.runtime.open_context() as context:
+            for model in models:
+                await context.session.execute(delete(model))
+
+    def list_media_files(self):
+        return [path for path in self.runtime.settings.media_directory.rglob("*") if path.is_file()]
+
     async def update_user(self, member, **values):
         async with self.runtime.open_context() as context:
             await context.session.execute(update(User).where(User.id == member.id).values(**values))
@@ -117,10 +134,11 @@ class Harness:
 
     @contextmanager
     def record_statements(self):
+        """Yield a list that collects `(sql, parameters)` for each statement."""
         statements = []
 
-        def record_statement(_connection, _cursor, statement, *_details):
-            statements.append(statement)
+        def record_statement(_connection, _cursor, sql, parameters, *_details):
+            statements.append((sql, parameters))
 
         engine = self.runtime.engine.sync_engine
         event.listen(engine, "before_cursor_execute", record_statement)
@@ -128,6 +146,10 @@ class Harness:
             yield statements
         finally:
             event.remove(engine, "before_cursor_execute", record_statement)
+
+
+def create_idempotency_header():
+    return {"Idempotency-Key": str(uuid4())}
 
 
 def get_error(response):

@@ -1,4 +1,5 @@
-from tests.support.gatherings import KREUZBERG_CELL, create_idempotency_header
+from tests.support.gatherings import KREUZBERG_CELL
+from tests.support.harness import create_idempotency_header
 
 LISTING = {
     "kind": "date",

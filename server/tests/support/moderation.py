@@ -4,7 +4,8 @@ from porchlight.moderation.models import Report
 from porchlight.moderation.staff import grant_access
 from porchlight.relationships.schemas import TargetType
 from tests.support.albums import create_attended_gathering, upload_photo
-from tests.support.gatherings import create_gathering, create_idempotency_header
+from tests.support.gatherings import create_gathering
+from tests.support.harness import create_idempotency_header
 from tests.support.listings import create_listing, create_response
 from tests.support.signals import start_signal
 from tests.support.voicemails import create_voicemail

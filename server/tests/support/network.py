@@ -4,6 +4,7 @@ import asyncio
 import socket
 from contextlib import asynccontextmanager, suppress
 from pathlib import Path
+from typing import NamedTuple
 
 from aiohttp import web
 from sqlalchemy import make_url, text
@@ -80,19 +81,30 @@ async def create_database_proxy(runtime):
     return DatabaseProxy(runtime.settings.database_url, next(filter(Path.exists, paths), None))
 
 
-class SmsGateway:
-    """Queues `(idempotency key, body)` for each request. It replies while `is_replying` is set."""
+class SmsRequest(NamedTuple):
+    authorization: str
+    idempotency_key: str
+    payload: dict
+
+
+class FakeSmsGateway:
+    """Queues each request, and replies with `status_code` while `is_replying` is set."""
 
     def __init__(self):
         self.port = find_free_port()
+        self.url = f"http://127.0.0.1:{self.port}/"
+        self.status_code = 202
         self.requests = asyncio.Queue()
         self.is_replying = asyncio.Event()
         self.is_replying.set()
 
     async def handle_request(self, request):
-        self.requests.put_nowait((request.headers["Idempotency-Key"], await request.json()))
+        headers = request.headers
+        self.requests.put_nowait(
+            SmsRequest(headers["Authorization"], headers["Idempotency-Key"], await request.json())
+        )
         await self.is_replying.wait()
-        return web.Response(status=202)
+        return web.Response(status=self.status_code)
 
     async def receive_request(self):
         return await asyncio.wait_for(self.requests.get(), TIMEOUT_SECONDS)
@@ -100,7 +112,7 @@ class SmsGateway:
 
 @asynccontextmanager
 async def run_sms_gateway():
-    gateway = SmsGateway()
+    gateway = FakeSmsGateway()
     app = web.Application()
     app.router.add_post("/", gateway.handle_request)
     runner = web.AppRunner(app)

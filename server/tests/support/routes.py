@@ -6,7 +6,8 @@ from itertools import product
 
 from porchlight.app import create_api
 from tests.support.albums import create_image
-from tests.support.gatherings import GATHERING, create_idempotency_header
+from tests.support.gatherings import GATHERING
+from tests.support.harness import create_idempotency_header
 from tests.support.listings import LISTING
 from tests.support.signals import CELL
 

@@ -1,4 +1,5 @@
-from tests.support.gatherings import KREUZBERG_ID, create_idempotency_header
+from tests.support.gatherings import KREUZBERG_ID
+from tests.support.harness import create_idempotency_header
 
 CONTACT_PHONE = "+4915123456789"
 

@@ -12,12 +12,7 @@ from tests.support.albums import (
     upload_photo,
 )
 from tests.support.appointments import create_appointment
-from tests.support.gatherings import (
-    create_gathering,
-    create_idempotency_header,
-    create_request,
-    seat_guest,
-)
+from tests.support.gatherings import create_gathering, create_request, post_announcement, seat_guest
 from tests.support.harness import ApiClient
 from tests.support.listings import create_listing, create_response
 from tests.support.moderation import create_block, create_moderator, create_report
@@ -58,12 +53,7 @@ async def add_gatherings(harness, subject, friend, bystanders):
 
     hosted_id = await create_gathering(subject, startDate="2027-03-01", **GATHERING_TEXT)
     invite_path = await seat_guest(subject, friend, hosted_id)
-    announcement = {"body": f"{MARKER} news"}
-    await subject.post(
-        f"/gatherings/{hosted_id}/announcements",
-        json=announcement,
-        headers=create_idempotency_header(),
-    )
+    await post_announcement(subject, hosted_id, f"{MARKER} news")
 
     visited_id = await create_gathering(friend, startDate="2027-03-02")
     await create_request(friend, subject, visited_id)

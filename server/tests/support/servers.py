@@ -87,7 +87,7 @@ class ServerProcess:
             "SMTP_HOST": "127.0.0.1",
             "SMTP_PORT": str(find_free_port()),
             "SMTP_SENDER": "porchlight@example.com",
-            "SMS_GATEWAY_URL": f"http://127.0.0.1:{sms_gateway.port}/",
+            "SMS_GATEWAY_URL": sms_gateway.url,
             "SMS_GATEWAY_TOKEN": "gateway-token",
             **variables,
         }

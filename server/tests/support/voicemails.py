@@ -7,6 +7,7 @@ from io import BytesIO
 from uuid import uuid4
 
 from porchlight.calls.models import Call, CallState
+from tests.support.harness import create_idempotency_header
 
 SAMPLE_RATE = 8000
 
@@ -38,22 +39,18 @@ async def insert_call(harness, caller, callee, state=CallState.MISSED):
     return str(call.id)
 
 
-async def upload_voicemail(caller, call_id, content=None, idempotency_key=None):
+async def post_voicemail(caller, call_id, content=None, headers=None):
     return await caller.post(
         "/voicemails",
         data={"callId": call_id},
         files={"audio": ("message.m4a", create_wav() if content is None else content)},
-        headers={"Idempotency-Key": str(idempotency_key or uuid4())},
+        headers=headers or create_idempotency_header(),
     )
 
 
 async def create_voicemail(harness, caller, callee):
     """Return the voicemail's id."""
     call_id = await insert_call(harness, caller, callee)
-    (await upload_voicemail(caller, call_id)).raise_for_status()
+    (await post_voicemail(caller, call_id)).raise_for_status()
     calls = await callee.get_items("/missed-calls")
     return next(call["voicemail"]["id"] for call in calls if call["id"] == call_id)
-
-
-def list_audio_files(harness):
-    return list(harness.runtime.settings.media_directory.glob("voicemails/*"))

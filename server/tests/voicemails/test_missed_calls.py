@@ -1,19 +1,12 @@
 from uuid import UUID
 
 import pytest
-from sqlalchemy import delete
 
 from porchlight.calls.models import CallState
 from porchlight.connections.models import Connection
-from porchlight.users.models import UserStatus
 from porchlight.voicemails.service import remove_voicemail
-from tests.support.harness import get_error
-from tests.support.voicemails import (
-    create_voicemail,
-    insert_call,
-    list_audio_files,
-    upload_voicemail,
-)
+from tests.support.harness import INACTIVE_STATUSES, get_error
+from tests.support.voicemails import create_voicemail, insert_call, post_voicemail
 
 
 @pytest.fixture
@@ -52,7 +45,7 @@ async def test_declined_or_answered_call_is_not_listed(harness, otto, wren, stat
 
 async def test_declined_call_with_a_message_is_listed(harness, otto, wren):
     call_id = await insert_call(harness, otto, wren, CallState.DECLINED)
-    await upload_voicemail(otto, call_id)
+    await post_voicemail(otto, call_id)
 
     assert await list_call_ids(wren) == [call_id]
 
@@ -89,7 +82,7 @@ async def test_block_hides_the_message(harness, otto, wren, voicemail_id):
     await assert_hidden(wren, voicemail_id)
 
 
-@pytest.mark.parametrize("status", [UserStatus.SUSPENDED, UserStatus.DELETION_PENDING])
+@pytest.mark.parametrize("status", INACTIVE_STATUSES)
 async def test_inactive_sender_is_hidden(harness, otto, wren, voicemail_id, status):
     await harness.update_user(otto, status=status)
 
@@ -97,8 +90,7 @@ async def test_inactive_sender_is_hidden(harness, otto, wren, voicemail_id, stat
 
 
 async def test_message_outlives_its_connection(harness, wren, voicemail_id):
-    async with harness.runtime.open_context() as context:
-        await context.session.execute(delete(Connection))
+    await harness.delete_rows(Connection)
 
     [call] = await wren.get_items("/missed-calls")
     assert (call["connectionId"], call["voicemail"]["id"]) == (None, voicemail_id)
@@ -110,7 +102,7 @@ async def test_delete_removes_the_call_and_the_file(harness, wren, voicemail_id)
     await wren.delete(f"/missed-calls/{call_id}")
 
     await assert_hidden(wren, voicemail_id)
-    assert list_audio_files(harness) == []
+    assert harness.list_media_files() == []
 
 
 async def test_caller_cannot_delete_a_missed_call(harness, otto, wren):
@@ -123,7 +115,7 @@ async def test_dismissed_call_returns_when_its_message_arrives(harness, otto, wr
     call_id = await insert_call(harness, otto, wren)
     await wren.delete(f"/missed-calls/{call_id}")
 
-    await upload_voicemail(otto, call_id)
+    await post_voicemail(otto, call_id)
 
     assert await list_call_ids(wren) == [call_id]
 
@@ -133,4 +125,4 @@ async def test_moderator_removal_deletes_the_file(harness, wren, voicemail_id):
         await remove_voicemail(context, UUID(voicemail_id))
 
     await assert_hidden(wren, voicemail_id)
-    assert list_audio_files(harness) == []
+    assert harness.list_media_files() == []
