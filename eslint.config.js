@@ -44,6 +44,10 @@ module.exports = defineConfig([
     files: ["src/**"],
     ignores: ["**/*.test.*", "src/testing/**"],
     rules: {
+      "no-restricted-imports": [
+        "error",
+        { name: "date-fns", message: "Import date-fns/<function>: Metro bundles the whole index." },
+      ],
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",

@@ -1,3 +1,6 @@
+// The same zone as the expo-localization mock. Workers inherit it.
+process.env.TZ = "Europe/Berlin";
+
 const ESM_PACKAGES = [
   "(jest-)?react-native",
   "@react-native(-community)?",
@@ -21,6 +24,18 @@ const createProject = (platform) => ({
   setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join("|")})`],
   clearMocks: true,
+  restoreMocks: true,
+  fakeTimers: {
+    now: Date.parse("2027-01-14T12:00:00Z"),
+    // React's scheduler and promise chains must run without the clock being advanced.
+    doNotFake: ["setImmediate", "clearImmediate", "nextTick", "queueMicrotask"],
+  },
 });
 
-module.exports = { projects: ["ios", "android"].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  // The default leaves one core free, which on two cores means no parallelism.
+  maxWorkers: "100%",
+  // With a cold cache, a file's first test also transforms the modules that it loads.
+  testTimeout: 120_000,
+};

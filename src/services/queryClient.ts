@@ -1,6 +1,6 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { type InfiniteData, MutationCache, type Query, QueryClient } from "@tanstack/react-query";
-import { milliseconds } from "date-fns";
+import { milliseconds } from "date-fns/milliseconds";
 
 import { cacheStorage } from "@/stores/persistence";
 import { showToast } from "@/stores/toast.store";

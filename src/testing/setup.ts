@@ -1,6 +1,8 @@
+// TZDate must extend the real Date: the fake one cannot be subclassed.
+import "@date-fns/tz";
 import "@/theme/unistyles";
 
-import { notifyManager, timeoutManager } from "@tanstack/react-query";
+import { notifyManager } from "@tanstack/react-query";
 import { act, configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
@@ -37,26 +39,22 @@ jest.mock("expo-audio", () => jest.requireActual("./fakeExpoAudio").fakeExpoAudi
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-font", () => ({ ...jest.requireActual("expo-font"), isLoaded: () => true }));
 
+// React captures a stack for each element that it creates, and Jest raises the depth to 100.
+Error.stackTraceLimit = 15;
+jest.useFakeTimers();
 setUpTests();
 initializeTranslations();
+// In fake time, so the load on the machine does not matter.
 configure({ asyncUtilTimeout: 10_000 });
 notifyManager.setNotifyFunction((notify) => void act(notify));
-// FlashList sets state in an animation frame, after the render that a test has wrapped in `act`.
-const scheduleFrame = globalThis.requestAnimationFrame;
-globalThis.requestAnimationFrame = (callback) => scheduleFrame((time) => act(() => callback(time)));
-// The cache's long garbage-collection timers must not keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 queryClient.setDefaultOptions({
   ...queryClient.getDefaultOptions(),
   queries: { ...queryClient.getDefaultOptions().queries, retryDelay: 0 },
 });
 
 beforeEach(() => {
+  // Rewinds the clock, and drops the timers that the previous test left.
+  jest.useFakeTimers();
   installAdapters(createFakeAdapters());
   fakeServer.reset();
   queryClient.clear();

@@ -1,5 +1,6 @@
 import { tz, tzOffset } from "@date-fns/tz";
-import { differenceInCalendarDays, format } from "date-fns";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
 import { getCalendars } from "expo-localization";
 import { t } from "i18next";
 

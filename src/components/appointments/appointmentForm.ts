@@ -1,4 +1,4 @@
-import { parse } from "date-fns";
+import { parse } from "date-fns/parse";
 import { t } from "i18next";
 import { z } from "zod";
 

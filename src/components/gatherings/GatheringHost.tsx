@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { hoursToMilliseconds } from "date-fns";
+import { hoursToMilliseconds } from "date-fns/hoursToMilliseconds";
 import { t } from "i18next";
 import { useEffect, useMemo } from "react";
 

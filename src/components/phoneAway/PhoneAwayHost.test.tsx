@@ -6,7 +6,6 @@ import { useMuteStore } from "@/stores/mute.store";
 import { createPhoneAwaySession, startPhoneAway } from "@/stores/phoneAway.store";
 import { createGathering } from "@/testing/factories";
 import { fakeServer } from "@/testing/fakeServer";
-import { installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 
 import { PhoneAwayHost } from "./PhoneAwayHost";
@@ -21,8 +20,6 @@ function renderHost() {
 function waitForMutedUntil(time: number) {
   return waitFor(() => expect(useMuteStore.getState().mutedUntil).toBe(time));
 }
-
-beforeEach(installFakeTimers);
 
 test("the mode follows a new end time", async () => {
   const endAt = "2099-07-10T22:00:00Z";

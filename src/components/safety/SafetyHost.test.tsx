@@ -7,7 +7,6 @@ import { useMuteStore } from "@/stores/mute.store";
 import { useSafetyStore } from "@/stores/safety.store";
 import { useSimulatedCallStore } from "@/stores/simulatedCall.store";
 import { fakeServer } from "@/testing/fakeServer";
-import { installFakeTimers } from "@/testing/fakeTimers";
 import { renderScreen } from "@/testing/renderScreen";
 import { createSafetyPlan } from "@/testing/safetyFactories";
 
@@ -15,7 +14,6 @@ import { SafetyHost } from "./SafetyHost";
 
 const CALL_ROUTE = expect.objectContaining({ name: "SimulatedCall" });
 
-beforeEach(installFakeTimers);
 afterEach(() => focusManager.setFocused(undefined));
 
 test("the check-in reminder is scheduled in phone-away mode too", async () => {

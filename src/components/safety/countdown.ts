@@ -1,4 +1,4 @@
-import { milliseconds } from "date-fns";
+import { milliseconds } from "date-fns/milliseconds";
 import { t } from "i18next";
 
 import type { SafetyPlanDetail } from "@/services/generated/api";

@@ -1,4 +1,6 @@
-import { addDays, addHours, parseISO } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { addHours } from "date-fns/addHours";
+import { parseISO } from "date-fns/parseISO";
 import { z } from "zod";
 
 import type { SafetyParams } from "@/navigation/params/safety";

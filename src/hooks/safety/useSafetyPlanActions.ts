@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { milliseconds } from "date-fns";
+import { milliseconds } from "date-fns/milliseconds";
 import { t } from "i18next";
 
 import { getAdapters } from "@/adapters/adapters";

@@ -11,7 +11,6 @@ import { useCallStore } from "@/stores/call.store";
 import { useConnectivityStore } from "@/stores/connectivity.store";
 import { useMuteStore } from "@/stores/mute.store";
 import { fakeCallAudioSession } from "@/testing/fakeCallAudio";
-import { installFakeTimers } from "@/testing/fakeTimers";
 import { createTone } from "@/testing/generatedAudio";
 import { getFirstCall } from "@/testing/mockCalls";
 import { pressButton, pressControl, renderScreen } from "@/testing/renderScreen";
@@ -68,7 +67,6 @@ function setSocketConnected(isSocketConnected: boolean) {
 let onNavigate: jest.Mock;
 
 beforeEach(() => {
-  installFakeTimers();
   AppState.currentState = "active";
   unsubscribe = subscribeToCalls();
   ({ onNavigate } = renderScreen(CallScreen));

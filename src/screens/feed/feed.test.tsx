@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { getAdapters } from "@/adapters/adapters";
-import { queryClient } from "@/services/queryClient";
+import { queryClient, refetchQueries } from "@/services/queryClient";
 import { useAreaStore } from "@/stores/area.store";
 import { useConnectivityStore } from "@/stores/connectivity.store";
 import { createGathering, KREUZBERG } from "@/testing/factories";
@@ -49,10 +49,11 @@ test("a failed refetch keeps the feed under the Offline banner", async () => {
   await screen.findByText("Soup night");
   fakeServer.reset();
 
-  await act(async () => {
+  act(() => {
     useConnectivityStore.setState({ isSocketConnected: false });
-    await queryClient.refetchQueries();
+    refetchQueries();
   });
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
 
   expect(await screen.findByText("Offline")).toBeOnTheScreen();
   expect(screen.getByText("Soup night")).toBeOnTheScreen();

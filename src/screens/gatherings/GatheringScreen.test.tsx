@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { addHours, addMinutes } from "date-fns";
+import { addHours } from "date-fns/addHours";
+import { addMinutes } from "date-fns/addMinutes";
 
 import { getAdapters } from "@/adapters/adapters";
 import type { GatheringDetail } from "@/services/generated/api";

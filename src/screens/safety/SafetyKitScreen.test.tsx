@@ -7,7 +7,6 @@ import { useMuteStore } from "@/stores/mute.store";
 import { useSafetyStore } from "@/stores/safety.store";
 import { createAccount, createGathering, createVenue, KREUZBERG } from "@/testing/factories";
 import { fakeServer } from "@/testing/fakeServer";
-import { installFakeTimers } from "@/testing/fakeTimers";
 import { fillField, pressButton, pressControl, renderScreen } from "@/testing/renderScreen";
 import { createSafetyPlan } from "@/testing/safetyFactories";
 
@@ -17,8 +16,6 @@ function renderKit(plan: SafetyPlanDetail | null) {
   fakeServer.reply("GET /safety-plans/open", { plan });
   return renderScreen(SafetyKitScreen);
 }
-
-beforeEach(installFakeTimers);
 
 test("Share plan opens the SMS composer with the link", async () => {
   const plan = createSafetyPlan();

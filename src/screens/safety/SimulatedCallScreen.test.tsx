@@ -2,12 +2,9 @@ import { screen } from "@testing-library/react-native";
 
 import { getAdapters } from "@/adapters/adapters";
 import { useSimulatedCallStore } from "@/stores/simulatedCall.store";
-import { installFakeTimers } from "@/testing/fakeTimers";
 import { pressButton, renderScreen } from "@/testing/renderScreen";
 
 import { SimulatedCallScreen } from "./SimulatedCallScreen";
-
-beforeEach(installFakeTimers);
 
 test("rings under the chosen name", async () => {
   useSimulatedCallStore.setState({ callerName: "Aunt Jo" });

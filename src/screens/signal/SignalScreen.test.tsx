@@ -8,7 +8,6 @@ import { useClockStore } from "@/stores/clock.store";
 import { useConnectivityStore } from "@/stores/connectivity.store";
 import { createAccount } from "@/testing/factories";
 import { fakeServer } from "@/testing/fakeServer";
-import { installFakeTimers } from "@/testing/fakeTimers";
 import { pressButton, pressControl, renderScreen } from "@/testing/renderScreen";
 
 import { SignalScreen } from "./SignalScreen";
@@ -52,8 +51,6 @@ function receiveEvent<Name extends keyof ServerEvents>(name: Name, payload: Serv
     for (const listener of getSocket().listeners<string>(name)) listener(payload);
   });
 }
-
-beforeEach(installFakeTimers);
 
 test("opening the tab does not start the signal", async () => {
   renderSignal();

@@ -7,14 +7,11 @@ import { useConnectivityStore } from "@/stores/connectivity.store";
 import { createConnection } from "@/testing/connections";
 import { fakeExpoAudio, fakePlayer, fakeRecorder } from "@/testing/fakeExpoAudio";
 import { fakeServer } from "@/testing/fakeServer";
-import { installFakeTimers } from "@/testing/fakeTimers";
 import { pressButton, renderScreen } from "@/testing/renderScreen";
 
 import { LeaveMessageScreen } from "./LeaveMessageScreen";
 
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
-
-beforeEach(installFakeTimers);
 
 function renderRecorder() {
   fakeServer.reply("GET /connections/pair", createConnection());
