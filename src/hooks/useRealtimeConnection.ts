@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 
+import { clearInactiveQueries, removeUnmountedQueries } from "@/services/cacheEviction";
 import { refetchQueries } from "@/services/queryClient";
 import { connectSocket } from "@/services/socket";
 import { useConnectivityStore } from "@/stores/connectivity.store";
@@ -7,7 +8,7 @@ import { useSessionStore } from "@/stores/session.store";
 
 import { useSocketEvent } from "./useSocketEvent";
 
-/** Holds the socket open while there is a member and a network. */
+/** Holds the socket open while there is a member and a network, and keeps the cache current. */
 export function useRealtimeConnection(hasProfile: boolean): void {
   const token = useSessionStore((state) => state.token);
   const hasNetwork = useConnectivityStore((state) => state.hasNetwork);
@@ -16,7 +17,19 @@ export function useRealtimeConnection(hasProfile: boolean): void {
     () => (token && hasProfile && hasNetwork ? connectSocket(token) : undefined),
     [token, hasProfile, hasNetwork],
   );
-  useSocketEvent("state:changed", refetchQueries);
+  // Events that were sent while the socket was down are lost.
+  useEffect(
+    () =>
+      useConnectivityStore.subscribe((state, previousState) => {
+        if (state.isSocketConnected && !previousState.isSocketConnected) removeUnmountedQueries();
+      }),
+    [],
+  );
+  // The event does not say what changed, so that it cannot reveal a block.
+  useSocketEvent("state:changed", () => {
+    clearInactiveQueries();
+    refetchQueries();
+  });
   useSocketEvent("notification:new", refetchQueries);
   // The refetch gets a 401, which ends the session.
   useSocketEvent("session:ended", refetchQueries);

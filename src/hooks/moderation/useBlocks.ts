@@ -1,17 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 
+import { clearInactiveQueries } from "@/services/cacheEviction";
 import type { TargetReference } from "@/services/generated/api";
 import { moderationApi } from "@/services/moderation.api";
-import { queryClient } from "@/services/queryClient";
 import { showToast } from "@/stores/toast.store";
 
 import { usePagedQuery } from "../usePagedQuery";
-
-/** After a block, an unmounted query is not refetched and would show the member's content offline. */
-export function clearInactiveQueries(): void {
-  void queryClient.resetQueries({ type: "inactive" });
-}
 
 export function useBlockedMembers() {
   return usePagedQuery({ queryKey: ["blocks"], fetchPage: moderationApi.listBlocked });

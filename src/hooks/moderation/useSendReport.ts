@@ -1,10 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 
+import { clearInactiveQueries } from "@/services/cacheEviction";
 import type { ReportInput } from "@/services/generated/api";
 import { moderationApi } from "@/services/moderation.api";
 
 import { useIdempotencyKey } from "../useIdempotencyKey";
-import { clearInactiveQueries } from "./useBlocks";
 
 export function useSendReport() {
   const getIdempotencyKey = useIdempotencyKey();
