@@ -43,6 +43,7 @@ export function InviteRequestSheet({
   return (
     <Sheet
       title={t("gatherings.request.title", { alias: gathering.host?.alias ?? "" })}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
     >
       <HouseRules rules={gathering.rules} />

@@ -21,7 +21,7 @@ interface CallerNameSheetProps {
 
 export function CallerNameSheet({ onRehearse, onClose }: CallerNameSheetProps) {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(callerFormSchema),
     defaultValues: { callerName: useCallerName() },
   });
@@ -38,7 +38,11 @@ export function CallerNameSheet({ onRehearse, onClose }: CallerNameSheetProps) {
   });
 
   return (
-    <Sheet title={t("safety.simulatedCall.settingsTitle")} onClose={onClose}>
+    <Sheet
+      title={t("safety.simulatedCall.settingsTitle")}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+    >
       <FormTextField
         control={control}
         name="callerName"

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Modal, Pressable, ScrollView, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
@@ -10,10 +10,13 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { radius, spacing, springs } from "@/theme/tokens";
 
+import { Button } from "./Button";
 import { Text } from "./Text";
 
 interface SheetProps {
   title: string;
+  /** Asks before a dismissal. The form's state must live outside `children`, which then unmount. */
+  isDirty?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -23,8 +26,7 @@ const DISMISS_DISTANCE = 100;
 const ROOT_STYLE = { flex: 1, justifyContent: "flex-end" } as const;
 const SHRINK = { flexShrink: 1 };
 
-/** A bottom sheet, open while it is rendered and no other screen, such as a call, covers its own. */
-export function Sheet({ title, onClose, children }: SheetProps) {
+function SheetFrame({ title, onClose, children }: Omit<SheetProps, "isDirty">) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -38,9 +40,10 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .onUpdate(({ translationY }) => offset.set(translationY))
-    .onEnd(({ translationY }) =>
-      translationY > DISMISS_DISTANCE ? onClose() : offset.set(withSpring(0, springs.sheet)),
-    );
+    .onEnd(({ translationY }) => {
+      offset.set(withSpring(0, springs.sheet));
+      if (translationY > DISMISS_DISTANCE) onClose();
+    });
 
   return (
     <Modal
@@ -80,6 +83,31 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+/** A bottom sheet, open while it is rendered and no other screen, such as a call, covers its own. */
+export function Sheet({ title, isDirty = false, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const cancelDismissal = () => setIsConfirming(false);
+
+  // The question replaces the content, because iOS presents one modal at a time.
+  if (isConfirming) {
+    return (
+      <SheetFrame title={t("common.discard.title")} onClose={cancelDismissal}>
+        <Text color="textMuted" role="alert">
+          {t("common.discard.message")}
+        </Text>
+        <Button label={t("common.discard.confirm")} tone="danger" onPress={onClose} />
+        <Button label={t("common.discard.keep")} tone="plainMuted" onPress={cancelDismissal} />
+      </SheetFrame>
+    );
+  }
+  return (
+    <SheetFrame title={title} onClose={isDirty ? () => setIsConfirming(true) : onClose}>
+      {children}
+    </SheetFrame>
   );
 }
 

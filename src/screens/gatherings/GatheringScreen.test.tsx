@@ -1,6 +1,7 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 import { addHours } from "date-fns/addHours";
 import { addMinutes } from "date-fns/addMinutes";
+import { Modal } from "react-native";
 
 import { getAdapters } from "@/adapters/adapters";
 import type { GatheringDetail } from "@/services/generated/api";
@@ -31,6 +32,26 @@ test("an approved guest sees the address", async () => {
   });
 
   expect(await screen.findByText("Graefestraße 71")).toBeOnTheScreen();
+});
+
+test("a request needs the house rules to be accepted", async () => {
+  renderGathering();
+
+  await pressButton("Request invite");
+
+  const sheet = within(screen.UNSAFE_getByType(Modal));
+  expect(sheet.getByRole("button", { name: "Request invite" })).toBeDisabled();
+});
+
+test("a typed note survives a dismissal that is taken back", async () => {
+  renderGathering();
+  await pressButton("Request invite");
+  await fillField("A note for the host (optional)", "I’ll bring bread");
+  await pressButton("Close");
+
+  await pressButton("Keep writing");
+
+  expect(screen.getByDisplayValue("I’ll bring bread")).toBeOnTheScreen();
 });
 
 test("a refused request shows the reason and keeps the note", async () => {
