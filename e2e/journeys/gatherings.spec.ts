@@ -112,7 +112,7 @@ test(
     await pressButton(host, "Your guests");
 
     await pressButton(guest, "Back");
-    await expect(getText(guest, /^Invited$/)).toBeVisible();
+    await expect(getText(guest, /^invited$/)).toBeVisible();
     await openGathering(guest, "More dumplings");
     await pressButton(guest, "Request invite");
     await acceptRulesAndRequest(guest);

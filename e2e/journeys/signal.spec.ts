@@ -57,10 +57,10 @@ test("a returned wave forms a connection, which can be removed", async ({ openAp
 
   await pressButton(sender, "Say hello to finch");
   await pressButton(sender, "Fancy a coffee?");
-  await expect(getText(sender, /^Sent$/)).toBeVisible();
+  await expect(getText(sender, /^sent$/)).toBeVisible();
   await expect(getText(recipient, "“Fancy a coffee?”")).toBeVisible();
   await pressButton(recipient, "Wave back to sable");
-  await expect(getText(sender, /^Connected$/)).toBeVisible();
+  await expect(getText(sender, /^connected$/)).toBeVisible();
 
   await openTab(sender, "people");
   await expect(getButton(sender, "finch")).toBeVisible();

@@ -11,7 +11,7 @@ test("the signal", async ({ openApp }) => {
   await pressButton(page, "Say hello to mateo");
   await capture(page, "signal-wave-sheet");
   await pressButton(page, "Up for a short walk?");
-  await getText(page, /^Sent$/).waitFor();
+  await getText(page, /^sent$/).waitFor();
   await getSignalSwitch(page).scrollIntoViewIfNeeded();
   await capture(page, "signal-on");
   await page.mouse.move(160, 300);

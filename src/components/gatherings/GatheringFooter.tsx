@@ -49,7 +49,7 @@ function SeatSubscriptionAction({ gathering: { id, hasSeatSubscription } }: Foot
     <>
       <Callout
         icon={hasSeatSubscription ? "bell" : "users"}
-        message={t(hasSeatSubscription ? "gatherings.seat.subscribed" : "gatherings.status.full")}
+        message={t(hasSeatSubscription ? "gatherings.seat.subscribed" : "gatherings.seat.full")}
       />
       <Button
         label={t(hasSeatSubscription ? "gatherings.seat.unsubscribe" : "gatherings.seat.subscribe")}

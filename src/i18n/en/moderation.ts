@@ -15,7 +15,7 @@ export const moderation = {
     done: "Unblocked",
   },
   blocked: {
-    title: "blocked list",
+    title: "blocked people",
     intro: "You and these people can’t see or reach each other. They haven’t been told.",
     since: "Blocked {{date}}",
     unavailableAlias: "Unavailable member",

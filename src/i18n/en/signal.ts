@@ -54,8 +54,8 @@ export const signal = {
     linePrompt: "Pick a line. If they wave back, you’re connected and can call each other.",
     return: "Wave back",
     returnTo: "Wave back to {{alias}}",
-    sent: "Sent",
-    connected: "Connected",
+    sent: "sent",
+    connected: "connected",
     quote: "“{{line}}”",
     lines: {
       hello: "Hello there!",
