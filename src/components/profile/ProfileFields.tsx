@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { InterestChips } from "@/components/ui/InterestChips";
 import { type Interest, interestValues, type ProfileInput } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
-import { toggleItem } from "@/utils/arrays";
+import { toggleMembership } from "@/utils/arrays";
 
 import { Chip } from "../ui/Chip";
 import { FieldError } from "../ui/Field";
@@ -76,7 +76,7 @@ export function ProfileFields() {
                 isSelected={publicInterests.value.includes(interest)}
                 onPress={() =>
                   publicInterests.onChange(
-                    toggleItem(publicInterests.value, interest).slice(-PUBLIC_COUNT),
+                    toggleMembership(publicInterests.value, interest).slice(-PUBLIC_COUNT),
                   )
                 }
               />

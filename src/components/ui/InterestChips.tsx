@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Interest } from "@/services/generated/api";
-import { toggleItem } from "@/utils/arrays";
+import { toggleMembership } from "@/utils/arrays";
 
 import { Chip } from "../ui/Chip";
 
@@ -19,7 +19,7 @@ export function InterestChips({ options, value, onChange }: InterestChipsProps) 
       key={interest}
       label={t(`interests.${interest}`)}
       isSelected={value.includes(interest)}
-      onPress={() => onChange(toggleItem(value, interest))}
+      onPress={() => onChange(toggleMembership(value, interest))}
     />
   ));
 }

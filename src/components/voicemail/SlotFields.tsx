@@ -1,7 +1,7 @@
 import { type Control, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { toggleItem } from "@/utils/arrays";
+import { toggleMembership } from "@/utils/arrays";
 
 import type { SlotFormValues } from "./slotForm";
 import { formatWeekday, WEEKDAYS } from "./weeklySlots";
@@ -25,7 +25,7 @@ export function SlotFields({ control }: { control: Control<SlotFormValues> }) {
               label={formatWeekday(weekday, "EEE")}
               accessibilityLabel={formatWeekday(weekday, "EEEE")}
               isSelected={weekdays.value.includes(weekday)}
-              onPress={() => weekdays.onChange(toggleItem(weekdays.value, weekday))}
+              onPress={() => weekdays.onChange(toggleMembership(weekdays.value, weekday))}
             />
           ))}
         </Row>
