@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { POSITIONS, usePreviewState } from "../previewState";
+import { POSITIONS } from "../positions";
+import { usePreviewState } from "../previewState";
 
 const TEST_ALIASES = ["wren", "juniper", "otto_b", "marigold", "sable"];
 const PERMISSIONS = ["precise", "approximate", "undetermined", "blocked"] as const;

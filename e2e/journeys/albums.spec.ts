@@ -1,12 +1,11 @@
-import { getButton, getText, openGathering, openTab, pressButton } from "../support/actions";
+import { getButton, getText, openFromAgenda, openTab, pressButton } from "../support/actions";
 import { drawPng, openAttendeeSelection, openPastAlbum, pickPhotos } from "../support/albums";
 import { expect, test } from "../support/fixtures";
 
 test("a non-attendee is denied the album", { tag: "@album-access" }, async ({ openApp }) => {
   // wren has a seat at this gathering, but has not checked in.
   const page = await openApp("wren");
-  await openTab(page, "plans");
-  await openGathering(page, "Tea and tall tales");
+  await openFromAgenda(page, "going", "Tea and tall tales");
 
   await pressButton(page, /^Album/);
 

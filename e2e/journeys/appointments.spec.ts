@@ -1,4 +1,5 @@
-import { fillField, getText, openTab, pressButton, readDevice } from "../support/actions";
+import { fillField, getText, openTab, pressButton } from "../support/actions";
+import { readDevice } from "../support/device";
 import { expect, test } from "../support/fixtures";
 import { formatDaysAfterStart } from "../support/time";
 

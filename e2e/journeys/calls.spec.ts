@@ -1,12 +1,6 @@
-import {
-  getButton,
-  getText,
-  openGathering,
-  openTab,
-  pressButton,
-  readDevice,
-} from "../support/actions";
+import { getButton, getText, openGathering, openTab, pressButton } from "../support/actions";
 import { dialConnection, getCallTimer, startCall } from "../support/calls";
+import { readDevice } from "../support/device";
 import { expect, test } from "../support/fixtures";
 
 const WRENS_HEADLINE = "Missed my stop again";

@@ -1,16 +1,17 @@
 import { differenceInSeconds, hoursToSeconds } from "date-fns";
 
+import { POSITIONS } from "../../dev/positions";
 import {
   acceptRulesAndRequest,
   fillField,
   getButton,
   getText,
+  openFromAgenda,
   openGathering,
-  openTab,
   pressButton,
-  readDevice,
   signUp,
 } from "../support/actions";
+import { readDevice } from "../support/device";
 import { expect, test } from "../support/fixtures";
 import { formatDaysAfterStart, START_TIME } from "../support/time";
 
@@ -18,7 +19,7 @@ test("a new member hosts, another requests a seat, and approval reveals the addr
   api,
   openApp,
 }) => {
-  const inLondon = { position: { lat: 51.5085, lng: -0.1257 } };
+  const inLondon = { position: POSITIONS.London };
   const host = await openApp(undefined, inLondon);
   await signUp(host, api, "lark");
   await expect(getText(host, "Nothing nearby yet — host one.")).toBeVisible();
@@ -72,9 +73,7 @@ test(
   { tag: "@recurring-host" },
   async ({ api, openApp }) => {
     const host = await openApp("hamid");
-    await openTab(host, "plans");
-    await openTab(host, "hosting");
-    await openGathering(host, "Dumplings by committee");
+    await openFromAgenda(host, "hosting", "Dumplings by committee");
     await pressButton(host, "Announcements");
     await fillField(host, "A note to your guests", "Bring a rolling pin.");
     await pressButton(host, "Send to guests");
@@ -82,8 +81,7 @@ test(
     await pressButton(host, "Back");
 
     const guest = await openApp("dara");
-    await openTab(guest, "plans");
-    await openGathering(guest, "Dumplings by committee");
+    await openFromAgenda(guest, "going", "Dumplings by committee");
     await expect(getText(guest, "Bring a rolling pin.")).toBeVisible();
     const download = guest.waitForEvent("download");
     await pressButton(guest, "Add to calendar");
@@ -93,18 +91,14 @@ test(
     const [{ startAt }] = (await hostApi.call("GET", "/agenda?section=hosting")).items;
     await api.advanceClock(differenceInSeconds(startAt, START_TIME));
     await host.reload();
-    await openTab(host, "plans");
-    await openTab(host, "hosting");
-    await openGathering(host, "Dumplings by committee");
+    await openFromAgenda(host, "hosting", "Dumplings by committee");
     await pressButton(host, "Your guests");
     await pressButton(host, "Check in dara");
     await expect(getText(guest, "You’re checked in.")).toBeVisible();
 
     await api.advanceClock(hoursToSeconds(4));
     await host.reload();
-    await openTab(host, "plans");
-    await openTab(host, "past");
-    await openGathering(host, "Dumplings by committee");
+    await openFromAgenda(host, "past", "Dumplings by committee");
     await pressButton(host, "Host again");
     await fillField(host, "Title", "More dumplings");
     await fillField(host, "Date", formatDaysAfterStart(35));
@@ -124,9 +118,7 @@ test(
 
 test("an invite link survives sign-up and a restart", async ({ api, openApp, previewUrl }) => {
   const host = await openApp("juniper");
-  await openTab(host, "plans");
-  await openTab(host, "hosting");
-  await openGathering(host, "Birthday noodles");
+  await openFromAgenda(host, "hosting", "Birthday noodles");
   await pressButton(host, "Share gathering");
   await pressButton(host, "Share link");
   const readSharedLink = async () =>

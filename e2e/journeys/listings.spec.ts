@@ -1,11 +1,5 @@
-import {
-  fillField,
-  getButton,
-  getText,
-  openTab,
-  pressButton,
-  readDevice,
-} from "../support/actions";
+import { fillField, getButton, getText, openTab, pressButton } from "../support/actions";
+import { readDevice, restartWithoutServer, waitUntilCached } from "../support/device";
 import { expect, test } from "../support/fixtures";
 
 test("an accepted response to a new listing connects two members", async ({ openApp }) => {
@@ -60,11 +54,9 @@ test("listings stay readable after a restart without the server", async ({ api, 
   const page = await openApp("wren");
   await openTab(page, "personals");
   await expect(getText(page, "Will carry the thermos")).toBeVisible();
-  await page.waitForFunction(() => JSON.stringify(sessionStorage).includes("carry the thermos"));
+  await waitUntilCached(page, "Will carry the thermos");
 
-  await page.route(`${api.url}/**`, (route) => route.abort());
-  await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
-  await page.reload();
+  await restartWithoutServer(page, api);
   await openTab(page, "personals");
   await pressButton(page, /^Will carry the thermos/);
 

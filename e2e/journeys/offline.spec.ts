@@ -1,30 +1,8 @@
-import type { Page } from "@playwright/test";
-
-import {
-  getButton,
-  getText,
-  openGathering,
-  openTab,
-  pressButton,
-  waitUntilCached,
-} from "../support/actions";
+import { getButton, getText, openFromAgenda, openTab, pressButton } from "../support/actions";
+import { restartWithoutServer, waitUntilCached } from "../support/device";
 import { expect, test } from "../support/fixtures";
 
 test.describe("offline", { tag: "@offline" }, () => {
-  /** Restarts the app with the server out of reach. Returns the function that brings it back. */
-  async function restartWithoutServer(page: Page, apiUrl: string) {
-    let isReachable = false;
-    await page.route(`${apiUrl}/**`, (route) => (isReachable ? route.continue() : route.abort()));
-    await page.routeWebSocket(/socket\.io/, (socket) =>
-      isReachable ? socket.connectToServer() : socket.close(),
-    );
-    await page.reload();
-    await expect(getText(page, /^Offline$/)).toBeVisible();
-    return () => {
-      isReachable = true;
-    };
-  }
-
   test("a cold start shows the saved paper, listings, plans and address", async ({
     api,
     openApp,
@@ -35,20 +13,19 @@ test.describe("offline", { tag: "@offline" }, () => {
     await waitUntilCached(page, "Reads the last page first");
     await waitUntilCached(page, "Maybachufer");
 
-    await restartWithoutServer(page, api.url);
+    await restartWithoutServer(page, api);
 
     await expect(getText(page, "Long-table soup night")).toBeVisible();
     await openTab(page, "personals");
     await expect(getText(page, "Reads the last page first")).toBeVisible();
-    await openTab(page, "plans");
-    await openGathering(page, "Slow loop round the canal");
+    await openFromAgenda(page, "going", "Slow loop round the canal");
     await expect(getText(page, "Maybachufer, by the second bridge")).toBeVisible();
   });
 
   test("the rescue call rings after a cold start", async ({ api, openApp }) => {
     const page = await openApp("wren");
     await waitUntilCached(page, "Long-table soup night");
-    await restartWithoutServer(page, api.url);
+    await restartWithoutServer(page, api);
 
     await pressButton(page, "Safety kit");
     await page.getByRole("radio", { name: "now" }).click();
@@ -73,7 +50,7 @@ test.describe("offline", { tag: "@offline" }, () => {
   test("the app catches up by itself when the server is back", async ({ api, openApp }) => {
     const page = await openApp("wren");
     await waitUntilCached(page, "Long-table soup night");
-    const restoreServer = await restartWithoutServer(page, api.url);
+    const restoreServer = await restartWithoutServer(page, api);
     const host = await api.signIn("marigold");
     const [soupNight] = (await host.call("GET", "/agenda?section=hosting")).items;
     await host.call("POST", `/gatherings/${soupNight.id}/cancel`);

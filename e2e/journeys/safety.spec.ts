@@ -1,13 +1,7 @@
 import { addMinutes, format } from "date-fns";
 
-import {
-  fillField,
-  getButton,
-  getText,
-  pressButton,
-  readDevice,
-  waitUntilCached,
-} from "../support/actions";
+import { fillField, getButton, getText, pressButton } from "../support/actions";
+import { readDevice, waitUntilCached } from "../support/device";
 import { expect, test } from "../support/fixtures";
 import {
   CONTACT_PHONE,

@@ -1,8 +1,7 @@
+import { POSITIONS } from "../../dev/positions";
 import { getButton, getText, openTab, pressButton } from "../support/actions";
 import { expect, test } from "../support/fixtures";
 import { getSignalSwitch, openSignalTab, switchSignalOn } from "../support/signal";
-
-const ADJACENT_POSITION = { lat: 52.4997, lng: 13.4144 };
 
 test("a signal turns off after an hour", { tag: "@signal-expiry" }, async ({ openApp, api }) => {
   const owner = await openApp("sable");
@@ -24,7 +23,7 @@ test(
   async ({ openApp, api }) => {
     const ownerApi = await api.signIn("sable");
     const { profile } = await ownerApi.call("GET", "/me");
-    const owner = await openApp("sable", { position: ADJACENT_POSITION });
+    const owner = await openApp("sable", { position: POSITIONS["Kreuzberg, next cell"] });
     const viewer = await openApp("finch");
     const responseBodies: Promise<string>[] = [];
     viewer.on("response", (response) => {

@@ -1,3 +1,4 @@
+import { POSITIONS } from "../../dev/positions";
 import {
   enterBirthDate,
   fillField,
@@ -34,7 +35,7 @@ test("signing up", async ({ api, openApp }) => {
 });
 
 test("the profile and an empty area", async ({ openApp }) => {
-  const page = await openApp("wren", { position: { lat: 51.5085, lng: -0.1257 } });
+  const page = await openApp("wren", { position: POSITIONS.London });
   await getText(page, "Nothing nearby yet").waitFor();
   await capture(page, "feed-empty");
   await openTab(page, "you");

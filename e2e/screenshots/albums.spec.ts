@@ -1,4 +1,4 @@
-import { getButton, getText, openGathering, openTab, pressButton } from "../support/actions";
+import { getButton, getText, openFromAgenda, openTab, pressButton } from "../support/actions";
 import { drawPng, openAttendeeSelection, openPastAlbum, pickPhotos } from "../support/albums";
 import { capture } from "../support/capture";
 import { expect, test } from "../support/fixtures";
@@ -23,16 +23,13 @@ test("the album", async ({ openApp }) => {
 
 test("the denied album and the empty album", async ({ openApp }) => {
   const page = await openApp("wren");
-  await openTab(page, "plans");
-  await openGathering(page, "Tea and tall tales");
+  await openFromAgenda(page, "going", "Tea and tall tales");
   await pressButton(page, /^Album/);
   await getText(page, "This album is private").waitFor();
   await capture(page, "album-denied");
 
   const host = await openApp("sable");
-  await openTab(host, "plans");
-  await openTab(host, "hosting");
-  await openGathering(host, "Tea and tall tales");
+  await openFromAgenda(host, "hosting", "Tea and tall tales");
   await pressButton(host, /^Album/);
   await getText(host, "No photos yet").waitFor();
   await capture(host, "album-empty");

@@ -34,6 +34,7 @@ test("a call that is not answered", async ({ openApp, api }) => {
 test("a refused microphone", async ({ openApp }) => {
   const page = await openApp("wren");
   await page.evaluate(() => {
+    // The app reads only `state`.
     navigator.permissions.query = async () => ({ state: "denied" }) as PermissionStatus;
     navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error("permission denied"));
   });

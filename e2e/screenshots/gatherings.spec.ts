@@ -1,9 +1,8 @@
-import type { Page } from "@playwright/test";
-
 import {
   fillField,
   getButton,
   getText,
+  openFromAgenda,
   openGathering,
   openTab,
   pressButton,
@@ -31,12 +30,6 @@ const LONGEST_GATHERING = {
   phonesAwaySuggested: true,
   visibility: "public",
 };
-
-async function openFromAgenda(page: Page, section: string, title: string) {
-  await openTab(page, "plans");
-  await openTab(page, section);
-  await openGathering(page, title);
-}
 
 test("a guest's screens", async ({ openApp }) => {
   const page = await openApp("wren");
@@ -76,9 +69,7 @@ test("a guest's screens", async ({ openApp }) => {
 
 test("a host's screens", async ({ openApp }) => {
   const page = await openApp("wren");
-  await openTab(page, "plans");
-  await openTab(page, "hosting");
-  await openGathering(page, "Silent reading, loud cake");
+  await openFromAgenda(page, "hosting", "Silent reading, loud cake");
   await capture(page, "gathering-hosting");
   await pressButton(page, "Invite people");
   await getButton(page, "Invite marigold").waitFor();

@@ -1,16 +1,7 @@
-import type { Page } from "@playwright/test";
-
 import { getButton, getText, openGathering, openTab, pressButton } from "../support/actions";
-import { capture } from "../support/capture";
+import { capture, captureWithDesktop } from "../support/capture";
 import { signInToConsole, suspendFromQueue } from "../support/console";
 import { test } from "../support/fixtures";
-
-/** Staff mostly work at a desk, so the console is also captured at a laptop's width. */
-async function captureConsole(page: Page, name: string) {
-  await capture(page, name);
-  await page.setViewportSize({ width: 1200, height: 800 });
-  await page.screenshot({ path: `screenshots/light-1200/${name}.png`, fullPage: true });
-}
 
 test("reporting and blocking", async ({ openApp }) => {
   const page = await openApp("wren");
@@ -45,24 +36,24 @@ test("reporting and blocking", async ({ openApp }) => {
 
 test("the console", async ({ page, api, openApp }) => {
   await page.goto(`${api.url}/console`);
-  await captureConsole(page, "console-sign-in");
+  await captureWithDesktop(page, "console-sign-in");
   await signInToConsole(page, api);
-  await captureConsole(page, "console-queue");
+  await captureWithDesktop(page, "console-queue");
   await page.getByRole("link", { name: /^Photo · / }).click();
   await page.getByText("Show the photo").click();
   await page.waitForLoadState("networkidle");
-  await captureConsole(page, "console-photo-report");
+  await captureWithDesktop(page, "console-photo-report");
   await page.goBack();
   await page.getByRole("link", { name: "Profile · pascal", exact: true }).click();
-  await captureConsole(page, "console-report");
+  await captureWithDesktop(page, "console-report");
   await page.goBack();
   await suspendFromQueue(page, "Profile · pascal", "You kept on after two members said no.");
   await page.getByRole("link", { name: "suspended" }).click();
-  await captureConsole(page, "console-suspended");
+  await captureWithDesktop(page, "console-suspended");
   await page.getByRole("link", { name: "pascal" }).click();
-  await captureConsole(page, "console-member");
+  await captureWithDesktop(page, "console-member");
   await page.getByRole("link", { name: "audit log" }).click();
-  await captureConsole(page, "console-audit");
+  await captureWithDesktop(page, "console-audit");
 
   const suspendedPage = await openApp("pascal");
   await getText(suspendedPage, "Your account is suspended").waitFor();

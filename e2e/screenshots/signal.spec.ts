@@ -1,3 +1,4 @@
+import { POSITIONS } from "../../dev/positions";
 import { getButton, getText, openTab, pressButton } from "../support/actions";
 import { capture } from "../support/capture";
 import { test } from "../support/fixtures";
@@ -31,7 +32,7 @@ test("the signal without a list", async ({ openApp }) => {
   await getText(deniedPage, "Location is off").waitFor();
   await capture(deniedPage, "signal-permission-blocked");
 
-  const distantPage = await openApp("finch", { position: { lat: 51.5085, lng: -0.1257 } });
+  const distantPage = await openApp("finch", { position: POSITIONS.London });
   await openTab(distantPage, "signal");
   await getText(distantPage, "No other lights just now").waitFor();
   await capture(distantPage, "signal-empty");

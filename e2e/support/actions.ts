@@ -1,9 +1,9 @@
 import { expect, type Page } from "@playwright/test";
 
 import type { ApiClient } from "./api";
-import type { PreviewState } from "../../dev/previewState";
 
 type Name = string | RegExp;
+type AgendaSection = "going" | "hosting" | "past";
 
 /** A string matches a whole name. While a sheet is open, only its buttons are found. */
 export function getButton(page: Page, name: Name) {
@@ -43,17 +43,10 @@ export async function openGathering(page: Page, title: string) {
   }).toPass({ intervals: [100], timeout: 60_000 });
 }
 
-/** Returns what the dialer was given, which notifications are scheduled, and so on. */
-export function readDevice(page: Page): Promise<PreviewState> {
-  return page.evaluate(() => JSON.parse(sessionStorage.getItem("preview") ?? "").state);
-}
-
-/** The cache is written at most once a second. */
-export function waitUntilCached(page: Page, text: string) {
-  return page.waitForFunction(
-    (text) => sessionStorage.getItem("query-cache")?.includes(text),
-    text,
-  );
+export async function openFromAgenda(page: Page, section: AgendaSection, title: string) {
+  await openTab(page, "plans");
+  await openTab(page, section);
+  await openGathering(page, title);
 }
 
 export async function signInWithCode(page: Page, api: ApiClient, identifier: string) {

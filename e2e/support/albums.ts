@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { openGathering, openTab, pressButton } from "./actions";
+import { openFromAgenda, openTab, pressButton } from "./actions";
 
 export async function openPastAlbum(page: Page, title: string) {
   await openTab(page, "plans");
@@ -9,19 +9,17 @@ export async function openPastAlbum(page: Page, title: string) {
 }
 
 export async function openAttendeeSelection(page: Page, title: string) {
-  await openTab(page, "plans");
-  await openTab(page, "past");
-  await openGathering(page, title);
+  await openFromAgenda(page, "past", title);
   await pressButton(page, /^Stay in touch/);
 }
 
 /** Presses "Add photos", and picks a file for each of `contents`. */
 export async function pickPhotos(page: Page, contents: Buffer[]) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, "Add photos");
-  await (
-    await fileChooser
-  ).setFiles(
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    pressButton(page, "Add photos"),
+  ]);
+  await fileChooser.setFiles(
     contents.map((buffer, index) => ({ name: `${index}.png`, mimeType: "image/png", buffer })),
   );
 }
@@ -30,7 +28,6 @@ export async function drawPng(page: Page, width: number, height: number): Promis
   const dataUrl = await page.evaluate(
     (size) => {
       const canvas = Object.assign(document.createElement("canvas"), size);
-      Object.assign(canvas.getContext("2d") ?? {}, { fillStyle: "teal" });
       canvas.getContext("2d")?.fillRect(0, 0, size.width, size.height);
       return canvas.toDataURL();
     },

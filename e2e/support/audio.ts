@@ -6,9 +6,10 @@ import { join } from "node:path";
 import type { LaunchOptions, Page } from "@playwright/test";
 
 import { chromiumOptions } from "../../scripts/chromium";
+import { encodeWav } from "../../scripts/wav";
 
 const SAMPLE_RATE = 48_000;
-const WAV_HEADER_BYTES = 44;
+const AMPLITUDE = 12_000;
 const AUDIBLE_PEAK = 0.05;
 
 export interface Tone {
@@ -31,34 +32,17 @@ declare global {
   }
 }
 
-function encodeWav(tones: Tone[]): Buffer {
-  const samples = tones.flatMap(({ frequency, seconds }) =>
-    Array.from(
-      { length: seconds * SAMPLE_RATE },
-      (_, index) => 12_000 * Math.sin((2 * Math.PI * frequency * index) / SAMPLE_RATE),
-    ),
+function sampleTone({ frequency, seconds }: Tone): number[] {
+  return Array.from(
+    { length: seconds * SAMPLE_RATE },
+    (_, index) => AMPLITUDE * Math.sin((2 * Math.PI * frequency * index) / SAMPLE_RATE),
   );
-  const data = Buffer.from(Int16Array.from(samples).buffer);
-  const header = Buffer.alloc(WAV_HEADER_BYTES);
-  header.write("RIFF", 0);
-  header.writeUInt32LE(WAV_HEADER_BYTES - 8 + data.length, 4);
-  header.write("WAVEfmt ", 8);
-  header.writeUInt32LE(16, 16); // Format chunk size
-  header.writeUInt16LE(1, 20); // PCM
-  header.writeUInt16LE(1, 22); // Channel count
-  header.writeUInt32LE(SAMPLE_RATE, 24);
-  header.writeUInt32LE(SAMPLE_RATE * 2, 28); // Bytes per second
-  header.writeUInt16LE(2, 32); // Bytes per frame
-  header.writeUInt16LE(16, 34); // Bits per sample
-  header.write("data", 36);
-  header.writeUInt32LE(data.length, 40);
-  return Buffer.concat([header, data]);
 }
 
 /** Returns the options of a Chromium whose microphone loops `tones`. */
 export function createMicrophoneOptions(tones: Tone[]): LaunchOptions {
   const path = join(mkdtempSync(join(tmpdir(), "porchlight-")), "microphone.wav");
-  writeFileSync(path, encodeWav(tones));
+  writeFileSync(path, encodeWav(tones.flatMap(sampleTone), SAMPLE_RATE));
   const args = [...chromiumOptions.args, `--use-file-for-fake-audio-capture=${path}`];
   return { ...chromiumOptions, args };
 }

@@ -56,11 +56,22 @@ async function auditAccessibility(page: Page, name: string) {
   expect.soft(findings, name).toEqual([]);
 }
 
+function isAudit() {
+  return test.info().project.name === "@accessibility";
+}
+
 /**
  * Saves the current state as `screenshots/<theme>-<width>/<name>.png`, in each theme and size.
  * In the accessibility project it runs axe on that state instead.
  */
 export function capture(page: Page, name: string) {
-  const isAudit = test.info().project.name === "@accessibility";
-  return isAudit ? auditAccessibility(page, name) : saveScreenshots(page, name);
+  return isAudit() ? auditAccessibility(page, name) : saveScreenshots(page, name);
+}
+
+/** Like `capture`, and also saves the page at a laptop's width, at which staff mostly work. */
+export async function captureWithDesktop(page: Page, name: string) {
+  await capture(page, name);
+  if (isAudit()) return;
+  await page.setViewportSize({ width: 1200, height: 800 });
+  await page.screenshot({ path: `screenshots/light-1200/${name}.png`, fullPage: true });
 }

@@ -1,8 +1,9 @@
 import { test as base, type BrowserContext, type Page } from "@playwright/test";
 
 import { ApiClient } from "./api";
+import { createDevicePage } from "./device";
 import { type ServerProcess, startApiServer, startPreviewServer } from "./servers";
-import { START_TIME, TIME_ZONE } from "./time";
+import { START_TIME } from "./time";
 import type { PreviewState } from "../../dev/previewState";
 
 interface Fixtures {
@@ -48,21 +49,8 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
     await provide(async (alias, device) => {
-      const context = await browser.newContext({
-        viewport: { width: 390, height: 844 },
-        locale: "en-GB",
-        timezoneId: TIME_ZONE,
-        reducedMotion: "reduce",
-      });
-      contexts.push(context);
-      const storage = {
-        preview: JSON.stringify({ state: { apiUrl: api.url, ...device }, version: 0 }),
-        ...(alias && { "session-token": (await api.signIn(alias)).token }),
-      };
-      await context.addInitScript((entries) => {
-        if (!sessionStorage.getItem("preview")) Object.assign(sessionStorage, entries);
-      }, storage);
-      const page = await context.newPage();
+      const page = await createDevicePage(browser, api, alias, device);
+      contexts.push(page.context());
       page.on("pageerror", (error) => pageErrors.push(error));
       await page.goto(previewUrl);
       return page;

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { fillField, openGathering, openTab, pressButton } from "./actions";
+import { fillField, openFromAgenda, pressButton } from "./actions";
 import type { ApiClient } from "./api";
 
 export const CONTACT_PHONE = "+4915123456789";
@@ -33,7 +33,6 @@ export async function fillContactFields(page: Page) {
 
 /** Checks wren in to the demo gathering that is in progress, which opens the offer. */
 export async function openPhoneAwayOffer(page: Page) {
-  await openTab(page, "plans");
-  await openGathering(page, "Tea and tall tales");
+  await openFromAgenda(page, "going", "Tea and tall tales");
   await pressButton(page, /check in/i);
 }
