@@ -37,5 +37,5 @@ module.exports = {
   // The default leaves one core free, which on two cores means no parallelism.
   maxWorkers: "100%",
   // With a cold cache, a file's first test also transforms the modules that it loads.
-  testTimeout: 120_000,
+  testTimeout: 240_000,
 };

@@ -11,7 +11,6 @@ import { RestrictedAccountScreen } from "@/screens/account/RestrictedAccountScre
 import { AccountLoadingScreen } from "@/screens/auth/AccountLoadingScreen";
 import { UnderageScreen } from "@/screens/auth/UnderageScreen";
 import { AreaScreen } from "@/screens/feed/AreaScreen";
-import { ProfileEditScreen } from "@/screens/profile/ProfileEditScreen";
 import { useSessionStore } from "@/stores/session.store";
 
 import { MemberServices } from "./MemberServices";
@@ -32,7 +31,6 @@ const memberRoutes = (
   <Stack.Group navigationKey="member">
     <Stack.Screen name="Tabs" component={TabNavigator} />
     <Stack.Screen name="Area" component={AreaScreen} />
-    <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
     {albumRoutes}
     {callRoutes}
     {connectionRoutes}

@@ -30,14 +30,13 @@ type OnboardingParams = {
   ProfileSetup: { birthDate: string };
 };
 
-type FeedParams = {
+type HomeParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Area: undefined;
-  ProfileEdit: undefined;
 };
 
 export type StackParams = OnboardingParams &
-  FeedParams &
+  HomeParams &
   GatheringParams &
   ListingParams &
   ConnectionParams &

@@ -7,10 +7,9 @@ import { getAdapters } from "@/adapters/adapters";
 import type { MappedGathering } from "@/hooks/agenda/useMappedGatherings";
 import { openDirections } from "@/services/directions";
 import { radius } from "@/theme/tokens";
-import { formatDate } from "@/utils/dates";
 
 import { Cover } from "../art/Cover";
-import { formatStartTime, getGatheringTitle } from "../gatherings/gatheringStatus";
+import { formatStartDateAndTime, getGatheringTitle } from "../gatherings/gatheringStatus";
 import { Card, Divider } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
@@ -24,8 +23,7 @@ export function VenueCard({ item: { gathering, venue } }: { item: MappedGatherin
   const { t } = useTranslation();
   const navigation = useNavigation();
   const title = getGatheringTitle(gathering);
-  const day = formatDate(gathering.startAt, "EEE d MMM", gathering.timeZone);
-  const when = `${day} · ${formatStartTime(gathering)}`;
+  const when = formatStartDateAndTime(gathering);
   const isApproximate = !venue.pin && getAdapters().Map !== null;
 
   return (

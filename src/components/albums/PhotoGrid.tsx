@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { NextPageButton } from "@/components/ui/NextPageButton";
 import { useListLoading } from "@/hooks/useListLoading";
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 import type { Photo } from "@/services/generated/api";
@@ -11,6 +10,7 @@ import { radius, spacing } from "@/theme/tokens";
 
 import { PhotoImage } from "./PhotoImage";
 import { Icon } from "../ui/Icon";
+import { NextPageButton } from "../ui/NextPageButton";
 import { SpringPressable } from "../ui/SpringPressable";
 
 const COLUMN_COUNT = 3;

@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/ui/Button";
 import { useAreaStore } from "@/stores/area.store";
+
+import { Button } from "../ui/Button";
 
 const MAX_RADIUS_KM = 25;
 

@@ -7,18 +7,16 @@ import { useCreateAnnouncement } from "@/hooks/gatherings/useAnnouncements";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { limits } from "@/services/generated/limits";
-import { useIsOffline } from "@/stores/connectivity.store";
 import { showToast } from "@/stores/toast.store";
 import { createTextSchema } from "@/utils/validation";
 
-import { Button } from "../ui/Button";
-import { FormError, FormTextField } from "../ui/FormFields";
+import { FormTextField } from "../ui/FormFields";
+import { SubmitButton } from "../ui/SubmitButton";
 
 const formSchema = z.object({ body: createTextSchema(limits.AnnouncementInput.body) });
 
 export function AnnouncementForm({ gatheringId }: { gatheringId: string }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const createAnnouncement = useCreateAnnouncement(gatheringId);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { body: "" } });
   const submit = useFormSubmit(form, async ({ body }) => {
@@ -34,17 +32,15 @@ export function AnnouncementForm({ gatheringId }: { gatheringId: string }) {
         control={form.control}
         name="body"
         label={t("hosting.announcements.field")}
-        hint={t(isOffline ? "common.offline.actionDisabled" : "hosting.announcements.hint")}
+        hint={t("hosting.announcements.hint")}
         limit={limits.AnnouncementInput.body.maxLength}
         variant="prose"
         multiline
       />
-      <FormError control={form.control} />
-      <Button
+      <SubmitButton
+        control={form.control}
         label={t("hosting.announcements.send")}
         icon="send"
-        isDisabled={isOffline}
-        isBusy={createAnnouncement.isPending}
         onPress={submit}
       />
     </>

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { WidenRadiusButton } from "@/components/area/WidenRadiusButton";
 import { useFeed } from "@/hooks/gatherings/useGatherings";
 import { useServerNow } from "@/hooks/useServerNow";
 import type { PublicGathering, RadiusKm } from "@/services/generated/api";
@@ -10,6 +9,7 @@ import { formatRelativeDay } from "@/utils/dates";
 
 import { FeedCard } from "./FeedCard";
 import { InviteRequestSheet } from "./InviteRequestSheet";
+import { WidenRadiusButton } from "../area/WidenRadiusButton";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { FloatingButton } from "../ui/FloatingButton";

@@ -5,9 +5,8 @@ import { StyleSheet } from "react-native-unistyles";
 
 import type { PublicGathering } from "@/services/generated/api";
 import { radius, sizes, spacing } from "@/theme/tokens";
-import { formatDate } from "@/utils/dates";
 
-import { formatStartTime, getGatheringTitle } from "./gatheringStatus";
+import { formatStartDateAndTime, getGatheringTitle } from "./gatheringStatus";
 import { Cover } from "../art/Cover";
 import { Card } from "../ui/Card";
 import { SpringPressable } from "../ui/SpringPressable";
@@ -28,9 +27,7 @@ interface GatheringRowProps {
 export function GatheringRow({ gathering, overline, children }: GatheringRowProps) {
   const navigation = useNavigation();
   const title = getGatheringTitle(gathering);
-  const when =
-    overline ??
-    `${formatDate(gathering.startAt, "EEE d MMM", gathering.timeZone)} · ${formatStartTime(gathering)}`;
+  const when = overline ?? formatStartDateAndTime(gathering);
 
   const openGathering = () => navigation.navigate("Gathering", { gatheringId: gathering.id });
 

@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { useRequestInvite } from "@/hooks/gatherings/useGatheringActions";
+import { useRulesCheckbox } from "@/hooks/gatherings/useRulesCheckbox";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import type { PublicGathering } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
@@ -12,27 +12,24 @@ import { showToast } from "@/stores/toast.store";
 import { createTextSchema } from "@/utils/validation";
 
 import { HouseRules } from "./HouseRules";
-import { Button } from "../ui/Button";
 import { Checkbox } from "../ui/Checkbox";
-import { FormError, FormTextField } from "../ui/FormFields";
+import { FormTextField } from "../ui/FormFields";
 import { Sheet } from "../ui/Sheet";
+import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
 
 const formSchema = z.object({ note: createTextSchema(limits.InviteRequest.note) });
 
-export function InviteRequestSheet({
-  gathering,
-  onClose,
-}: {
+interface InviteRequestSheetProps {
   gathering: PublicGathering;
   onClose: () => void;
-}) {
+}
+
+export function InviteRequestSheet({ gathering, onClose }: InviteRequestSheetProps) {
   const { t } = useTranslation();
   const { rulesVersion } = gathering;
   const requestInvite = useRequestInvite(gathering.id);
-  // Holding the version unticks the box if the rules change while the sheet is open.
-  const [acceptedVersion, setAcceptedVersion] = useState<number | null>(null);
-  const isAccepted = acceptedVersion === rulesVersion;
+  const rulesCheckbox = useRulesCheckbox(rulesVersion);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { note: "" } });
   const submit = useFormSubmit(form, async ({ note }) => {
     await requestInvite.mutateAsync({ note, rulesAccepted: true, rulesVersion });
@@ -55,21 +52,18 @@ export function InviteRequestSheet({
         variant="prose"
         isWrapping
       />
-      <Checkbox
-        label={t("gatherings.request.accept")}
-        isChecked={isAccepted}
-        onChange={(isChecked) => setAcceptedVersion(isChecked ? rulesVersion : null)}
-      />
-      <FormError control={form.control} />
-      <Button
+      <Checkbox {...rulesCheckbox} />
+      <SubmitButton
+        control={form.control}
         label={t("gatherings.requestInvite")}
-        isDisabled={!isAccepted}
-        isBusy={requestInvite.isPending}
+        disabledReason={rulesCheckbox.isChecked ? undefined : t("gatherings.request.acceptFirst")}
         onPress={submit}
       />
-      <Text variant="caption" color="textMuted" align="center">
-        {t(isAccepted ? "gatherings.detail.addressHidden" : "gatherings.request.acceptFirst")}
-      </Text>
+      {rulesCheckbox.isChecked && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t("gatherings.detail.addressHidden")}
+        </Text>
+      )}
     </Sheet>
   );
 }

@@ -1,7 +1,7 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAcceptRules } from "@/hooks/gatherings/useGatheringActions";
+import { useRulesCheckbox } from "@/hooks/gatherings/useRulesCheckbox";
 import { describeError } from "@/services/errors";
 import type { PublicGathering } from "@/services/generated/api";
 
@@ -21,28 +21,22 @@ export function RulesAcceptanceSheet({ gathering, onClose }: RulesAcceptanceShee
   const { t } = useTranslation();
   const { id, rules, rulesVersion } = gathering;
   const acceptRules = useAcceptRules(id);
-  // Holding the version unticks the box if the rules change while the sheet is open.
-  const [acceptedVersion, setAcceptedVersion] = useState<number | null>(null);
-  const isAccepted = acceptedVersion === rulesVersion;
+  const rulesCheckbox = useRulesCheckbox(rulesVersion);
 
   return (
     <Sheet title={t("gatherings.newRules.title")} onClose={onClose}>
       <HouseRules rules={rules} />
-      <Checkbox
-        label={t("gatherings.request.accept")}
-        isChecked={isAccepted}
-        onChange={(isChecked) => setAcceptedVersion(isChecked ? rulesVersion : null)}
-      />
+      <Checkbox {...rulesCheckbox} />
       {acceptRules.error && (
         <Callout tone="danger" icon="alert-circle" message={describeError(acceptRules.error)} />
       )}
       <Button
         label={t("common.done")}
-        isDisabled={!isAccepted}
+        isDisabled={!rulesCheckbox.isChecked}
         isBusy={acceptRules.isPending}
         onPress={() => acceptRules.mutate(rulesVersion, { onSuccess: onClose })}
       />
-      {!isAccepted && (
+      {!rulesCheckbox.isChecked && (
         <Text variant="caption" color="textMuted" align="center">
           {t("gatherings.newRules.acceptFirst")}
         </Text>

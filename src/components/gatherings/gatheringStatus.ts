@@ -1,7 +1,7 @@
 import { t } from "i18next";
 
 import type { GatheringDetail, PublicGathering } from "@/services/generated/api";
-import { formatForeignTimeZone, formatTime } from "@/utils/dates";
+import { formatDate, formatForeignTimeZone, formatTime } from "@/utils/dates";
 
 export type GatheringStatus =
   | "cancelled"
@@ -37,8 +37,15 @@ export function getGatheringTitle({ title }: PublicGathering): string {
   return title || t("gatherings.untitled");
 }
 
+/** Gives "19:00", or "19:00 Berlin time" in another zone. */
 export function formatStartTime({ startAt, timeZone }: PublicGathering): string {
   return [formatTime(startAt, timeZone), formatForeignTimeZone(startAt, timeZone)]
     .filter(Boolean)
     .join(" ");
+}
+
+/** Gives "Fri 10 Jul · 19:00". */
+export function formatStartDateAndTime(gathering: PublicGathering): string {
+  const day = formatDate(gathering.startAt, "EEE d MMM", gathering.timeZone);
+  return `${day} · ${formatStartTime(gathering)}`;
 }

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { InterestChips } from "@/components/ui/InterestChips";
 import { useProfile } from "@/hooks/profile/useAccount";
 import { type Interest, interestValues } from "@/services/generated/api";
 import { spacing } from "@/theme/tokens";
@@ -12,6 +11,7 @@ import { RadiusControl } from "../area/RadiusControl";
 import { Button } from "../ui/Button";
 import { Chip } from "../ui/Chip";
 import { IconButton } from "../ui/IconButton";
+import { InterestChips } from "../ui/InterestChips";
 import { Section } from "../ui/Section";
 import { Sheet } from "../ui/Sheet";
 import { Row } from "../ui/Stack";

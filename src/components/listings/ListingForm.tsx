@@ -5,22 +5,22 @@ import { type Control, useController, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { InterestChips } from "@/components/ui/InterestChips";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { interestValues, listingKindValues } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
 import { createTextSchema } from "@/utils/validation";
 
-import { SubmitButton } from "./SubmitButton";
 import { Card } from "../ui/Card";
 import { FieldError } from "../ui/Field";
-import { FormError, FormTextField } from "../ui/FormFields";
+import { FormTextField } from "../ui/FormFields";
+import { InterestChips } from "../ui/InterestChips";
 import { ListRow } from "../ui/ListRow";
 import { ScrollBody } from "../ui/ScrollBody";
 import { Section } from "../ui/Section";
 import { SegmentedControl } from "../ui/SegmentedControl";
 import { Row } from "../ui/Stack";
+import { SubmitButton } from "../ui/SubmitButton";
 import { Toggle } from "../ui/Toggle";
 
 const contentLimits = limits.ListingContent;
@@ -96,14 +96,12 @@ export function ListingForm({ isNew, initialValues, onSubmit, children }: Listin
   useDiscardGuard(formState);
 
   const footer = (
-    <>
-      <FormError control={control} isLongForm />
-      <SubmitButton
-        label={t(isNew ? "listings.form.publish" : "common.save")}
-        isBusy={formState.isSubmitting}
-        onPress={submit}
-      />
-    </>
+    <SubmitButton
+      control={control}
+      label={t(isNew ? "listings.form.publish" : "common.save")}
+      isLongForm
+      onPress={submit}
+    />
   );
 
   return (

@@ -60,7 +60,7 @@ export function ListingResponsesPage() {
         getKey={({ id }) => id}
         empty={empty}
         footer={footer}
-        renderItem={(response) => <ListingResponseCard key={response.id} response={response} />}
+        renderItem={(response) => <ListingResponseCard response={response} />}
       />
     </Column>
   );

@@ -2,13 +2,13 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { WidenRadiusButton } from "@/components/area/WidenRadiusButton";
 import { useListings } from "@/hooks/listings/useListings";
 import type { Interest, ListingKind } from "@/services/generated/api";
 import { useAreaStore } from "@/stores/area.store";
 
 import { ListingCard } from "./ListingCard";
 import { ListingFilters } from "./ListingFilters";
+import { WidenRadiusButton } from "../area/WidenRadiusButton";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { FloatingButton } from "../ui/FloatingButton";

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { type ListingAction, useListingAction } from "@/hooks/listings/useListingActions";
+import { openTab } from "@/navigation/stack";
 import type { ListingState, OwnListing } from "@/services/generated/api";
 import { showDialog } from "@/stores/dialog.store";
 import { formatDate } from "@/utils/dates";
@@ -82,16 +83,7 @@ function ListingActions({ listing: { id, headline, state } }: { listing: OwnList
 
 export function OwnListingCard({ listing }: { listing: OwnListing }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { headline, state, pendingResponseCount } = listing;
-
-  function openResponses() {
-    navigation.navigate(
-      "Tabs",
-      { screen: "Connections", params: { page: "responses" } },
-      { pop: true },
-    );
-  }
 
   return (
     <Card>
@@ -115,7 +107,7 @@ export function OwnListingCard({ listing }: { listing: OwnListing }) {
           icon="mail"
           tone="warning"
           title={t("listings.own.pendingResponses", { count: pendingResponseCount })}
-          onPress={openResponses}
+          onPress={() => openTab({ screen: "Connections", params: { page: "responses" } })}
         />
       )}
       <Divider />

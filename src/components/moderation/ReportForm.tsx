@@ -9,15 +9,14 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import { reportReasonValues } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
-import { useIsOffline } from "@/stores/connectivity.store";
 import { createTextSchema } from "@/utils/validation";
 
 import { ReasonPicker } from "./ReasonPicker";
-import { Button } from "../ui/Button";
 import { Checkbox } from "../ui/Checkbox";
-import { FormError, FormTextField } from "../ui/FormFields";
+import { FormTextField } from "../ui/FormFields";
 import { ScrollBody } from "../ui/ScrollBody";
 import { Section } from "../ui/Section";
+import { SubmitButton } from "../ui/SubmitButton";
 import { Text } from "../ui/Text";
 
 const formSchema = z.object({
@@ -35,7 +34,6 @@ interface ReportFormProps {
 export function ReportForm({ subject, canBlock, onSent }: ReportFormProps) {
   const { t } = useTranslation();
   const { targetType, targetId, alias } = subject;
-  const isOffline = useIsOffline();
   const sendReport = useSendReport();
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -52,22 +50,14 @@ export function ReportForm({ subject, canBlock, onSent }: ReportFormProps) {
     onSent({ hasBlocked: values.shouldBlock });
   });
 
-  const isDisabled = isOffline || !reason.value;
   const footer = (
-    <>
-      <FormError control={control} isLongForm />
-      <Button
-        label={t("moderation.report.send")}
-        isDisabled={isDisabled}
-        isBusy={isSubmitting}
-        onPress={submit}
-      />
-      {isDisabled && (
-        <Text variant="caption" color="textMuted" align="center">
-          {t(isOffline ? "common.offline.actionDisabled" : "moderation.report.chooseReason")}
-        </Text>
-      )}
-    </>
+    <SubmitButton
+      control={control}
+      label={t("moderation.report.send")}
+      isLongForm
+      disabledReason={reason.value ? undefined : t("moderation.report.chooseReason")}
+      onPress={submit}
+    />
   );
 
   return (

@@ -1,7 +1,6 @@
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { InterestChips } from "@/components/ui/InterestChips";
 import { type Interest, interestValues, type ProfileInput } from "@/services/generated/api";
 import { limits } from "@/services/generated/limits";
 import { toggleMembership } from "@/utils/arrays";
@@ -9,6 +8,7 @@ import { toggleMembership } from "@/utils/arrays";
 import { Chip } from "../ui/Chip";
 import { FieldError } from "../ui/Field";
 import { FormTextField } from "../ui/FormFields";
+import { InterestChips } from "../ui/InterestChips";
 import { Section } from "../ui/Section";
 import { Row } from "../ui/Stack";
 

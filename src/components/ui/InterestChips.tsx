@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { Interest } from "@/services/generated/api";
 import { toggleMembership } from "@/utils/arrays";
 
-import { Chip } from "../ui/Chip";
+import { Chip } from "./Chip";
 
 interface InterestChipsProps {
   options: readonly Interest[];

@@ -7,9 +7,9 @@ import { radius, sizes } from "@/theme/tokens";
 
 import { Badge } from "./Badge";
 import { Icon, type IconName } from "./Icon";
+import { RowText } from "./RowText";
 import { SpringPressable } from "./SpringPressable";
-import { Column, Row } from "./Stack";
-import { Text } from "./Text";
+import { Row } from "./Stack";
 import { type Tone, tones } from "./tones";
 
 interface ListRowProps {
@@ -42,14 +42,7 @@ export function ListRow({
           <Icon name={icon} size={18} color={tones[tone].foreground} />
         </View>
       )}
-      <Column gap="none" style={styles.text(hasLargeText)}>
-        <Text variant="bodyStrong">{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textMuted">
-            {subtitle}
-          </Text>
-        ) : null}
-      </Column>
+      <RowText title={title} subtitle={subtitle} />
       <Badge count={badgeCount} />
       {children}
       {onPress && <Icon name="chevron-right" size={18} color="textMuted" />}
@@ -68,13 +61,6 @@ export function ListRow({
 
 const styles = StyleSheet.create((theme) => ({
   row: { minHeight: sizes.touchTarget },
-  // With large text, controls that would leave less than this width move to a second line.
-  text: (hasLargeText: boolean) => ({
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: hasLargeText ? 170 : 0,
-    minWidth: 0,
-  }),
   tile: (tone: Tone) => ({
     width: 38,
     height: 38,

@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native-unistyles";
 
 import { useScreenSize } from "@/hooks/useScreenSize";
 import type { Interest } from "@/services/generated/api";
 
 import { Avatar } from "./Avatar";
-import { Column, Row } from "./Stack";
-import { Text } from "./Text";
+import { RowText } from "./RowText";
+import { Row } from "./Stack";
 
 interface MemberRowProps {
   alias: string;
@@ -28,25 +27,8 @@ export function MemberRow({ alias, interests = [], detail, children }: MemberRow
   return (
     <Row isWrapping={hasLargeText}>
       {!hasLargeText && <Avatar alias={alias} />}
-      <Column gap="none" style={styles.text(hasLargeText)}>
-        <Text variant="bodyStrong">{alias}</Text>
-        {parts.length > 0 && (
-          <Text variant="caption" color="textMuted">
-            {parts.join(" · ")}
-          </Text>
-        )}
-      </Column>
+      <RowText title={alias} subtitle={parts.join(" · ")} />
       {children}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  // With large text, controls that would leave less than this width move to a second line.
-  text: (hasLargeText: boolean) => ({
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: hasLargeText ? 170 : 0,
-    minWidth: 0,
-  }),
-});

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import type { PagedQuery } from "@/hooks/usePagedQuery";
 
-import { Button } from "../ui/Button";
+import { Button } from "./Button";
 
 export function NextPageButton({ query }: { query: PagedQuery<unknown> }) {
   const { t } = useTranslation();

@@ -1,12 +1,13 @@
 import { useEffect } from "react";
 
 import { getAdapters } from "@/adapters/adapters";
-import { removeCalendarFile } from "@/hooks/gatherings/useCalendarExport";
-import { useReminders } from "@/hooks/useReminders";
 import type { Reminder } from "@/services/notifications";
 import { queryClient } from "@/services/queryClient";
 import { removeVoicemailDownloadsExcept } from "@/services/voicemailDownloads";
 import { endPhoneAway } from "@/stores/phoneAway.store";
+
+import { removeCalendarFile } from "../gatherings/useCalendarExport";
+import { useReminders } from "../useReminders";
 
 const NO_REMINDERS: Reminder[] = [];
 const RETAINED_QUERY_NAMES: unknown[] = ["account", "safety-plan"];

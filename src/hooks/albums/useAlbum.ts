@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
-import { replaceCachedItem } from "@/hooks/pagedCache";
 import { albumsApi } from "@/services/albums.api";
 import type { Photo } from "@/services/generated/api";
 
+import { replaceCachedItem } from "../pagedCache";
 import { usePagedQuery } from "../usePagedQuery";
 
 const albumKeys = {

@@ -4,7 +4,7 @@ import { albumsApi } from "@/services/albums.api";
 
 export function useAttendeeSelections(gatheringId: string) {
   return useQuery({
-    queryKey: ["attendeeSelections", gatheringId],
+    queryKey: ["attendee-selections", gatheringId],
     queryFn: () => albumsApi.getSelections(gatheringId),
     staleTime: 0,
   });

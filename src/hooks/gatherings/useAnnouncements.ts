@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { useIdempotencyKey } from "@/hooks/useIdempotencyKey";
 import { gatheringsApi } from "@/services/gatherings.api";
 
+import { useIdempotencyKey } from "../useIdempotencyKey";
 import { usePagedQuery } from "../usePagedQuery";
 
 /** Never persisted, because an announcement may contain the address. */

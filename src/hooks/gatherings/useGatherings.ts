@@ -1,6 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { findCachedItem } from "@/hooks/pagedCache";
 import { gatheringsApi } from "@/services/gatherings.api";
 import type {
   AgendaSection,
@@ -9,6 +8,7 @@ import type {
   RadiusKm,
 } from "@/services/generated/api";
 
+import { findCachedItem } from "../pagedCache";
 import { usePagedQuery } from "../usePagedQuery";
 
 const gatheringKeys = {

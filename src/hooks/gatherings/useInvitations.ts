@@ -9,7 +9,7 @@ import { usePagedQuery } from "../usePagedQuery";
 
 export function useInviteLink(id: string) {
   return useQuery({
-    queryKey: ["gathering", id, "inviteLink"],
+    queryKey: ["gathering", id, "invite-link"],
     queryFn: () => gatheringsApi.getInviteLink(id),
   });
 }

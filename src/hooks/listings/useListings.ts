@@ -1,9 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { findCachedItem } from "@/hooks/pagedCache";
 import type { ListingResponseState, PublicListing } from "@/services/generated/api";
 import { listingsApi, type ListingSearch } from "@/services/listings.api";
 
+import { findCachedItem } from "../pagedCache";
 import { usePagedQuery } from "../usePagedQuery";
 
 const listingKeys = {

@@ -1,15 +1,8 @@
-import type { NavigatorScreenParams } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 
-import type { TabParams } from "@/navigation/params";
-import { navigationRef } from "@/navigation/stack";
+import { navigationRef, openTab } from "@/navigation/stack";
 import type { NotificationLink, NotificationTarget } from "@/services/generated/api";
 import { notificationsApi } from "@/services/notifications.api";
-
-/** Without `pop`, a second tab navigator would be pushed over the open screen. */
-function openTab(params: NavigatorScreenParams<TabParams>): void {
-  navigationRef.navigate("Tabs", params, { pop: true });
-}
 
 /** Without an id, a target that shows one row opens the tab that lists such rows. */
 const SCREEN_OPENERS: Record<NotificationTarget, (id: string | null) => void> = {

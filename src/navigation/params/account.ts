@@ -1,4 +1,6 @@
 export type AccountParams = {
+  ProfileEdit: undefined;
+  Inbox: undefined;
   Settings: undefined;
   Warning: { reason: string };
   RestrictedAccount: undefined;

@@ -2,5 +2,4 @@ export type AlbumParams = {
   Album: { gatheringId: string };
   Photo: { gatheringId: string; photoId: string };
   AttendeeSelection: { gatheringId: string };
-  AgendaMap: undefined;
 };

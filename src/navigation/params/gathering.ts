@@ -4,5 +4,6 @@ export type GatheringParams = {
   Announcements: { gatheringId: string };
   Invitations: { gatheringId: string };
   GuestList: { gatheringId: string };
+  AgendaMap: undefined;
   InviteCode: { code?: string } | undefined;
 };

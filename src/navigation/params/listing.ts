@@ -6,5 +6,4 @@ export type ListingParams = {
   ListingEditor: { listingId: string };
   ListingResponse: { listingId: string };
   MyListings: undefined;
-  Inbox: undefined;
 };

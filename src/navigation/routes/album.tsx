@@ -1,4 +1,3 @@
-import { AgendaMapScreen } from "@/screens/agenda/AgendaMapScreen";
 import { AlbumScreen } from "@/screens/albums/AlbumScreen";
 import { AttendeeSelectionScreen } from "@/screens/albums/AttendeeSelectionScreen";
 import { PhotoScreen } from "@/screens/albums/PhotoScreen";
@@ -15,6 +14,5 @@ export const albumRoutes = (
       options={{ animation: "fade", gestureEnabled: false }}
     />
     <Stack.Screen name="AttendeeSelection" component={AttendeeSelectionScreen} />
-    <Stack.Screen name="AgendaMap" component={AgendaMapScreen} />
   </Stack.Group>
 );

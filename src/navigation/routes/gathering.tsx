@@ -1,3 +1,4 @@
+import { AgendaMapScreen } from "@/screens/agenda/AgendaMapScreen";
 import { AnnouncementsScreen } from "@/screens/gatherings/AnnouncementsScreen";
 import { GatheringEditorScreen } from "@/screens/gatherings/GatheringEditorScreen";
 import { GatheringScreen } from "@/screens/gatherings/GatheringScreen";
@@ -14,6 +15,7 @@ export const gatheringRoutes = (
     <Stack.Screen name="GuestList" component={GuestListScreen} />
     <Stack.Screen name="Announcements" component={AnnouncementsScreen} />
     <Stack.Screen name="Invitations" component={InvitationsScreen} />
+    <Stack.Screen name="AgendaMap" component={AgendaMapScreen} />
     <Stack.Screen name="InviteCode" component={InviteCodeScreen} />
   </Stack.Group>
 );

@@ -3,7 +3,6 @@ import { ListingEditorScreen } from "@/screens/listings/ListingEditorScreen";
 import { ListingResponseScreen } from "@/screens/listings/ListingResponseScreen";
 import { ListingScreen } from "@/screens/listings/ListingScreen";
 import { MyListingsScreen } from "@/screens/listings/MyListingsScreen";
-import { InboxScreen } from "@/screens/notifications/InboxScreen";
 
 import { Stack } from "../stack";
 
@@ -14,6 +13,5 @@ export const listingRoutes = (
     <Stack.Screen name="ListingEditor" component={ListingEditorScreen} />
     <Stack.Screen name="ListingResponse" component={ListingResponseScreen} />
     <Stack.Screen name="MyListings" component={MyListingsScreen} />
-    <Stack.Screen name="Inbox" component={InboxScreen} />
   </Stack.Group>
 );

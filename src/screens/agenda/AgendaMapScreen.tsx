@@ -10,9 +10,9 @@ import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { type MappedGathering, useMappedGatherings } from "@/hooks/agenda/useMappedGatherings";
-import type { ScreenProps } from "@/navigation/params";
+import { openTab } from "@/navigation/stack";
 
-export function AgendaMapScreen({ navigation }: ScreenProps<"AgendaMap">) {
+export function AgendaMapScreen() {
   const { t } = useTranslation();
   const query = useMappedGatherings();
 
@@ -25,10 +25,7 @@ export function AgendaMapScreen({ navigation }: ScreenProps<"AgendaMap">) {
             title={t("agenda.map.empty.title")}
             message={t("agenda.map.empty.message")}
           >
-            <Button
-              label={t("agenda.browse")}
-              onPress={() => navigation.popTo("Tabs", { screen: "Feed" })}
-            />
+            <Button label={t("agenda.browse")} onPress={() => openTab({ screen: "Feed" })} />
           </EmptyState>
         </ScrollBody>
       );

@@ -81,9 +81,7 @@ export function GuestListScreen({ route, navigation }: ScreenProps<"GuestList">)
           <PagedList
             query={requests}
             getKey={({ inviteId }) => inviteId}
-            renderItem={(guest) => (
-              <RequestCard key={guest.inviteId} gathering={gathering} guest={guest} />
-            )}
+            renderItem={(guest) => <RequestCard gathering={gathering} guest={guest} />}
             header={
               <>
                 <GatheringRow gathering={gathering}>

@@ -61,9 +61,7 @@ export function InvitationsScreen({ route }: ScreenProps<"Invitations">) {
           <PagedList
             query={invitees}
             getKey={({ profile }) => profile.id}
-            renderItem={(invitee) => (
-              <InviteeCard key={invitee.profile.id} gatheringId={gatheringId} invitee={invitee} />
-            )}
+            renderItem={(invitee) => <InviteeCard gatheringId={gatheringId} invitee={invitee} />}
             header={
               <>
                 {gathering && <InviteLinkCard gathering={gathering} code={code} />}

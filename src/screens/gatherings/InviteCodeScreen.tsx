@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { Scene } from "@/components/art/Scene";
-import { Button } from "@/components/ui/Button";
-import { FormError, FormTextField } from "@/components/ui/FormFields";
+import { FormTextField } from "@/components/ui/FormFields";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Column } from "@/components/ui/Stack";
+import { SubmitButton } from "@/components/ui/SubmitButton";
 import { Text } from "@/components/ui/Text";
 import { useRedeemInviteCode } from "@/hooks/gatherings/useInvitations";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
@@ -39,10 +39,7 @@ export function InviteCodeScreen({ route, navigation }: ScreenProps<"InviteCode"
   }, [linkCode]);
 
   const footer = (
-    <>
-      <FormError control={form.control} />
-      <Button label={t("hosting.inviteCode.open")} isBusy={redeem.isPending} onPress={submit} />
-    </>
+    <SubmitButton control={form.control} label={t("hosting.inviteCode.open")} onPress={submit} />
   );
 
   return (

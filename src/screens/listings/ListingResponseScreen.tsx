@@ -4,13 +4,13 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { SubmitButton } from "@/components/listings/SubmitButton";
 import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 import { Card } from "@/components/ui/Card";
-import { FormError, FormTextField } from "@/components/ui/FormFields";
+import { FormTextField } from "@/components/ui/FormFields";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { SubmitButton } from "@/components/ui/SubmitButton";
 import { Text } from "@/components/ui/Text";
 import { useSendResponse } from "@/hooks/listings/useListingActions";
 import { useListing } from "@/hooks/listings/useListings";
@@ -37,10 +37,7 @@ function ResponseForm({ listing }: { listing: PublicListing }) {
   useDiscardGuard(form.formState);
 
   const footer = (
-    <>
-      <FormError control={form.control} />
-      <SubmitButton label={t("listings.response.send")} isBusy={send.isPending} onPress={submit} />
-    </>
+    <SubmitButton control={form.control} label={t("listings.response.send")} onPress={submit} />
   );
 
   return (

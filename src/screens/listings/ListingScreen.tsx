@@ -17,6 +17,7 @@ import { Tag } from "@/components/ui/Tag";
 import { Text } from "@/components/ui/Text";
 import { useListing } from "@/hooks/listings/useListings";
 import type { ScreenProps } from "@/navigation/params";
+import { openTab } from "@/navigation/stack";
 import { isAccessError } from "@/services/errors";
 import type { PublicListing } from "@/services/generated/api";
 
@@ -41,14 +42,6 @@ function Footer({ listing }: { listing: PublicListing }) {
   const navigation = useNavigation();
   const { alias } = listing.owner;
 
-  function openConnections() {
-    navigation.navigate(
-      "Tabs",
-      { screen: "Connections", params: { page: "connections" } },
-      { pop: true },
-    );
-  }
-
   if (listing.isOwner) {
     return (
       <Button
@@ -62,7 +55,10 @@ function Footer({ listing }: { listing: PublicListing }) {
     return (
       <>
         <Callout icon="check" tone="secondary" message={t("listings.detail.accepted", { alias })} />
-        <Button label={t("listings.detail.openConnections")} onPress={openConnections} />
+        <Button
+          label={t("listings.detail.openConnections")}
+          onPress={() => openTab({ screen: "Connections", params: { page: "connections" } })}
+        />
       </>
     );
   }

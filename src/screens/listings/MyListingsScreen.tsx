@@ -43,7 +43,7 @@ export function MyListingsScreen({ navigation }: ScreenProps<"MyListings">) {
         getKey={({ id }) => id}
         empty={empty}
         footer={footer}
-        renderItem={(listing) => <OwnListingCard key={listing.id} listing={listing} />}
+        renderItem={(listing) => <OwnListingCard listing={listing} />}
       />
     </Screen>
   );

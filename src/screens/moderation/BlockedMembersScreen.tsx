@@ -15,7 +15,7 @@ export function BlockedMembersScreen() {
       <PagedList
         query={query}
         getKey={(member) => member.userId}
-        renderItem={(member) => <BlockedMemberCard key={member.userId} member={member} />}
+        renderItem={(member) => <BlockedMemberCard member={member} />}
         header={
           query.data?.length ? <Text color="textMuted">{t("moderation.blocked.intro")}</Text> : null
         }

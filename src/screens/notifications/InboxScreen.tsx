@@ -12,11 +12,11 @@ import { useInbox, useMarkAllRead } from "@/hooks/notifications/useInbox";
 import { useOpenNotification } from "@/hooks/notifications/useOpenNotification";
 import { useUnreadNotificationCount } from "@/hooks/notifications/useUnreadNotificationCount";
 import { useServerNow } from "@/hooks/useServerNow";
-import type { ScreenProps } from "@/navigation/params";
+import { openTab } from "@/navigation/stack";
 import type { InboxNotification } from "@/services/generated/api";
 import { formatRelativeDay } from "@/utils/dates";
 
-export function InboxScreen({ navigation }: ScreenProps<"Inbox">) {
+export function InboxScreen() {
   const { t } = useTranslation();
   const now = useServerNow();
   const inbox = useInbox();
@@ -56,7 +56,7 @@ export function InboxScreen({ navigation }: ScreenProps<"Inbox">) {
       <Button
         label={t("notifications.empty.action")}
         tone="secondary"
-        onPress={() => navigation.popTo("Tabs", { screen: "Feed" })}
+        onPress={() => openTab({ screen: "Feed" })}
       />
     </EmptyState>
   );

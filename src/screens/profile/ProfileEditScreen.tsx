@@ -4,10 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import { ProfileFields } from "@/components/profile/ProfileFields";
 import { profileFormSchema } from "@/components/profile/profileForm";
-import { Button } from "@/components/ui/Button";
-import { FormError } from "@/components/ui/FormFields";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { SubmitButton } from "@/components/ui/SubmitButton";
 import { useProfile, useUpdateProfile } from "@/hooks/profile/useAccount";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
@@ -27,10 +26,7 @@ export function ProfileEditScreen({ navigation }: ScreenProps<"ProfileEdit">) {
   useDiscardGuard(form.formState);
 
   const footer = (
-    <>
-      <FormError control={form.control} isLongForm />
-      <Button label={t("common.save")} isBusy={updateProfile.isPending} onPress={submit} />
-    </>
+    <SubmitButton control={form.control} label={t("common.save")} isLongForm onPress={submit} />
   );
 
   return (

@@ -6,14 +6,13 @@ import { z } from "zod";
 
 import { ProfileFields } from "@/components/profile/ProfileFields";
 import { profileFormSchema } from "@/components/profile/profileForm";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { FieldError } from "@/components/ui/Field";
-import { FormError } from "@/components/ui/FormFields";
 import { ListRow } from "@/components/ui/ListRow";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { SubmitButton } from "@/components/ui/SubmitButton";
 import { Text } from "@/components/ui/Text";
 import { useCreateProfile } from "@/hooks/profile/useAccount";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
@@ -47,10 +46,12 @@ export function ProfileSetupScreen({ route }: ScreenProps<"ProfileSetup">) {
   useDiscardGuard(form.formState);
 
   const footer = (
-    <>
-      <FormError control={form.control} isLongForm />
-      <Button label={t("profile.setup.submit")} isBusy={createProfile.isPending} onPress={submit} />
-    </>
+    <SubmitButton
+      control={form.control}
+      label={t("profile.setup.submit")}
+      isLongForm
+      onPress={submit}
+    />
   );
 
   return (

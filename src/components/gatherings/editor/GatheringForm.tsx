@@ -16,9 +16,8 @@ import { PastGuestsField } from "./PastGuestsField";
 import { RuleFields } from "./RuleFields";
 import { ScheduleFields } from "./ScheduleFields";
 import { VenueFields } from "./VenueFields";
-import { Button } from "../../ui/Button";
-import { FormError } from "../../ui/FormFields";
 import { ScrollBody } from "../../ui/ScrollBody";
+import { SubmitButton } from "../../ui/SubmitButton";
 
 interface GatheringFormProps {
   /** Undefined for a new gathering. */
@@ -51,14 +50,12 @@ export function GatheringForm({
   useDiscardGuard(form.formState);
 
   const footer = (
-    <>
-      <FormError control={form.control} isLongForm />
-      <Button
-        label={t(gatheringId ? "common.save" : "gatherings.editor.publish")}
-        isBusy={save.isPending}
-        onPress={submit}
-      />
-    </>
+    <SubmitButton
+      control={form.control}
+      label={t(gatheringId ? "common.save" : "gatherings.editor.publish")}
+      isLongForm
+      onPress={submit}
+    />
   );
 
   return (

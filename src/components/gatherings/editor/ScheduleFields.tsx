@@ -1,12 +1,12 @@
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { FormTimeRange, FormDateTimeField } from "@/components/ui/FormFields";
 import { useServerNow } from "@/hooks/useServerNow";
 import { formatForeignTimeZone } from "@/utils/dates";
 
 import type { GatheringFormValues } from "./gatheringForm";
 import { Callout } from "../../ui/Callout";
+import { FormTimeRange, FormDateTimeField } from "../../ui/FormFields";
 import { Section } from "../../ui/Section";
 
 export function ScheduleFields() {
