@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { getAdapters, installAdapters } from "@/adapters/adapters";
-import { gatheringsApi } from "@/services/gatherings.api";
 import type { GatheringDetail } from "@/services/generated/api";
 import { createGathering, createVenue } from "@/testing/factories";
+import { fakeServer } from "@/testing/fakeServer";
 import { pressButton, renderScreen } from "@/testing/renderScreen";
 
 import { AgendaMapScreen } from "./AgendaMapScreen";
@@ -16,11 +16,8 @@ function createApprovedGathering(title: string, lat: number, lng: number): Gathe
 const SOUP = createApprovedGathering("Soup", 52.5, 13.4);
 
 function renderMap(going: GatheringDetail[]) {
-  // The fake server ignores the query, so both sections would get the same page.
-  jest.spyOn(gatheringsApi, "listAgenda").mockImplementation(async (section) => ({
-    items: section === "going" ? going : [],
-    nextCursor: null,
-  }));
+  fakeServer.replyWithPage("GET /agenda?section=going", going);
+  fakeServer.replyWithPage("GET /agenda?section=hosting", []);
   renderScreen(AgendaMapScreen);
 }
 

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { queryClient } from "@/services/queryClient";
 import { createGathering, createVenue } from "@/testing/factories";
 import { fakeServer } from "@/testing/fakeServer";
 import { fillField, pressButton, pressControl, renderScreen } from "@/testing/renderScreen";
@@ -31,6 +32,17 @@ test("times are edited in the gathering's time zone", async () => {
   renderScreen(GatheringEditorScreen, { gatheringId: "soup" });
 
   expect(await screen.findByLabelText("Starts")).toHaveDisplayValue("13:00");
+});
+
+test("the form starts from the server's copy, not from a saved one", async () => {
+  queryClient.setQueryData(["agenda", "hosting"], {
+    pages: [{ items: [{ ...hostedGathering, title: "First draft" }], nextCursor: null }],
+    pageParams: [""],
+  });
+
+  renderScreen(GatheringEditorScreen, { gatheringId: "soup" });
+
+  expect(await screen.findByLabelText("Title")).toHaveDisplayValue("Soup night");
 });
 
 test("an edit sends the arrival instructions", async () => {

@@ -69,8 +69,8 @@ function HostedGatheringLoader({
   children: (gathering: GatheringDetail) => ReactNode;
 }) {
   const query = useGathering(gatheringId);
-  // A copy from the feed has no venue, so the form waits for the full gathering.
-  const data = query.data?.venue ? query.data : undefined;
+  // A list's copy may predate the last edit or lack the venue, so the form waits for the server's.
+  const data = query.isFetchedAfterMount && query.data?.venue ? query.data : undefined;
   return <QueryView query={{ ...query, data }}>{children}</QueryView>;
 }
 

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 
-import { gatheringsApi } from "@/services/gatherings.api";
 import type { GatheringDetail, Guest } from "@/services/generated/api";
 import { createGathering, createProfile } from "@/testing/factories";
 import { fakeServer } from "@/testing/fakeServer";
@@ -8,6 +7,7 @@ import { pressButton, renderScreen } from "@/testing/renderScreen";
 
 import { GuestListScreen } from "./GuestListScreen";
 
+const GUESTS_ROUTE = "GET /gatherings/soup/guests";
 const RUNNING = { startAt: new Date().toISOString() };
 
 function renderGuestList(overrides: Partial<Guest>, gathering?: Partial<GatheringDetail>) {
@@ -20,11 +20,8 @@ function renderGuestList(overrides: Partial<Guest>, gathering?: Partial<Gatherin
     hasBlockWithGuest: false,
     ...overrides,
   };
-  // Both lists share a route, and fakeServer does not match on the query.
-  jest.spyOn(gatheringsApi, "listGuests").mockImplementation(async (_id, isSeated) => ({
-    items: isSeated === (guest.state !== "requested") ? [guest] : [],
-    nextCursor: null,
-  }));
+  fakeServer.replyWithPage(GUESTS_ROUTE, []);
+  fakeServer.replyWithPage(`${GUESTS_ROUTE}?isSeated=${guest.state !== "requested"}`, [guest]);
   fakeServer.reply("GET /gatherings/soup", createGathering({ isHost: true, ...gathering }));
   renderScreen(GuestListScreen, { gatheringId: "soup" });
 }
@@ -73,4 +70,12 @@ test("the host removes a guest after confirming", async () => {
   await pressButton("Remove guest");
 
   expect(fakeServer.listRequests(route)).toHaveLength(1);
+});
+
+test("an ended gathering cannot be edited", async () => {
+  renderGuestList({ state: "checkedIn" }, { state: "ended" });
+
+  await screen.findByText("wren");
+
+  expect(screen.queryByRole("button", { name: "Edit gathering" })).toBeNull();
 });

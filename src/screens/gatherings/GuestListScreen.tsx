@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { GatheringRow } from "@/components/gatherings/GatheringRow";
+import { isClosed } from "@/components/gatherings/gatheringStatus";
 import { RequestCard } from "@/components/gatherings/RequestCard";
 import { SeatedGuestRow } from "@/components/gatherings/SeatedGuestRow";
 import { Callout } from "@/components/ui/Callout";
@@ -64,18 +65,16 @@ export function GuestListScreen({ route, navigation }: ScreenProps<"GuestList">)
   const { gatheringId } = route.params;
   const gatheringQuery = useGathering(gatheringId);
   const requests = useGuests(gatheringId, false);
+  const action = gatheringQuery.data && !isClosed(gatheringQuery.data) && (
+    <IconButton
+      icon="edit-2"
+      label={t("gatherings.detail.edit")}
+      onPress={() => navigation.navigate("GatheringEditor", { gatheringId })}
+    />
+  );
 
   return (
-    <Screen
-      title={t("gatherings.guests.title")}
-      action={
-        <IconButton
-          icon="edit-2"
-          label={t("gatherings.detail.edit")}
-          onPress={() => navigation.navigate("GatheringEditor", { gatheringId })}
-        />
-      }
-    >
+    <Screen title={t("gatherings.guests.title")} action={action}>
       <QueryView query={gatheringQuery}>
         {(gathering) => (
           <PagedList
