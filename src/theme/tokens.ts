@@ -59,6 +59,7 @@ export const artColors = {
   ink: "#16241D",
   cream: "#FBF1DC",
   gold: "#F2B544",
+  paleGold: "#FBD98E",
 } as const;
 
 export const avatarTints = [

@@ -4,12 +4,12 @@ import { artColors } from "@/theme/tokens";
 
 import { GlowCircle } from "./Glow";
 
-const { apricot, brick, cream, forest, gold, ink, sage } = artColors;
+const { apricot, brick, cream, forest, gold, ink, paleGold, sage } = artColors;
 const BOARD_TOPS = Array.from({ length: 14 }, (_, index) => index * 32);
 
 /** A doorway at night, on a 390 × 460 canvas. */
 export function Porch({ isLit }: { isLit: boolean }) {
-  const glass = isLit ? "#FBD98E" : ink;
+  const glass = isLit ? paleGold : ink;
   return (
     <G>
       <Rect width={390} height={460} fill={forest} />

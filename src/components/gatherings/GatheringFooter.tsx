@@ -2,20 +2,16 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  useCheckIn,
-  useSetSeatSubscription,
-  useWithdrawInvite,
-} from "@/hooks/gatherings/useGatheringActions";
+import { useCheckIn, useSetSeatSubscription } from "@/hooks/gatherings/useGatheringActions";
 import { useServerNow } from "@/hooks/useServerNow";
 import type { GatheringDetail } from "@/services/generated/api";
 import { useIsOffline } from "@/stores/connectivity.store";
-import { showDialog } from "@/stores/dialog.store";
 
 import { getAttendancePhase } from "./attendance";
-import { getGatheringStatus } from "./gatheringStatus";
+import { getGatheringStatus, isClosed } from "./gatheringStatus";
 import { InviteRequestSheet } from "./InviteRequestSheet";
 import { RulesAcceptanceSheet } from "./RulesAcceptanceSheet";
+import { WithdrawButton } from "./WithdrawButton";
 import { Button } from "../ui/Button";
 import { Callout } from "../ui/Callout";
 
@@ -77,29 +73,6 @@ function RulesAcceptanceAction({ gathering }: FooterProps) {
   );
 }
 
-function WithdrawAction({ gatheringId, label }: { gatheringId: string; label: string }) {
-  const { t } = useTranslation();
-  const withdraw = useWithdrawInvite(gatheringId);
-
-  function confirmWithdrawal() {
-    showDialog({
-      title: t("gatherings.detail.withdrawTitle"),
-      message: t("gatherings.detail.withdrawMessage"),
-      actions: [{ label, tone: "danger", onPress: () => withdraw.mutate() }],
-    });
-  }
-
-  return (
-    <Button
-      label={label}
-      tone="plainMuted"
-      isCompact
-      isBusy={withdraw.isPending}
-      onPress={confirmWithdrawal}
-    />
-  );
-}
-
 function CheckInAction({ gathering }: FooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -145,75 +118,54 @@ function PastHostActions({ gathering: { id: gatheringId, state } }: FooterProps)
   );
 }
 
-/** The viewer's standing at a gathering, and the next step. */
-export function GatheringFooter({ gathering }: FooterProps) {
+function ManageGuestsAction({ gathering }: FooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: gatheringId, pendingRequestCount: count, needsRulesAcceptance } = gathering;
+  const count = gathering.pendingRequestCount;
+  return (
+    <Button
+      label={
+        count ? t("gatherings.detail.manageWithRequests", { count }) : t("gatherings.detail.manage")
+      }
+      onPress={() => navigation.navigate("GuestList", { gatheringId: gathering.id })}
+    />
+  );
+}
+
+function MainAction({ gathering }: FooterProps) {
+  const { t } = useTranslation();
   const status = getGatheringStatus(gathering);
 
   switch (status) {
     case "open":
     case "invited":
+      return <RequestAction gathering={gathering} />;
     case "full":
-      return (
-        <>
-          {status === "full" ? (
-            <SeatSubscriptionAction gathering={gathering} />
-          ) : (
-            <RequestAction gathering={gathering} />
-          )}
-          {gathering.isInvited && (
-            <WithdrawAction gatheringId={gatheringId} label={t("gatherings.detail.dismiss")} />
-          )}
-        </>
-      );
+      return <SeatSubscriptionAction gathering={gathering} />;
     case "hosting":
-      return (
-        <Button
-          label={
-            count
-              ? t("gatherings.detail.manageWithRequests", { count })
-              : t("gatherings.detail.manage")
-          }
-          onPress={() => navigation.navigate("GuestList", { gatheringId })}
-        />
-      );
+      return <ManageGuestsAction gathering={gathering} />;
     case "requested":
-      return (
-        <>
-          {needsRulesAcceptance ? (
-            <RulesAcceptanceAction gathering={gathering} />
-          ) : (
-            <Callout icon="clock" tone="warning" message={t("gatherings.detail.requested")} />
-          )}
-          <WithdrawAction
-            gatheringId={gatheringId}
-            label={t("gatherings.detail.withdrawRequest")}
-          />
-        </>
-      );
+      if (gathering.needsRulesAcceptance) return <RulesAcceptanceAction gathering={gathering} />;
+      return <Callout icon="clock" tone="warning" message={t("gatherings.detail.requested")} />;
     case "approved":
-      return (
-        <>
-          {needsRulesAcceptance ? (
-            <RulesAcceptanceAction gathering={gathering} />
-          ) : (
-            <CheckInAction gathering={gathering} />
-          )}
-          <WithdrawAction gatheringId={gatheringId} label={t("gatherings.detail.giveUpSeat")} />
-        </>
-      );
+      if (gathering.needsRulesAcceptance) return <RulesAcceptanceAction gathering={gathering} />;
+      return <CheckInAction gathering={gathering} />;
     case "checkedIn":
       return (
         <Callout icon="check" tone="secondary" message={t("gatherings.attendance.checkedIn")} />
       );
     default:
-      return (
-        <>
-          <Callout message={t(`gatherings.detail.${status}`)} />
-          {gathering.isHost && <PastHostActions gathering={gathering} />}
-        </>
-      );
+      return <Callout message={t(`gatherings.detail.${status}`)} />;
   }
+}
+
+/** The viewer's standing at a gathering, and the next step. */
+export function GatheringFooter({ gathering }: FooterProps) {
+  return (
+    <>
+      <MainAction gathering={gathering} />
+      <WithdrawButton gathering={gathering} />
+      {gathering.isHost && isClosed(gathering) && <PastHostActions gathering={gathering} />}
+    </>
+  );
 }

@@ -27,8 +27,6 @@ test("a swipe moves to the next photo", async () => {
   });
 
   expect(screen.getByText("2 of 2")).toBeOnTheScreen();
-  // Cancels the timer from which FlatList mounts further pages.
-  screen.unmount();
 });
 
 test("another guest's photo can be reported but not deleted", async () => {

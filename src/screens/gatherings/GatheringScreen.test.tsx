@@ -134,6 +134,22 @@ test("a full gathering takes a seat subscription", async () => {
   expect(fakeServer.listRequests(route)).toHaveLength(1);
 });
 
+test.each([
+  { label: "Withdraw request", overrides: { inviteState: "requested" } },
+  { label: "Give up my seat", overrides: { inviteState: "approved" } },
+  { label: "Not this time", overrides: { isInvited: true } },
+  { label: "Not this time", overrides: { isInvited: true, state: "full" } },
+] as const)("$overrides is withdrawn with $label", async ({ label, overrides }) => {
+  const route = "DELETE /gatherings/soup/invite";
+  fakeServer.reply(route);
+  renderGathering(overrides);
+  await pressButton(label);
+
+  await pressButton(label);
+
+  expect(fakeServer.listRequests(route)).toHaveLength(1);
+});
+
 test("directions use the address and its locality", async () => {
   renderSeatedGathering();
 
