@@ -1,16 +1,15 @@
-import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { useIsFocused } from "@react-navigation/native";
 import { format } from "date-fns/format";
 import { parse } from "date-fns/parse";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform } from "react-native";
+import { Keyboard } from "react-native";
 
-import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Text } from "@/components/ui/Text";
 import { sizes } from "@/theme/tokens";
 
+import { DateTimeDialog } from "./DateTimeDialog";
 import type { DateTimeInputProps } from "../views";
 
 const VALUE_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" };
@@ -21,49 +20,39 @@ const CONTROL_STYLE = { minHeight: sizes.touchTarget, justifyContent: "center" }
 
 export function NativeDateTimeInput({ mode, label, value, onChange }: DateTimeInputProps) {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState<Date | null>(null);
+  const [isChoosing, setIsChoosing] = useState(false);
+  // An incoming call takes the focus, and must not open behind the dialog.
+  const isFocused = useIsFocused();
   const date = value ? parse(value, VALUE_FORMATS[mode], REFERENCE_DAY) : null;
-  const displayText = date ? format(date, DISPLAY_FORMATS[mode]) : t("common.choose");
+  const valueLabel = date ? format(date, DISPLAY_FORMATS[mode]) : t("common.choose");
 
-  function commitDate(chosenDate: Date) {
-    onChange(format(chosenDate, VALUE_FORMATS[mode]));
-    setDraft(null);
+  function startChoosing() {
+    Keyboard.dismiss();
+    setIsChoosing(true);
   }
 
-  function openPicker() {
-    Keyboard.dismiss();
-    const initialDate = date ?? new Date();
-    if (Platform.OS === "ios") {
-      setDraft(initialDate);
-      return;
-    }
-    DateTimePickerAndroid.open({
-      mode,
-      value: initialDate,
-      is24Hour: true,
-      onValueChange: (_event, chosenDate) => commitDate(chosenDate),
-    });
+  function confirmDate(chosenDate: Date) {
+    onChange(format(chosenDate, VALUE_FORMATS[mode]));
+    setIsChoosing(false);
   }
 
   return (
     <>
       <SpringPressable
-        label={`${label}, ${displayText}`}
-        onPress={openPicker}
+        label={`${label}, ${valueLabel}`}
+        onPress={startChoosing}
         style={CONTROL_STYLE}
       >
-        <Text color={date ? "text" : "textMuted"}>{displayText}</Text>
+        <Text color={date ? "text" : "textMuted"}>{valueLabel}</Text>
       </SpringPressable>
-      {draft && (
-        <Sheet title={label} onClose={() => setDraft(null)}>
-          <DateTimePicker
-            mode={mode}
-            display="spinner"
-            value={draft}
-            onValueChange={(_event, chosenDate) => setDraft(chosenDate)}
-          />
-          <Button label={t("common.done")} onPress={() => commitDate(draft)} />
-        </Sheet>
+      {isChoosing && isFocused && (
+        <DateTimeDialog
+          mode={mode}
+          label={label}
+          initialDate={date ?? new Date()}
+          onConfirm={confirmDate}
+          onCancel={() => setIsChoosing(false)}
+        />
       )}
     </>
   );
