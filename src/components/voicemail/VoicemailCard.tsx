@@ -1,10 +1,11 @@
 import { useTranslation } from "react-i18next";
 
+import { useStartCall } from "@/hooks/calls/useStartCall";
 import { useCallTime } from "@/hooks/voicemail/useCallTime";
 import type { VoicemailPlayback } from "@/hooks/voicemail/useVoicemailPlayback";
 import { useDeleteMissedCall } from "@/hooks/voicemail/useVoicemails";
 import type { MissedCall, VoicemailDetail } from "@/services/generated/api";
-import { useIsOffline } from "@/stores/connectivity.store";
+import { useIsOffline, useIsRealtimeAvailable } from "@/stores/connectivity.store";
 import { showDialog } from "@/stores/dialog.store";
 import { formatDuration } from "@/utils/dates";
 
@@ -41,9 +42,16 @@ function useVoicemailDeletion({ id, caller: { alias } }: MissedCall) {
 
 function CollapsedCard({ call, voicemail, playback }: VoicemailCardProps) {
   const { t } = useTranslation();
-  const { alias } = call.caller;
+  const { caller, connectionId } = call;
+  const { alias } = caller;
+  const isRealtimeAvailable = useIsRealtimeAvailable();
   const callTime = useCallTime(call);
+  const startCall = useStartCall();
   const deletion = useVoicemailDeletion(call);
+  const callActions =
+    connectionId && isRealtimeAvailable
+      ? [{ label: t("calls.callBack"), onPress: () => void startCall(connectionId, caller) }]
+      : [];
   return (
     <Card padding="md">
       <MemberRow
@@ -55,7 +63,10 @@ function CollapsedCard({ call, voicemail, playback }: VoicemailCardProps) {
             targetType="voicemail"
             targetId={voicemail.id}
             alias={alias}
-            leadingActions={[{ label: t("voicemail.delete"), onPress: deletion.confirm }]}
+            leadingActions={[
+              ...callActions,
+              { label: t("voicemail.delete"), onPress: deletion.confirm },
+            ]}
           />
           <PlayButton
             label={t("voicemail.play", { alias })}

@@ -15,12 +15,13 @@ import { VoicemailPage } from "./VoicemailPage";
 
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 
+const VOICEMAIL = { id: "message-id", durationSec: 20, waveform: [10, 100], heard: false };
 const CALL: MissedCall = {
   id: "call-id",
   caller: { id: "juniper-id", alias: "juniper", publicInterests: ["books", "baking"] },
   connectionId: "connection-id",
   startedAt: "2027-01-08T16:42:00Z",
-  voicemail: { id: "message-id", durationSec: 20, waveform: [10, 100], heard: false },
+  voicemail: VOICEMAIL,
 };
 
 function PageWithCleanup() {
@@ -122,6 +123,23 @@ test("a message does not play during a call", async () => {
 
   expect(await screen.findByText("You can listen once your call has ended.")).toBeOnTheScreen();
   expect(fakePlayer.play).not.toHaveBeenCalled();
+});
+
+test("a heard message can be called back without playing it", async () => {
+  renderPage([{ ...CALL, voicemail: { ...VOICEMAIL, heard: true } }]);
+  await pressButton("More options, juniper");
+
+  await pressButton("Call back");
+
+  await waitFor(() => expect(useCallStore.getState().call?.connectionId).toBe("connection-id"));
+});
+
+test("a caller who is no longer a connection cannot be called back", async () => {
+  renderPage([{ ...CALL, connectionId: null }]);
+
+  await screen.findByText("juniper");
+
+  expect(screen.queryByRole("button", { name: /^Call back/ })).toBeNull();
 });
 
 test("a message is deleted after confirmation", async () => {

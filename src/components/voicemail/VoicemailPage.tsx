@@ -39,9 +39,9 @@ export function VoicemailPage() {
       getKey={({ id }) => id}
       renderItem={(call) =>
         call.voicemail ? (
-          <VoicemailCard key={call.id} call={call} voicemail={call.voicemail} playback={playback} />
+          <VoicemailCard call={call} voicemail={call.voicemail} playback={playback} />
         ) : (
-          <MissedCallCard key={call.id} call={call} />
+          <MissedCallCard call={call} />
         )
       }
       header={
