@@ -17,7 +17,7 @@ export interface DateTimeInputProps {
   onChange: (value: string) => void;
 }
 
-export interface MapRegion extends Coordinates {
+export interface MapViewport extends Coordinates {
   latSpan: number;
   lngSpan: number;
 }
@@ -31,9 +31,9 @@ export interface MapMarker extends Coordinates {
 
 export interface MapProps {
   /** The map moves whenever this changes. */
-  region: MapRegion;
+  region: MapViewport;
   markers: MapMarker[];
   isInteractive: boolean;
   onPress?: (coordinates: Coordinates) => void;
-  onRegionChange?: (region: MapRegion) => void;
+  onRegionChange?: (region: MapViewport) => void;
 }

@@ -28,7 +28,7 @@ export class CallStream {
   private readonly chunker = new Chunker();
   private readonly silenceGate = new SilenceGate();
   private readonly echoSuppressor = new EchoSuppressor();
-  private readonly ringbackBuffer = new JitterBuffer();
+  private readonly ringbackJitterBuffer = new JitterBuffer();
   private readonly jitterBuffer = new JitterBuffer();
   private nextSequence = 0;
 
@@ -63,7 +63,10 @@ export class CallStream {
   private playRingback(sequence: number): void {
     const chunk = createRingbackChunk(sequence);
     if (!chunk) return;
-    const startTime = this.ringbackBuffer.scheduleChunk(sequence, this.output.getCurrentTime());
+    const startTime = this.ringbackJitterBuffer.scheduleChunk(
+      sequence,
+      this.output.getCurrentTime(),
+    );
     if (startTime !== null) this.output.playChunk(chunk, startTime);
   }
 }

@@ -5,6 +5,7 @@ const SILENCE_LEVEL = 0.002;
 /** Keeps the ends of words, and the short pauses between them. */
 const HANGOVER_CHUNK_COUNT = 10;
 
+/** Passes speech and the hangover after it. It starts closed. */
 export class SilenceGate {
   private silentChunkCount = HANGOVER_CHUNK_COUNT;
 

@@ -12,7 +12,7 @@ const mockPlayer = {
 
 jest.mock("expo-audio", () => ({ createAudioPlayer: () => mockPlayer }));
 
-test("loops the ringtone and the vibration", () => {
+test("the ringtone and the vibration loop", () => {
   startRinging();
 
   expect(mockPlayer.loop).toBe(true);

@@ -1,7 +1,7 @@
 import Supercluster from "supercluster";
 
 import type { Coordinates } from "@/adapters/location";
-import type { MapRegion } from "@/adapters/views";
+import type { MapViewport } from "@/adapters/views";
 
 const TILE_SIZE_POINTS = 256;
 const CLUSTER_RADIUS_POINTS = 56;
@@ -54,7 +54,7 @@ export function listClusters<Item>(index: ClusterIndex<Item>, zoom: number): Clu
 }
 
 /** Returns the whole-number web-map zoom at which `region` fills a map `width` points wide. */
-export function computeZoom(region: MapRegion, width: number): number {
+export function computeZoom(region: MapViewport, width: number): number {
   const zoom = Math.log2((360 * width) / (TILE_SIZE_POINTS * Math.abs(region.lngSpan)));
   return Math.min(MAX_ZOOM, Math.max(0, Math.round(zoom)));
 }
@@ -63,7 +63,7 @@ export function createRegionAtZoom(
   { lat, lng }: Coordinates,
   zoom: number,
   width: number,
-): MapRegion {
+): MapViewport {
   const lngSpan = (360 * width) / (TILE_SIZE_POINTS * 2 ** zoom);
   return { lat, lng, lngSpan, latSpan: lngSpan * Math.cos((lat * Math.PI) / 180) };
 }
@@ -76,7 +76,7 @@ function fitAxis(values: number[], maxSpan: number): [centre: number, span: numb
 }
 
 /** `points` must not be empty. */
-export function fitRegion(points: Coordinates[]): MapRegion {
+export function fitRegion(points: Coordinates[]): MapViewport {
   const latitudes = points.map(({ lat }) => lat);
   const longitudes = points.map(({ lng }) => lng);
   const [lat, latSpan] = fitAxis(latitudes, MAX_LAT_SPAN_DEGREES);

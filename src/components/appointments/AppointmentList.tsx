@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { NextPageButton } from "@/components/ui/NextPageButton";
 import { useAppointments } from "@/hooks/appointments/useAppointments";
 import { useServerNow } from "@/hooks/useServerNow";
 import type { AppointmentDetail } from "@/services/generated/api";
@@ -8,6 +7,7 @@ import type { AppointmentDetail } from "@/services/generated/api";
 import { AppointmentCard } from "./AppointmentCard";
 import { NotificationPermissionCard } from "../notifications/NotificationPermissionCard";
 import { Button } from "../ui/Button";
+import { NextPageButton } from "../ui/NextPageButton";
 import { Section } from "../ui/Section";
 import { Text } from "../ui/Text";
 

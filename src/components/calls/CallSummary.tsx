@@ -1,4 +1,5 @@
-import { t } from "i18next";
+import type { TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
 
 import type { Call } from "@/stores/call.store";
 import { formatDuration } from "@/utils/dates";
@@ -7,7 +8,7 @@ import { CallTimer } from "./CallTimer";
 import { Column } from "../ui/Stack";
 import { Text } from "../ui/Text";
 
-function describeCall(call: Call): string | undefined {
+function describeCall(call: Call, t: TFunction): string | undefined {
   switch (call.status) {
     case "outgoing":
     case "reconnecting":
@@ -25,8 +26,9 @@ function describeCall(call: Call): string | undefined {
   }
 }
 
-/** Who the call is with, and how it stands. */
+/** Who the call is with, and its status. */
 export function CallSummary({ call }: { call: Call }) {
+  const { t } = useTranslation();
   return (
     <Column gap="xs" align="center">
       <Text variant="display" role="heading" color="onNight" align="center">
@@ -43,7 +45,7 @@ export function CallSummary({ call }: { call: Call }) {
       )}
       {/* Keeps its height when empty, so that muting does not move the avatar. */}
       <Text variant="caption" color="onNightMuted" align="center">
-        {describeCall(call) ?? " "}
+        {describeCall(call, t) ?? " "}
       </Text>
     </Column>
   );

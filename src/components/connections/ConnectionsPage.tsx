@@ -20,7 +20,7 @@ export function ConnectionsPage() {
     <PagedList
       query={connections}
       getKey={({ id }) => id}
-      renderItem={(connection) => <ConnectionCard key={connection.id} connection={connection} />}
+      renderItem={(connection) => <ConnectionCard connection={connection} />}
       header={
         hasDisabledCalls && <Callout icon="phone-off" message={t("connections.callsUnavailable")} />
       }

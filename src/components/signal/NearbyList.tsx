@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native-unistyles";
 
-import { NextPageButton } from "@/components/ui/NextPageButton";
 import { useNearbySignals } from "@/hooks/signal/useNearbySignals";
 import { useServerNow } from "@/hooks/useServerNow";
 import { describeError } from "@/services/errors";
@@ -12,6 +11,7 @@ import { SignalCard } from "./SignalCard";
 import { EXPIRY_CHECK_INTERVAL_MS, isUnexpired } from "./signalExpiry";
 import { SignalNotice } from "./SignalNotice";
 import { Icon } from "../ui/Icon";
+import { NextPageButton } from "../ui/NextPageButton";
 import { Skeleton } from "../ui/Skeleton";
 import { SpringPressable } from "../ui/SpringPressable";
 import { Column, Row } from "../ui/Stack";

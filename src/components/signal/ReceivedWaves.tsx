@@ -1,11 +1,11 @@
 import { useTranslation } from "react-i18next";
 
-import { NextPageButton } from "@/components/ui/NextPageButton";
 import { useReceivedWaves } from "@/hooks/signal/useWaves";
 import { useServerNow } from "@/hooks/useServerNow";
 
 import { SignalCard } from "./SignalCard";
 import { EXPIRY_CHECK_INTERVAL_MS, isUnexpired } from "./signalExpiry";
+import { NextPageButton } from "../ui/NextPageButton";
 import { Section } from "../ui/Section";
 
 export function ReceivedWaves({ isOwnSignalActive }: { isOwnSignalActive: boolean }) {

@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useNavigation } from "@react-navigation/native";
-import { useForm } from "react-hook-form";
+import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { AppointmentFields } from "@/components/appointments/AppointmentFields";
 import {
   createAppointmentSchema,
   EMPTY_APPOINTMENT_FORM,
@@ -11,7 +12,7 @@ import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 import { Avatar } from "@/components/ui/Avatar";
 import { Button } from "@/components/ui/Button";
 import { Callout } from "@/components/ui/Callout";
-import { FormDateTimeField, FormError, FormTextField } from "@/components/ui/FormFields";
+import { FormError } from "@/components/ui/FormFields";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
@@ -24,7 +25,6 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import type { ScreenProps } from "@/navigation/params";
 import type { AppointmentKind } from "@/services/generated/api";
-import { limits } from "@/services/generated/limits";
 import { useIsOffline } from "@/stores/connectivity.store";
 import { showToast } from "@/stores/toast.store";
 
@@ -44,7 +44,6 @@ function AppointmentForm({ connectionId, alias, kind }: AppointmentFormProps) {
     resolver: zodResolver(createAppointmentSchema(kind)),
     defaultValues: EMPTY_APPOINTMENT_FORM,
   });
-  const { control } = form;
   useDiscardGuard(form.formState);
 
   const submit = useFormSubmit(form, async (values) => {
@@ -55,7 +54,7 @@ function AppointmentForm({ connectionId, alias, kind }: AppointmentFormProps) {
 
   const footer = (
     <>
-      <FormError control={control} />
+      <FormError control={form.control} />
       {isOffline && <Callout icon="wifi-off" message={t("common.offline.actionDisabled")} />}
       <Button
         label={t("appointments.editor.send")}
@@ -73,35 +72,9 @@ function AppointmentForm({ connectionId, alias, kind }: AppointmentFormProps) {
         <Text color="textMuted">{t(`appointments.editor.intro.${kind}`, { alias })}</Text>
       </Row>
       {modeNote && <Callout icon="phone" tone="warning" message={modeNote} />}
-      <FormDateTimeField
-        control={control}
-        name="date"
-        mode="date"
-        label={t("appointments.editor.date")}
-      />
-      <FormDateTimeField
-        control={control}
-        name="time"
-        mode="time"
-        label={t("appointments.editor.time")}
-      />
-      {kind === "meeting" && (
-        <FormTextField
-          control={control}
-          name="location"
-          label={t("appointments.editor.location")}
-          hint={t("appointments.editor.locationHint")}
-          limit={limits.AppointmentInput.location.maxLength}
-        />
-      )}
-      <FormTextField
-        control={control}
-        name="note"
-        label={t("appointments.editor.note")}
-        limit={limits.AppointmentInput.note.maxLength}
-        variant="prose"
-        multiline
-      />
+      <FormProvider {...form}>
+        <AppointmentFields kind={kind} />
+      </FormProvider>
     </ScrollBody>
   );
 }

@@ -120,6 +120,40 @@ test("a muted call sends nothing", async () => {
   expect(getSocket().emit).not.toHaveBeenCalled();
 });
 
+test("nothing is sent before the call is answered", async () => {
+  await dialCall();
+
+  captureSpeech();
+
+  expect(getSocket().emit).not.toHaveBeenCalled();
+});
+
+test("audio is dropped while the socket is down, instead of being queued", async () => {
+  await answerCall();
+  const connected = jest.replaceProperty(getSocket(), "connected", false);
+
+  captureSpeech();
+  connected.restore();
+
+  expect(getSocket().emit).not.toHaveBeenCalled();
+});
+
+test("hanging up while the microphone opens closes it and rings nobody", async () => {
+  let finishOpening = () => {};
+  jest
+    .mocked(getAdapters().callAudio.openSession)
+    .mockReturnValue(
+      new Promise((resolve) => (finishOpening = () => resolve(fakeCallAudioSession))),
+    );
+  await act(async () => void placeCall("connection-id", JUNIPER));
+
+  await pressButton("Hang up");
+  await act(async () => finishOpening());
+
+  expect(fakeCallAudioSession.close).toHaveBeenCalled();
+  expect(sendEvent).not.toHaveBeenCalledWith("call:ring", expect.anything());
+});
+
 test("muting from outside the app turns the mute switch on", async () => {
   await answerCall();
 

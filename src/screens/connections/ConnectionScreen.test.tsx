@@ -11,7 +11,7 @@ function renderConnection() {
   renderScreen(ConnectionScreen, { connectionId: "pair" });
 }
 
-test("it shows the bio and how the two met", async () => {
+test("a connection shows the bio and how the two met", async () => {
   renderConnection();
 
   expect(await screen.findByText("Night-shift baker.")).toBeOnTheScreen();

@@ -38,7 +38,7 @@ test("the mode is not offered once the gathering has ended", async () => {
 });
 
 if (Platform.OS === "android") {
-  test("offers the Do Not Disturb settings", async () => {
+  test("Android offers the Do Not Disturb settings", async () => {
     renderOffer();
 
     await pressButton(/^Quieten other apps too/);
@@ -46,7 +46,7 @@ if (Platform.OS === "android") {
     expect(getAdapters().system.openDoNotDisturbSettings).toHaveBeenCalled();
   });
 } else {
-  test("explains how to turn on a Focus", async () => {
+  test("iOS explains how to turn on a Focus", async () => {
     renderOffer();
 
     expect(await screen.findByText(/Open Control Centre, tap Focus/)).toBeOnTheScreen();

@@ -33,7 +33,7 @@ function PlanSection() {
     );
   }
   if (plan === null) return <PlanIntroCard />;
-  if (!isError && !isPaused)
+  if (!isError && !isPaused) {
     return (
       <Card>
         <Column align="center" accessible role="progressbar" aria-label={t("common.loading")}>
@@ -43,6 +43,7 @@ function PlanSection() {
         </Column>
       </Card>
     );
+  }
   return (
     <Card>
       <Callout icon="cloud-off" message={t("safety.intro.loadFailed")} />

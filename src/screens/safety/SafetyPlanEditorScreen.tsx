@@ -4,7 +4,8 @@ import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { ContactFields } from "@/components/safety/ContactFields";
-import { GatheringPicker, MeetingFields } from "@/components/safety/MeetingFields";
+import { GatheringPicker } from "@/components/safety/GatheringPicker";
+import { MeetingFields } from "@/components/safety/MeetingFields";
 import {
   convertMeetingToFormValues,
   convertToPlanInput,

@@ -6,7 +6,7 @@ import { pressButton, renderScreen } from "@/testing/renderScreen";
 
 import { SimulatedCallScreen } from "./SimulatedCallScreen";
 
-test("rings under the chosen name", async () => {
+test("the call rings under the chosen name", async () => {
   useSimulatedCallStore.setState({ callerName: "Aunt Jo" });
 
   renderScreen(SimulatedCallScreen);
