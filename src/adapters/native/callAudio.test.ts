@@ -25,7 +25,7 @@ jest.mock("react-native-audio-api", () => ({
     requestRecordingPermissions: jest.fn(async () => "Denied"),
   },
   RecordingNotificationManager: {
-    show: jest.fn(),
+    show: jest.fn(async () => {}),
     hide: jest.fn(),
     addEventListener: jest.fn(() => ({ remove: jest.fn() })),
   },
