@@ -1,6 +1,7 @@
 export const connections = {
   title: "people",
   pages: { connections: "connections", responses: "replies", voicemail: "answering machine" },
+  shortPages: { connections: "connections", responses: "replies", voicemail: "messages" },
   scheduleCall: "Schedule call",
   detailTitle: "connection",
   since: "Connected since {{date}}",

@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { ConnectionsPage } from "@/components/connections/ConnectionsPage";
 import { ListingResponsesPage } from "@/components/listings/ListingResponsesPage";
@@ -11,6 +12,8 @@ import { useUnheardVoicemailCount } from "@/hooks/voicemail/useUnheardVoicemailC
 import type { TabParams } from "@/navigation/params";
 
 const PAGES = ["connections", "responses", "voicemail"] as const;
+/** The three full labels, with their badges, need this width. */
+const FULL_LABELS_MIN_WIDTH = 375;
 
 export function ConnectionsScreen({
   route,
@@ -18,6 +21,7 @@ export function ConnectionsScreen({
 }: BottomTabScreenProps<TabParams, "Connections">) {
   const { t } = useTranslation();
   const page = route.params?.page ?? "connections";
+  const labelSet = useWindowDimensions().width < FULL_LABELS_MIN_WIDTH ? "shortPages" : "pages";
   const badgeCounts = {
     connections: 0,
     responses: usePendingResponseCount(),
@@ -31,7 +35,7 @@ export function ConnectionsScreen({
         <UnderlineTabs
           tabs={PAGES.map((value) => ({
             value,
-            label: t(`connections.pages.${value}`),
+            label: t(`connections.${labelSet}.${value}`),
             badgeCount: badgeCounts[value],
           }))}
           value={page}
