@@ -1,20 +1,30 @@
 import { type Control, useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import type { WeeklySlot } from "@/services/generated/api";
 import { toggleMembership } from "@/utils/arrays";
 
-import type { SlotFormValues } from "./slotForm";
+import { convertToSlots, type SlotFormValues } from "./slotForm";
+import { WeekChart } from "./WeekChart";
 import { formatWeekday, WEEKDAYS } from "./weeklySlots";
+import { Card } from "../ui/Card";
 import { Chip } from "../ui/Chip";
 import { FieldError } from "../ui/Field";
 import { FormTimeRange } from "../ui/FormFields";
 import { Section } from "../ui/Section";
 import { Row } from "../ui/Stack";
 
-export function SlotFields({ control }: { control: Control<SlotFormValues> }) {
+interface SlotFieldsProps {
+  control: Control<SlotFormValues>;
+  /** The slots that the form leaves as they are, for the preview of the week. */
+  otherSlots: WeeklySlot[];
+}
+
+export function SlotFields({ control, otherSlots }: SlotFieldsProps) {
   const { t } = useTranslation();
   const { field: weekdays, fieldState } = useController({ control, name: "weekdays" });
   const [start, end] = useWatch({ control, name: ["start", "end"] });
+  const editedSlots = convertToSlots({ weekdays: weekdays.value, start, end });
   return (
     <>
       <Section title={t("voicemail.availability.days")}>
@@ -40,6 +50,11 @@ export function SlotFields({ control }: { control: Control<SlotFormValues> }) {
           hint: end <= start ? t("voicemail.availability.nextDay") : undefined,
         }}
       />
+      <Section title={t("voicemail.availability.preview")}>
+        <Card>
+          <WeekChart slots={[...otherSlots, ...editedSlots]} />
+        </Card>
+      </Section>
     </>
   );
 }

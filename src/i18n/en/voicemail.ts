@@ -68,6 +68,7 @@ export const voicemail = {
     editorTitle: { add: "add a time", edit: "change this time" },
     removeSlot: "Remove this time",
     saveSlot: "Save time",
+    preview: "Your week",
     days: "Days",
     start: "From",
     end: "Until",

@@ -63,7 +63,7 @@ function SlotForm({ slots, group }: { slots: WeeklySlot[]; group?: SlotGroup }) 
   );
   return (
     <ScrollBody footer={footer}>
-      <SlotFields control={form.control} />
+      <SlotFields control={form.control} otherSlots={otherSlots} />
     </ScrollBody>
   );
 }
