@@ -1,8 +1,11 @@
 from porchlight.account_lifecycle.restrictions import reinstate_user, suspend_user, warn_user
+from porchlight.signals.models import Signal
 from porchlight.users.models import User
 from tests.support.gatherings import create_gathering, seat_guest
 from tests.support.harness import get_error
+from tests.support.live_calls import send_ring
 from tests.support.safety import CONTACT_PHONE, MINUTES_UNTIL_ALERT, create_safety_plan
+from tests.support.signals import start_signal
 
 
 async def apply_action(harness, action, member, *arguments):
@@ -56,6 +59,29 @@ async def test_suspension_frees_the_members_seat(harness, wren, otto):
     await apply_action(harness, suspend_user, wren, "Spam.")
 
     assert (await otto.get_json(f"/gatherings/{gathering_id}"))["availableSeatCount"] == 2
+
+
+async def test_suspension_ends_a_call(harness, wren, parties):
+    call = await parties.start_call()
+
+    await apply_action(harness, suspend_user, wren, "Spam.")
+
+    assert await parties.callee.list_received("call:end") == [call]
+
+
+async def test_suspended_member_cannot_place_a_call(harness, wren, parties):
+    await apply_action(harness, suspend_user, wren, "Spam.")
+
+    assert await send_ring(parties.caller, parties.connection_id) == "account_restricted"
+
+
+async def test_suspension_erases_the_signals_cell(harness, wren):
+    await start_signal(wren)
+
+    await apply_action(harness, suspend_user, wren, "Spam.")
+
+    [signal] = await harness.list_rows(Signal)
+    assert (signal.active, signal.geohash6) == (False, None)
 
 
 async def test_safety_plan_runs_through_a_suspension(harness, wren):

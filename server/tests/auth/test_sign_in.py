@@ -99,6 +99,15 @@ async def test_new_code_and_new_spelling_keep_the_failure_count(harness):
     assert get_error(response) == (429, "sign_in_locked")
 
 
+async def test_lock_holds_until_the_fifteenth_minute_ends(harness):
+    await request_code(harness)
+    await fail_verification(harness, 5)
+
+    await harness.advance_clock(minutes=15, seconds=-1)
+
+    assert get_error(await post_code_request(harness)) == (429, "sign_in_locked")
+
+
 async def test_lock_ends_after_fifteen_minutes(harness):
     await request_code(harness)
     await fail_verification(harness, 5)

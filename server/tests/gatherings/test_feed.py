@@ -1,6 +1,7 @@
 import pytest
 
-from porchlight.core.geohash import Point, encode_cell
+from porchlight.core.geohash import Point, encode_cell, get_cell_centre
+from porchlight.gatherings.models import Gathering
 from porchlight.users.models import UserStatus
 from tests.support.gatherings import GATHERING, KREUZBERG_CELL, create_gathering, list_feed
 from tests.support.harness import get_error
@@ -41,6 +42,16 @@ async def test_feed_holds_no_address_or_pin(wren, otto):
     assert GATHERING["title"] in feed
     assert GATHERING["address"] not in feed
     assert "52.49" not in feed
+
+
+async def test_search_position_is_the_centre_of_the_pins_cell(harness, otto):
+    pin = {"lat": 52.49871, "lng": 13.40412}
+
+    await create_gathering(otto, pin=pin)
+
+    [gathering] = await harness.list_rows(Gathering)
+    expected_position = get_cell_centre(encode_cell(Point(**pin), 6))
+    assert Point(gathering.search_lat, gathering.search_lng) == expected_position
 
 
 async def test_feed_refuses_a_cell_finer_than_six_characters(wren):

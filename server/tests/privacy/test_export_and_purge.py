@@ -80,6 +80,19 @@ async def test_export_identifies_no_other_member(archive, scenario):
     assert scenario.friend.id not in json.dumps(read_sections(archive))
 
 
+async def test_export_omits_what_other_members_did_with_a_reply_call_or_report(archive):
+    hidden_columns = {
+        "listing_responses": {"state"},
+        "calls": {"state"},
+        "voicemails": {"heard"},
+        "reports": {"state", "resolved_at", "evidence_text"},
+    }
+    sections = read_sections(archive)
+
+    for table_name, column_names in hidden_columns.items():
+        assert column_names.isdisjoint(sections[table_name][0]), table_name
+
+
 async def test_purge_leaves_only_report_evidence(harness, purged_scenario):
     traces = [MARKER, PHONE, CONTACT_PHONE, str(PIN["lat"]), purged_scenario.subject.id]
 

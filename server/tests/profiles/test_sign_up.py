@@ -23,11 +23,26 @@ async def test_member_may_join_on_the_eighteenth_birthday(harness):
     assert (await post_sign_up(harness, birthDate="2009-01-14")).status_code == 201
 
 
+async def test_birthday_starts_in_the_members_time_zone(harness):
+    response = await post_sign_up(harness, birthDate="2009-01-15", timeZone="Pacific/Auckland")
+
+    assert response.status_code == 201
+
+
 async def test_minor_gets_no_profile(harness):
     response = await post_sign_up(harness, birthDate="2009-01-15")
 
     assert get_error(response) == (403, "underage")
     assert await harness.list_rows(User) == []
+
+
+async def test_minor_is_signed_out(harness):
+    client = await harness.sign_in(TEEN_EMAIL)
+    await client.post("/me/age-check", json={"birthDate": "2010-01-01", "timeZone": "UTC"})
+
+    response = await client.post("/me/profile", json={**SIGN_UP, "alias": "lark"})
+
+    assert get_error(response) == (401, "unauthenticated")
 
 
 async def test_minor_cannot_try_another_date(harness):
@@ -119,6 +134,12 @@ async def test_member_may_change_the_case_of_their_own_alias(wren):
     response = await wren.put("/me/profile", json={**PROFILE, "alias": "Wren"})
 
     assert response.json()["alias"] == "Wren"
+
+
+async def test_time_zone_follows_the_device(wren):
+    await wren.put("/me/time-zone", json={"timeZone": "Asia/Tokyo"})
+
+    assert (await wren.get_profile())["timeZone"] == "Asia/Tokyo"
 
 
 async def test_session_without_a_profile_cannot_browse(harness):

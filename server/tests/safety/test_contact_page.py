@@ -47,6 +47,14 @@ async def test_page_does_not_reveal_the_account(harness, wren, plan):
     assert plan["id"] not in page
 
 
+async def test_page_keeps_its_link_out_of_caches_referrers_and_search_engines(harness, plan):
+    headers = (await harness.anonymous.get(plan["url"])).headers
+
+    assert headers["Cache-Control"] == "no-store"
+    assert headers["Referrer-Policy"] == "no-referrer"
+    assert headers["X-Robots-Tag"] == "noindex"
+
+
 async def test_page_accepts_no_writes(harness, plan):
     assert (await harness.anonymous.post(plan["url"])).status_code == 405
 

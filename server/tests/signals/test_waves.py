@@ -91,13 +91,36 @@ async def test_free_text_is_refused(wren, otto):
     assert get_error(response) == (422, "invalid_input")
 
 
-async def test_eleventh_wave_in_an_hour_is_refused(wren, otto):
+async def exhaust_wave_limit(sender, recipient):
     for _ in range(10):
-        await create_wave(wren, otto)
-        await wren.delete("/me/signal")
+        await create_wave(sender, recipient)
+        await sender.delete("/me/signal")
+
+
+@pytest.mark.parametrize(("minutes", "status_code"), [(59, 429), (60, 200)])
+async def test_eleventh_wave_waits_for_the_hour_to_pass(harness, wren, otto, minutes, status_code):
+    await exhaust_wave_limit(wren, otto)
+    harness.advance_clock_without_jobs(minutes=minutes)
     await start_signal(wren)
 
     response = await send_wave(wren, await start_signal(otto))
+
+    assert response.status_code == status_code
+
+
+async def test_eleventh_wave_in_an_hour_is_refused(wren, otto):
+    await exhaust_wave_limit(wren, otto)
+    await start_signal(wren)
+
+    response = await send_wave(wren, await start_signal(otto))
+
+    assert get_error(response) == (429, "wave_limit")
+
+
+async def test_waving_back_counts_toward_the_limit(wren, otto):
+    await exhaust_wave_limit(wren, otto)
+
+    response = await send_wave(wren, await create_wave(otto, wren))
 
     assert get_error(response) == (429, "wave_limit")
 
