@@ -1,9 +1,14 @@
+import asyncio
+
+import pytest
+
 from porchlight.account_lifecycle.restrictions import reinstate_user, suspend_user, warn_user
 from porchlight.signals.models import Signal
 from porchlight.users.models import User
 from tests.support.gatherings import create_gathering, seat_guest
 from tests.support.harness import get_error
 from tests.support.live_calls import send_ring
+from tests.support.network import wait_until
 from tests.support.safety import CONTACT_PHONE, MINUTES_UNTIL_ALERT, create_safety_plan
 from tests.support.signals import start_signal
 
@@ -73,6 +78,19 @@ async def test_suspended_member_cannot_place_a_call(harness, wren, parties):
     await apply_action(harness, suspend_user, wren, "Spam.")
 
     assert await send_ring(parties.caller, parties.connection_id) == "account_restricted"
+
+
+@pytest.mark.parametrize("is_caller_suspended", [True, False])
+async def test_call_that_races_a_suspension_does_not_ring(
+    harness, wren, otto, parties, is_caller_suspended
+):
+    async with harness.runtime.open_context() as context:
+        user = await context.session.get(User, wren.id if is_caller_suspended else otto.id)
+        await suspend_user(context, user, "Spam.")
+        ring = asyncio.create_task(send_ring(parties.caller, parties.connection_id))
+        await wait_until(harness.count_lock_waiters)
+
+    assert await ring == "not_found"
 
 
 async def test_suspension_erases_the_signals_cell(harness, wren):

@@ -1,7 +1,6 @@
 import asyncio
 
 import pytest
-from sqlalchemy import text
 
 from porchlight.core.context import Runtime
 from porchlight.core.jobs import run_job
@@ -21,10 +20,6 @@ from tests.support.safety import (
 )
 
 ALL_CLEAR = "Porchlight: all clear. Renate has now checked in as safe. Thank you for being there."
-COUNT_LOCK_WAITERS = text(
-    "SELECT count(*) FROM pg_stat_activity "
-    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
 
 
 def pass_deadline_without_jobs(harness):
@@ -41,11 +36,6 @@ def create_runtime(harness):
 async def run_all_jobs(runtime):
     for job in JOBS:
         await run_job(runtime, job)
-
-
-async def count_lock_waiters(harness):
-    async with harness.runtime.open_context() as context:
-        return await context.session.scalar(COUNT_LOCK_WAITERS)
 
 
 async def test_no_alert_is_sent_within_the_grace_period(harness, plan):
@@ -217,7 +207,7 @@ async def test_check_in_that_waits_for_the_alert_ends_with_an_all_clear(harness,
     async with harness.runtime.open_context() as context:
         locked_plan = await claim_overdue_plan(context)
         check_in = asyncio.create_task(post_plan_action(wren, plan, "check-in"))
-        await wait_until(lambda: count_lock_waiters(harness))
+        await wait_until(harness.count_lock_waiters)
         await alert_contact(context, locked_plan, is_manual=False)
     await check_in
     await harness.advance_clock()

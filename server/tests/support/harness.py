@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID, uuid4
 
 import httpx
-from sqlalchemy import delete, event, select, update
+from sqlalchemy import delete, event, select, text, update
 
 from porchlight.connections.models import ConnectionSource
 from porchlight.connections.service import connect_users
@@ -24,6 +24,11 @@ PROFILE = {
     "publicInterests": ["books", "hiking"],
 }
 SIGN_UP = {**PROFILE, "birthDate": "1990-05-17", "timeZone": "Europe/Berlin", "termsAccepted": True}
+
+COUNT_LOCK_WAITERS = text(
+    "SELECT count(*) FROM pg_stat_activity "
+    "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+)
 
 
 class ApiClient(httpx.AsyncClient):
@@ -106,6 +111,10 @@ class Harness:
     async def list_rows(self, model):
         async with self.runtime.open_context() as context:
             return (await context.session.scalars(select(model))).all()
+
+    async def count_lock_waiters(self):
+        async with self.runtime.open_context() as context:
+            return await context.session.scalar(COUNT_LOCK_WAITERS)
 
     async def delete_rows(self, *models):
         async with self.runtime.open_context() as context:

@@ -139,8 +139,9 @@ async def lock_connection(context: Context, user: User, connection_id: UUID) -> 
     _, other_user = await get_connection(context, user, connection_id)
     await lock_user_pair(context, user.id, other_user.id)
     await lock_participants(context, user.id, other_user.id)
-    # A block may have committed while this transaction waited for the locks.
-    await get_connection(context, user, connection_id)
+    # A block, or a suspension of either member, may have committed during the wait for the locks.
+    for viewer in (user, other_user):
+        await get_connection(context, viewer, connection_id)
     return other_user
 
 
