@@ -21,6 +21,14 @@ function waitForMutedUntil(time: number) {
   return waitFor(() => expect(useMuteStore.getState().mutedUntil).toBe(time));
 }
 
+test("the mode ends at the gathering's end time, without the server", async () => {
+  renderHost();
+
+  jest.setSystemTime(Date.parse(GATHERING.endAt));
+
+  await waitForMutedUntil(0);
+});
+
 test("the mode follows a new end time", async () => {
   const endAt = "2099-07-10T22:00:00Z";
   fakeServer.reply("GET /gatherings/soup", { ...GATHERING, endAt });

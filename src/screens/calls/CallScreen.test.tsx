@@ -130,10 +130,18 @@ test("nothing is sent before the call is answered", async () => {
 
 test("audio is dropped while the socket is down, instead of being queued", async () => {
   await answerCall();
-  const connected = jest.replaceProperty(getSocket(), "connected", false);
+  jest.replaceProperty(getSocket(), "connected", false);
 
   captureSpeech();
-  connected.restore();
+
+  expect(getSocket().emit).not.toHaveBeenCalled();
+});
+
+test("audio is dropped while the socket's write buffer is full", async () => {
+  await answerCall();
+  jest.replaceProperty(getSocket().io.engine, "writeBuffer", Array(5).fill({ type: "message" }));
+
+  captureSpeech();
 
   expect(getSocket().emit).not.toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { useConnectivityStore } from "@/stores/connectivity.store";
 import { createConnection } from "@/testing/connections";
 import { fakeServer } from "@/testing/fakeServer";
 import { pressButton, pressControl, renderScreen } from "@/testing/renderScreen";
@@ -32,6 +33,15 @@ test("Schedule call opens the editor for that connection", async () => {
       params: { connectionId: "pair", kind: "call" },
     }),
   );
+});
+
+test("a dropped socket disables calls, and says why", async () => {
+  useConnectivityStore.setState({ isSocketConnected: false });
+
+  renderConnections();
+
+  expect(await screen.findByRole("button", { name: "Call juniper" })).toBeDisabled();
+  expect(screen.getByText(/Calls need a live connection/)).toBeOnTheScreen();
 });
 
 test("an empty list offers the signal", async () => {

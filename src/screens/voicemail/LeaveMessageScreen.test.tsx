@@ -1,8 +1,10 @@
+import { StackActions } from "@react-navigation/native";
 import { act, screen } from "@testing-library/react-native";
 import { useKeepAwake } from "expo-keep-awake";
 
 import { getAdapters } from "@/adapters/adapters";
 import { METERING_INTERVAL_MS } from "@/hooks/voicemail/useVoicemailRecorder";
+import { navigationRef } from "@/navigation/stack";
 import { useConnectivityStore } from "@/stores/connectivity.store";
 import { createConnection } from "@/testing/connections";
 import { fakeExpoAudio, fakePlayer, fakeRecorder } from "@/testing/fakeExpoAudio";
@@ -86,6 +88,15 @@ test("recording stops by itself at 60 seconds", async () => {
   await advanceMeter();
 
   expect(await screen.findByText("Have a listen")).toBeOnTheScreen();
+  expect(fakeRecorder.stop).toHaveBeenCalledTimes(1);
+});
+
+test("recording stops when another screen opens", async () => {
+  await startRecording(20_000);
+
+  act(() => navigationRef.dispatch(StackActions.push("Subject")));
+  await advanceMeter();
+
   expect(fakeRecorder.stop).toHaveBeenCalledTimes(1);
 });
 
