@@ -10,13 +10,12 @@ import {
 } from "@/components/appointments/appointmentForm";
 import { ReportMenuButton } from "@/components/moderation/ReportMenuButton";
 import { Avatar } from "@/components/ui/Avatar";
-import { Button } from "@/components/ui/Button";
 import { Callout } from "@/components/ui/Callout";
-import { FormError } from "@/components/ui/FormFields";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Row } from "@/components/ui/Stack";
+import { SubmitButton } from "@/components/ui/SubmitButton";
 import { Text } from "@/components/ui/Text";
 import { useProposeAppointment } from "@/hooks/appointments/useAppointments";
 import { useCallModeNote } from "@/hooks/appointments/useCallModeNote";
@@ -25,7 +24,6 @@ import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useFormSubmit } from "@/hooks/useFormSubmit";
 import type { ScreenProps } from "@/navigation/params";
 import type { AppointmentKind } from "@/services/generated/api";
-import { useIsOffline } from "@/stores/connectivity.store";
 import { showToast } from "@/stores/toast.store";
 
 interface AppointmentFormProps {
@@ -37,7 +35,6 @@ interface AppointmentFormProps {
 function AppointmentForm({ connectionId, alias, kind }: AppointmentFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
   const modeNote = useCallModeNote(kind, alias);
   const propose = useProposeAppointment();
   const form = useForm({
@@ -53,18 +50,8 @@ function AppointmentForm({ connectionId, alias, kind }: AppointmentFormProps) {
   });
 
   const footer = (
-    <>
-      <FormError control={form.control} />
-      {isOffline && <Callout icon="wifi-off" message={t("common.offline.actionDisabled")} />}
-      <Button
-        label={t("appointments.editor.send")}
-        isBusy={propose.isPending}
-        isDisabled={isOffline}
-        onPress={submit}
-      />
-    </>
+    <SubmitButton control={form.control} label={t("appointments.editor.send")} onPress={submit} />
   );
-
   return (
     <ScrollBody footer={footer}>
       <Row>

@@ -14,9 +14,9 @@ import {
 } from "@/components/safety/safetyPlanForm";
 import { Button } from "@/components/ui/Button";
 import { Callout } from "@/components/ui/Callout";
-import { FormError } from "@/components/ui/FormFields";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { SubmitButton } from "@/components/ui/SubmitButton";
 import { useHasOpenSafetyPlan } from "@/hooks/safety/useHasOpenSafetyPlan";
 import { useCreateSafetyPlan } from "@/hooks/safety/useSafetyPlanActions";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
@@ -24,7 +24,6 @@ import { useFormSubmit } from "@/hooks/useFormSubmit";
 import type { ScreenProps, StackParams } from "@/navigation/params";
 import { useAreaStore } from "@/stores/area.store";
 import { getServerNow } from "@/stores/clock.store";
-import { useIsOffline } from "@/stores/connectivity.store";
 import { useSafetyStore } from "@/stores/safety.store";
 import { showToast } from "@/stores/toast.store";
 
@@ -41,7 +40,6 @@ function createInitialValues(meeting: StackParams["SafetyPlanEditor"]): SafetyPl
 
 export function SafetyPlanEditorScreen({ route, navigation }: ScreenProps<"SafetyPlanEditor">) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const create = useCreateSafetyPlan();
   const hasOtherPlan = useHasOpenSafetyPlan() && create.isIdle;
   const [initialValues] = useState(() => createInitialValues(route.params));
@@ -62,16 +60,12 @@ export function SafetyPlanEditorScreen({ route, navigation }: ScreenProps<"Safet
       <Button label={t("safety.editor.showPlan")} onPress={() => navigation.push("SafetyKit")} />
     </>
   ) : (
-    <>
-      <FormError control={form.control} isLongForm />
-      {isOffline && <Callout icon="wifi-off" message={t("common.offline.actionDisabled")} />}
-      <Button
-        label={t("safety.editor.submit")}
-        isBusy={create.isPending}
-        isDisabled={isOffline}
-        onPress={submit}
-      />
-    </>
+    <SubmitButton
+      control={form.control}
+      label={t("safety.editor.submit")}
+      isLongForm
+      onPress={submit}
+    />
   );
 
   return (

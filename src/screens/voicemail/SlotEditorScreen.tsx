@@ -4,10 +4,10 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/Button";
-import { FormError } from "@/components/ui/FormFields";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
+import { SubmitButton } from "@/components/ui/SubmitButton";
 import { SlotFields } from "@/components/voicemail/SlotFields";
 import {
   convertGroupToFormValues,
@@ -49,8 +49,11 @@ function SlotForm({ slots, group }: { slots: WeeklySlot[]; group?: SlotGroup }) 
 
   const footer = (
     <>
-      <FormError control={form.control} />
-      <Button label={t("voicemail.availability.saveSlot")} isBusy={isSaving} onPress={submit} />
+      <SubmitButton
+        control={form.control}
+        label={t("voicemail.availability.saveSlot")}
+        onPress={submit}
+      />
       {group && (
         <Button
           label={t("voicemail.availability.removeSlot")}
