@@ -14,7 +14,8 @@ module.exports = defineConfig([
   expoConfig,
   { ignores: ["server/", "**/dist/", "src/services/generated/", "playwright-report/"] },
   {
-    settings: { "import/resolver": { typescript: true } },
+    // Without "import/ignore", the search for import cycles also parses every dependency.
+    settings: { "import/resolver": { typescript: true }, "import/ignore": ["node_modules"] },
     rules: {
       "import/order": [
         "error",

@@ -20,12 +20,6 @@ interface PhotoImageProps extends Pick<
 export function PhotoImage({ url, ...props }: PhotoImageProps) {
   const source = useMemo(() => ({ uri: getApiUrl(url), headers: getAuthHeaders() }), [url]);
   return (
-    <Image
-      source={source}
-      cachePolicy="memory"
-      accessibilityLabel=""
-      style={FILL}
-      {...props}
-    />
+    <Image source={source} cachePolicy="memory" accessibilityLabel="" style={FILL} {...props} />
   );
 }
