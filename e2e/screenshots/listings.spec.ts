@@ -34,7 +34,7 @@ test("an owner's screens", async ({ openApp }) => {
   await getText(page, "Missed my stop again").waitFor();
   await capture(page, "my-listings");
   await pressButton(page, "Write a listing");
-  await page.getByRole("radio", { name: "Friendship" }).click();
+  await page.getByRole("radio", { name: "friendship" }).click();
   await capture(page, "listing-composer");
   await fillField(page, "Headline", "A remarkably long headline ".repeat(3));
   await fillField(page, "Your words", "And a great many words to go with it. ".repeat(26));

@@ -10,6 +10,7 @@ const pairs: { foreground: ColorName; background: ColorName }[] = [
   ...TEXT_COLORS.flatMap((foreground) =>
     PAGE_BACKGROUNDS.map((background) => ({ foreground, background })),
   ),
+  { foreground: "text", background: "surfaceRaised" },
   // Contrast is defined for opaque colours only.
   ...Object.values(tones).filter(({ background }) => lightTheme.colors[background].startsWith("#")),
 ];

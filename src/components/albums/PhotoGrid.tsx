@@ -15,7 +15,11 @@ import { SpringPressable } from "../ui/SpringPressable";
 
 const COLUMN_COUNT = 3;
 const CELL_PADDING = 2;
-const CONTENT_STYLE = { paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom: spacing.lg };
+const CONTENT_STYLE = {
+  flexGrow: 1,
+  paddingHorizontal: spacing.lg - CELL_PADDING,
+  paddingBottom: spacing.lg,
+};
 
 interface PhotoCellProps {
   photo: Photo;

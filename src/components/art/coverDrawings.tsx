@@ -70,7 +70,6 @@ export const coverDrawings: Record<GatheringType, ReactElement> = {
   ),
   walk: (
     <>
-      <Rect width={390} height={180} fill={cream} opacity={0.55} />
       <Circle cx={228} cy={58} r={30} fill={gold} />
       <Path d="M0 112Q90 58 190 100t200-14v94H0z" fill={sage} />
       <Path d="M0 136q110-40 210-4t180-10v58H0z" fill={moss} />

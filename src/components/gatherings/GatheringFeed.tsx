@@ -54,7 +54,7 @@ export function GatheringFeed({ geohash, radiusKm }: { geohash: string; radiusKm
           </>
         )}
       />
-      {feed.data?.length !== 0 && (
+      {Boolean(feed.data?.length) && (
         <FloatingButton icon="plus" label={t("feed.host")} onPress={openEditor} />
       )}
       {requestedGathering && (

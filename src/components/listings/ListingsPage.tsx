@@ -51,7 +51,7 @@ function AreaListings({ kind, geohash }: { kind: ListingKind; geohash: string })
         empty={empty}
         renderItem={(listing) => <ListingCard listing={listing} />}
       />
-      {listings.data?.length !== 0 && (
+      {Boolean(listings.data?.length) && (
         <FloatingButton icon="edit-3" label={t("listings.write")} onPress={openComposer} />
       )}
     </Column>

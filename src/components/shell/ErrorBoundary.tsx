@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { getAdapters } from "@/adapters/adapters";
 import { queryClient } from "@/services/queryClient";
+import { spacing } from "@/theme/tokens";
 
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
@@ -44,5 +45,5 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasFaile
 }
 
 const styles = StyleSheet.create((theme) => ({
-  screen: { flex: 1, backgroundColor: theme.colors.background },
+  screen: { flex: 1, paddingHorizontal: spacing.lg, backgroundColor: theme.colors.background },
 }));

@@ -11,7 +11,7 @@ interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
-  counter?: string;
+  counter?: { length: number; limit: number };
   isFocused?: boolean;
   children: ReactNode;
 }
@@ -35,8 +35,11 @@ export function Field({ label, hint, error, counter, isFocused = false, children
             {label}
           </Text>
           {counter && (
-            <Text variant="monoLabel" color="textMuted">
-              {counter}
+            <Text
+              variant="monoLabel"
+              color={counter.length > counter.limit ? "danger" : "textMuted"}
+            >
+              {counter.length}/{counter.limit}
             </Text>
           )}
         </Row>

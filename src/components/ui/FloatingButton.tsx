@@ -26,6 +26,9 @@ const styles = StyleSheet.create((theme) => ({
     right: spacing.lg,
     bottom: spacing.lg,
     borderRadius: radius.round,
+    // The ring separates it from a primary button that scrolls underneath.
+    borderWidth: 2,
+    borderColor: theme.colors.background,
     boxShadow: theme.shadows.floating,
   },
 }));

@@ -16,11 +16,17 @@ interface PagedListProps<Item> {
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
   header?: ReactNode;
   footer?: ReactNode;
-  empty: ReactNode;
+  empty: ReactElement;
 }
 
 // The bottom padding clears a FloatingButton and the home indicator.
-const CONTENT_STYLE = { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: 72 };
+const CONTENT_STYLE = {
+  flexGrow: 1,
+  paddingHorizontal: spacing.lg,
+  paddingTop: spacing.md,
+  paddingBottom: 72,
+};
+const EMPTY_FOOTER_STYLE = { paddingTop: spacing.md };
 
 /** A virtualized list with every query state, pull to refresh, and loading on scroll. */
 export function PagedList<Item>({
@@ -50,8 +56,9 @@ export function PagedList<Item>({
             <View style={styles.group}>{renderItem(item, items[index - 1])}</View>
           )}
           ListHeaderComponent={header ? <View style={styles.group}>{header}</View> : null}
-          ListEmptyComponent={<View style={styles.group}>{empty}</View>}
+          ListEmptyComponent={empty}
           ListFooterComponent={listFooter}
+          ListFooterComponentStyle={items.length === 0 && EMPTY_FOOTER_STYLE}
           contentContainerStyle={CONTENT_STYLE}
           keyboardShouldPersistTaps="handled"
           {...loadingProps}

@@ -61,6 +61,6 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: radius.round,
     borderWidth: 1,
     borderColor: isSelected ? theme.colors.outlineStrong : "transparent",
-    backgroundColor: isSelected ? theme.colors.surface : "transparent",
+    backgroundColor: isSelected ? theme.colors.surfaceRaised : "transparent",
   }),
 }));

@@ -44,7 +44,7 @@ export function TextField({
   const { theme } = useUnistyles();
   const [isFocused, setIsFocused] = useState(false);
   const length = countCodePoints(inputProps.value);
-  const counter = limit && length >= limit * COUNTER_THRESHOLD ? `${length}/${limit}` : undefined;
+  const counter = limit && length >= limit * COUNTER_THRESHOLD ? { length, limit } : undefined;
 
   return (
     <Field label={label} hint={hint} error={error} counter={counter} isFocused={isFocused}>

@@ -22,7 +22,7 @@ export function Toggle({ label, isOn, onChange }: ToggleProps) {
       style={styles.target}
     >
       <View style={styles.track(isOn)}>
-        <View style={styles.thumb} />
+        <View style={styles.thumb(isOn)} />
       </View>
     </SpringPressable>
   );
@@ -37,10 +37,10 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: radius.round,
     backgroundColor: isOn ? theme.colors.primary : theme.colors.outlineStrong,
   }),
-  thumb: {
+  thumb: (isOn: boolean) => ({
     width: 24,
     height: 24,
     borderRadius: radius.round,
-    backgroundColor: theme.colors.surface,
-  },
+    backgroundColor: isOn ? theme.colors.onPrimary : theme.colors.textMuted,
+  }),
 }));

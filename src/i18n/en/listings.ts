@@ -34,7 +34,7 @@ export const listings = {
     createTitle: "a new listing",
     editTitle: "edit listing",
     kind: "Looking for",
-    kinds: { date: "A date", friend: "Friendship" },
+    kinds: { date: "a date", friend: "friendship" },
     group: "For a group",
     groupHint: "Say that you’d like more than one person.",
     headline: "Headline",
@@ -82,7 +82,7 @@ export const listings = {
   },
   responses: {
     filter: "Which replies",
-    states: { pending: "New", accepted: "Accepted", ignored: "Ignored" },
+    states: { pending: "new", accepted: "accepted", ignored: "ignored" },
     listing: "Reply to “{{headline}}”",
     accept: "Accept",
     ignore: "Ignore",

@@ -113,7 +113,7 @@ export function AgendaScreen({
         header={section === "going" && <AppointmentList />}
         empty={empty}
       />
-      {section === "hosting" && agenda.data?.length !== 0 && (
+      {section === "hosting" && Boolean(agenda.data?.length) && (
         <FloatingButton icon="plus" label={t("feed.host")} onPress={openEditor} />
       )}
     </TabLayout>

@@ -7,39 +7,40 @@ import { AttendanceSection } from "@/components/gatherings/AttendanceSection";
 import { GatheringFacts } from "@/components/gatherings/GatheringFacts";
 import { GatheringFooter } from "@/components/gatherings/GatheringFooter";
 import { GatheringHeader, HEADER_HEIGHT } from "@/components/gatherings/GatheringHeader";
-import { getGatheringStatus, getGatheringTitle } from "@/components/gatherings/gatheringStatus";
+import { GatheringIntro } from "@/components/gatherings/GatheringIntro";
+import { getGatheringStatus } from "@/components/gatherings/gatheringStatus";
 import { HostTools } from "@/components/gatherings/HostTools";
 import { HouseRules } from "@/components/gatherings/HouseRules";
 import { LatestAnnouncement } from "@/components/gatherings/LatestAnnouncement";
 import { NotificationPermissionCard } from "@/components/notifications/NotificationPermissionCard";
-import { Avatar } from "@/components/ui/Avatar";
 import { LightStatusBar } from "@/components/ui/LightStatusBar";
 import { OfflineBanner } from "@/components/ui/OfflineBanner";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollBody } from "@/components/ui/ScrollBody";
 import { Section } from "@/components/ui/Section";
-import { Column, Row } from "@/components/ui/Stack";
-import { Tag } from "@/components/ui/Tag";
-import { Text } from "@/components/ui/Text";
+import { Column } from "@/components/ui/Stack";
 import { useGathering } from "@/hooks/gatherings/useGatherings";
+import { useScreenSize } from "@/hooks/useScreenSize";
 import type { ScreenProps } from "@/navigation/params";
 import { isAccessError } from "@/services/errors";
 import type { GatheringDetail } from "@/services/generated/api";
 
 const COVER_HEIGHT = 156;
+const SHORT_COVER_HEIGHT = 92;
 
 function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
   const { t } = useTranslation();
   const [isCoverHidden, setIsCoverHidden] = useState(false);
   const insets = useSafeAreaInsets();
+  const coverHeight = useScreenSize().isShort ? SHORT_COVER_HEIGHT : COVER_HEIGHT;
   const { id: gatheringId, host } = gathering;
   const status = getGatheringStatus(gathering);
   // After arrival, the links matter more than the time and the address.
   const isAttendanceFirst = status === "checkedIn" || status === "ended";
   const cover = (
     <>
-      <Cover gathering={gathering} height={COVER_HEIGHT + insets.top} />
+      <Cover gathering={gathering} height={coverHeight + insets.top} />
       <OfflineBanner />
     </>
   );
@@ -50,30 +51,10 @@ function GatheringContent({ gathering }: { gathering: GatheringDetail }) {
         cover={cover}
         footer={<GatheringFooter gathering={gathering} />}
         onScroll={({ nativeEvent }) =>
-          setIsCoverHidden(nativeEvent.contentOffset.y >= COVER_HEIGHT - HEADER_HEIGHT)
+          setIsCoverHidden(nativeEvent.contentOffset.y >= coverHeight - HEADER_HEIGHT)
         }
       >
-        <Row gap="sm" isWrapping>
-          <Tag label={t(`gatherings.types.${gathering.type}`)} tone="secondary" />
-          {gathering.phonesAwaySuggested && (
-            <Tag label={t("gatherings.phonesAway")} icon="moon" tone="warning" />
-          )}
-          {gathering.visibility === "invite" && (
-            <Tag label={t("gatherings.inviteOnly")} icon="lock" />
-          )}
-        </Row>
-        <Text variant="display" role="heading">
-          {getGatheringTitle(gathering)}
-        </Text>
-        {host && (
-          <Row gap="sm">
-            <Avatar alias={host.alias} size={28} />
-            <Text variant="caption" color="textMuted">
-              {t("gatherings.detail.hostedBy")} <Text variant="captionStrong">{host.alias}</Text>
-            </Text>
-          </Row>
-        )}
-        {gathering.description !== "" && <Text variant="prose">{gathering.description}</Text>}
+        <GatheringIntro gathering={gathering} />
         {isAttendanceFirst && <AttendanceSection gathering={gathering} />}
         {status === "hosting" && <HostTools gatheringId={gatheringId} />}
         {gathering.venue && !gathering.isHost && <LatestAnnouncement gatheringId={gatheringId} />}

@@ -40,7 +40,7 @@ test("changing the kind to date drops the group mark", async () => {
   await renderFilledForm();
   await pressControl("switch", "For a group");
 
-  await pressControl("radio", "A date");
+  await pressControl("radio", "a date");
 
   expect(await publishListing()).toMatchObject({ kind: "date", isGroup: false });
 });

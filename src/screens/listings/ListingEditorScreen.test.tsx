@@ -31,5 +31,5 @@ test("the kind cannot be changed", async () => {
 
   await screen.findByLabelText("Headline");
 
-  expect(screen.queryByRole("radio", { name: "Friendship" })).toBeNull();
+  expect(screen.queryByRole("radio", { name: "friendship" })).toBeNull();
 });
