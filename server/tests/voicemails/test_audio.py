@@ -38,7 +38,7 @@ def test_duration_is_measured_from_the_decoded_audio(container_format, codec, ra
 
 
 def test_output_is_as_long_as_the_input():
-    pcm = decode_pcm(BytesIO(transcode_content(create_wav(3)).content))
+    pcm = decode_pcm(transcode_content(create_wav(3)).content)
 
     assert len(pcm) / BYTES_PER_SECOND == pytest.approx(3, abs=0.1)
 
@@ -61,7 +61,7 @@ def test_silence_has_a_flat_waveform():
 
 
 def test_slight_overrun_is_cut_to_the_limit():
-    assert len(decode_pcm(BytesIO(create_wav(60.8)))) == 60 * BYTES_PER_SECOND
+    assert len(decode_pcm(create_wav(60.8))) == 60 * BYTES_PER_SECOND
 
 
 def test_unlisted_container_format_is_refused():

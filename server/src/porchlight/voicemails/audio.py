@@ -37,9 +37,9 @@ class EncodedAudio:
     waveform: list[int]
 
 
-def iterate_mono_frames(file: BinaryIO) -> Iterator[av.AudioFrame]:
+def iterate_mono_frames(content: bytes) -> Iterator[av.AudioFrame]:
     resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
-    with av.open(file, "r", container_options=INPUT_OPTIONS) as container:
+    with av.open(BytesIO(content), "r", container_options=INPUT_OPTIONS) as container:
         if not container.streams.audio:
             raise UnreadableAudioError("upload has no audio stream")
         for frame in container.decode(audio=0):
@@ -47,11 +47,11 @@ def iterate_mono_frames(file: BinaryIO) -> Iterator[av.AudioFrame]:
     yield from resampler.resample(None)
 
 
-def decode_pcm(file: BinaryIO) -> bytes:
+def decode_pcm(content: bytes) -> bytes:
     """Return 16-bit mono samples at SAMPLE_RATE. The duration in the file's header is ignored."""
     pcm = bytearray()
     try:
-        for frame in iterate_mono_frames(file):
+        for frame in iterate_mono_frames(content):
             # A plane is padded beyond its samples.
             pcm += bytes(frame.planes[0])[: frame.samples * frame.format.bytes]
             if len(pcm) > (MAX_DURATION_SECONDS + DURATION_TOLERANCE_SECONDS) * BYTES_PER_SECOND:
@@ -94,4 +94,4 @@ def encode_voicemail(pcm: bytes) -> EncodedAudio:
 
 
 def transcode_voicemail(file: BinaryIO) -> EncodedAudio:
-    return encode_voicemail(decode_pcm(file))
+    return encode_voicemail(decode_pcm(file.read()))
