@@ -1,6 +1,8 @@
 """Each worker runs one real server on its own database. Each test starts with empty tables."""
 
 import shutil
+from contextlib import asynccontextmanager
+from copy import deepcopy
 from datetime import timedelta
 
 import pytest
@@ -16,8 +18,9 @@ from porchlight.localities.catalogue import load_localities
 from tests.support.harness import START_TIME, Harness
 from tests.support.live_calls import connect_parties
 from tests.support.network import run_sms_gateway
-from tests.support.scenario import create_scenario
+from tests.support.scenario import Scenario, create_scenario
 from tests.support.servers import create_listener, serve_app
+from tests.support.snapshots import restore_snapshot, take_snapshot
 
 # One round trip, and on nearly empty tables much faster than TRUNCATE.
 DELETE_ALL_ROWS = text(
@@ -67,12 +70,18 @@ async def reset_environment(environment):
     environment.email_sender.is_down = environment.sms_sender.is_down = False
 
 
-@pytest.fixture
-async def harness(environment):
+@asynccontextmanager
+async def open_harness(environment):
     await reset_environment(environment)
     harness = Harness(environment)
-    yield harness
-    await harness.exit_stack.aclose()
+    async with harness.exit_stack:
+        yield harness
+
+
+@pytest.fixture
+async def harness(environment):
+    async with open_harness(environment) as harness:
+        yield harness
 
 
 @pytest.fixture
@@ -96,9 +105,19 @@ async def parties(harness, wren, otto):
     return await connect_parties(harness, wren, otto)
 
 
+@pytest.fixture(scope="session")
+async def saved_scenario(environment):
+    """Built once for each worker, because it takes dozens of requests."""
+    async with open_harness(environment) as harness:
+        return await create_scenario(harness), await take_snapshot(harness)
+
+
 @pytest.fixture
-async def scenario(harness):
-    return await create_scenario(harness)
+async def scenario(harness, saved_scenario):
+    original, snapshot = saved_scenario
+    await restore_snapshot(harness, snapshot)
+    subject, friend = harness.copy_member(original.subject), harness.copy_member(original.friend)
+    return Scenario(subject, friend, deepcopy(original.ids))
 
 
 @pytest.fixture

@@ -75,6 +75,12 @@ class Harness:
         self.exit_stack.push_async_callback(client.aclose)
         return client
 
+    def copy_member(self, member):
+        """Return a client of this harness for a member whom another harness created."""
+        client = self.create_client(member.token)
+        client.identifier, client.id, client.alias = member.identifier, member.id, member.alias
+        return client
+
     async def sign_in(self, identifier):
         async with self.runtime.open_context() as context:
             client = self.create_client(create_session(context, identifier))
