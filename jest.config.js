@@ -8,7 +8,6 @@ const ESM_PACKAGES = [
   "@expo",
   "@react-navigation",
   "standard-navigation",
-  "@shopify/flash-list",
   "@notifee",
   "supercluster",
   "kdbush",
