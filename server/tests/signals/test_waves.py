@@ -3,7 +3,9 @@ import asyncio
 import pytest
 
 from porchlight.connections.models import Connection
-from porchlight.signals.models import Wave
+from porchlight.signals import waves
+from porchlight.signals.models import Wave, WaveLine
+from porchlight.users.models import User
 from tests.support.harness import INACTIVE_STATUSES, get_error
 from tests.support.signals import (
     DISTANT_CELL,
@@ -175,3 +177,18 @@ async def test_restricted_members_wave_is_hidden(harness, wren, otto, status):
     await harness.update_user(wren, status=status)
 
     assert await otto.get_items("/me/waves") == []
+
+
+async def test_wave_that_races_its_signals_expiry_does_not_prevent_the_next(harness, wren, otto):
+    await start_signal(wren)
+    await harness.advance_clock(minutes=59)
+    signal_id = await start_signal(otto)
+    async with harness.runtime.open_context() as context:
+        sender = await context.session.get(User, wren.id)
+        await waves.send_wave(context, sender, signal_id, WaveLine.HELLO)
+        await harness.advance_clock(minutes=1)
+    await start_signal(wren)
+
+    response = await send_wave(wren, signal_id)
+
+    assert response.status_code == 200

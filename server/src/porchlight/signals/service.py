@@ -36,10 +36,19 @@ async def find_active_signal(context: Context, user_id: UUID) -> Signal | None:
     )
 
 
+async def lock_active_signal(context: Context, user_id: UUID) -> Signal | None:
+    """Also lock the row, which the expiry job then skips until its next run."""
+    await lock_signal(context, user_id)
+    return await context.session.scalar(
+        select(Signal)
+        .where(Signal.user_id == user_id, is_signal_active(context.now))
+        .with_for_update()
+    )
+
+
 async def start_signal(context: Context, user: User, geohash: str) -> Signal:
     """Switch the signal on. A repeated call changes neither its cell nor its deadline."""
-    await lock_signal(context, user.id)
-    if signal := await find_active_signal(context, user.id):
+    if signal := await lock_active_signal(context, user.id):
         return signal
     await count_cell_change(context, user.id, geohash)
     # The previous activation may have expired since the job last ran.

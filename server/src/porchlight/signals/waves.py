@@ -22,7 +22,7 @@ from porchlight.signals.events import WaveNewEvent, WaveReturnedEvent
 from porchlight.signals.models import Signal, Wave, WaveLine, WaveState
 from porchlight.signals.queries import is_wave_pending, select_visible_signals
 from porchlight.signals.schemas import ReceivedWave, serialize_wave
-from porchlight.signals.service import find_active_signal, lock_signal
+from porchlight.signals.service import lock_active_signal
 from porchlight.users.models import User
 from porchlight.users.visibility import lock_user_pair
 
@@ -48,8 +48,7 @@ async def send_wave(
     context: Context, sender: User, signal_id: UUID, line: WaveLine
 ) -> Connection | None:
     """Wave at a signal, and return the pair's connection if it now has one. Safe to repeat."""
-    await lock_signal(context, sender.id)
-    own_signal = await find_active_signal(context, sender.id)
+    own_signal = await lock_active_signal(context, sender.id)
     if own_signal is None or own_signal.geohash6 is None:
         raise SignalInactiveError("the sender has no active signal")
     recipient_id = (await get_visible_signal(context, sender, signal_id)).user_id
