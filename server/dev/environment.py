@@ -19,6 +19,13 @@ from porchlight.features import JOBS
 from porchlight.realtime.push import SocketPushSender
 from porchlight.realtime.server import create_socket_server
 
+# One round trip, and on nearly empty tables much faster than TRUNCATE.
+DELETE_ALL_ROWS = text(
+    "DO $$ BEGIN {} END $$".format(
+        " ".join(f"DELETE FROM {table.name};" for table in reversed(Base.metadata.sorted_tables))
+    )
+)
+
 
 def create_dev_settings(database_url: str, public_url: str, media_directory: Path) -> Settings:
     return Settings(
@@ -62,9 +69,7 @@ class DevEnvironment:
     async def reset(self) -> None:
         """Delete every row, media file and sent message, and restore the clock and the senders."""
         async with self.runtime.open_context() as context:
-            await context.session.execute(text("SET LOCAL synchronous_commit = off"))
-            for table in reversed(Base.metadata.sorted_tables):
-                await context.session.execute(table.delete())
+            await context.session.execute(DELETE_ALL_ROWS)
         shutil.rmtree(self.runtime.settings.media_directory, ignore_errors=True)
         self.clock.offset = timedelta()
         self.message_log.messages.clear()

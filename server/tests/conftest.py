@@ -1,9 +1,7 @@
 """Each worker runs one real server on its own database. Each test starts with empty tables."""
 
-import shutil
 from contextlib import asynccontextmanager
 from copy import deepcopy
-from datetime import timedelta
 
 import pytest
 import uvloop
@@ -12,7 +10,7 @@ from sqlalchemy import text
 from dev.database import get_database_url, prepare_database
 from dev.environment import DevEnvironment, create_dev_settings
 from dev.fakes import FakeClock
-from porchlight.core.database import Base, create_engine
+from porchlight.core.database import create_engine
 from porchlight.core.garbage_collection import tune_garbage_collector
 from porchlight.localities.catalogue import load_localities
 from tests.support.harness import START_TIME, Harness
@@ -21,13 +19,6 @@ from tests.support.network import run_sms_gateway
 from tests.support.scenario import Scenario, create_scenario
 from tests.support.servers import create_listener, serve_app
 from tests.support.snapshots import restore_snapshot, take_snapshot
-
-# One round trip, and on nearly empty tables much faster than TRUNCATE.
-DELETE_ALL_ROWS = text(
-    "DO $$ BEGIN {} END $$".format(
-        " ".join(f"DELETE FROM {table.name};" for table in reversed(Base.metadata.sorted_tables))
-    )
-)
 
 
 def pytest_asyncio_loop_factories():
@@ -61,18 +52,9 @@ async def environment(worker_id, tmp_path_factory):
     await environment.runtime.engine.dispose()
 
 
-async def reset_environment(environment):
-    async with environment.runtime.open_context() as context:
-        await context.session.execute(DELETE_ALL_ROWS)
-    shutil.rmtree(environment.runtime.settings.media_directory, ignore_errors=True)
-    environment.clock.offset = timedelta()
-    environment.message_log.messages.clear()
-    environment.email_sender.is_down = environment.sms_sender.is_down = False
-
-
 @asynccontextmanager
 async def open_harness(environment):
-    await reset_environment(environment)
+    await environment.reset()
     harness = Harness(environment)
     async with harness.exit_stack:
         yield harness
