@@ -23,6 +23,15 @@ test("ending a session removes everything that was stored or scheduled", async (
   expect(files.removeAllDownloads).toHaveBeenCalled();
 });
 
+test("ending a session removes the offline cache from the device", async () => {
+  const { cacheStorage } = getAdapters();
+  await cacheStorage.setItem("query-cache", "Graefestraße 71");
+
+  await endSession(null);
+
+  expect(await cacheStorage.getItem("query-cache")).toBeNull();
+});
+
 test("ending a session closes the open dialog", async () => {
   showDialog({ title: "Block juniper?", actions: [] });
 

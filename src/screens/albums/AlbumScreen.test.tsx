@@ -97,7 +97,7 @@ test("each picked photo is uploaded", async () => {
 
   await waitFor(() => {
     expect(fakeServer.listRequests(UPLOAD_ROUTE)).toHaveLength(2);
-    expect(screen.queryByText(/^Uploading/)).toBeNull();
+    expect(screen.queryByText(/^Uploading/)).not.toBeOnTheScreen();
   });
 });
 

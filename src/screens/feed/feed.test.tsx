@@ -78,3 +78,21 @@ test("a typed locality becomes the area", async () => {
 
   expect(useAreaStore.getState().area).toMatchObject({ geohash: "u33d9j", source: "typed" });
 });
+
+test("a typed area does not follow the device", async () => {
+  useAreaStore.setState({ area: { geohash: "gcpvj0", locality: KREUZBERG, source: "typed" } });
+  renderFeed([createGathering()]);
+
+  await screen.findByText("Soup night");
+
+  expect(useAreaStore.getState().area?.geohash).toBe("gcpvj0");
+});
+
+test("a feed that cannot load has no floating button over Try again", async () => {
+  fakeServer.reply("GET /localities/nearest", KREUZBERG);
+  renderScreen(FeedScreen);
+
+  await screen.findByRole("button", { name: "Try again" });
+
+  expect(screen.queryByRole("button", { name: "Host a gathering" })).toBeNull();
+});

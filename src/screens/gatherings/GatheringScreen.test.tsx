@@ -1,10 +1,11 @@
-import { screen, waitFor, within } from "@testing-library/react-native";
+import { act, screen, waitFor, within } from "@testing-library/react-native";
 import { addHours } from "date-fns/addHours";
 import { addMinutes } from "date-fns/addMinutes";
 import { Modal } from "react-native";
 
 import { getAdapters } from "@/adapters/adapters";
 import type { GatheringDetail } from "@/services/generated/api";
+import { refetchQueries } from "@/services/queryClient";
 import { createGathering, createVenue } from "@/testing/factories";
 import { fakeServer } from "@/testing/fakeServer";
 import { fillField, pressButton, pressControl, renderScreen } from "@/testing/renderScreen";
@@ -25,11 +26,13 @@ function createSchedule(minutesUntilStart: number) {
   return { startAt: start.toISOString(), endAt: addHours(start, 3).toISOString() };
 }
 
+function renderAttendedGathering({ elapsedDayCount }: { elapsedDayCount: number }) {
+  const schedule = createSchedule(-elapsedDayCount * 24 * 60);
+  renderSeatedGathering({ state: "ended", inviteState: "checkedIn", ...schedule });
+}
+
 test("an approved guest sees the address", async () => {
-  renderGathering({
-    inviteState: "approved",
-    venue: createVenue(),
-  });
+  renderSeatedGathering();
 
   expect(await screen.findByText("Graefestraße 71")).toBeOnTheScreen();
 });
@@ -41,6 +44,17 @@ test("a request needs the house rules to be accepted", async () => {
 
   const sheet = within(screen.UNSAFE_getByType(Modal));
   expect(sheet.getByRole("button", { name: "Request invite" })).toBeDisabled();
+});
+
+test("rules that change under the open sheet must be accepted again", async () => {
+  renderGathering();
+  await pressButton("Request invite");
+  await pressControl("checkbox", "I accept the house rules");
+
+  fakeServer.reply("GET /gatherings/soup", createGathering({ rulesVersion: 2 }));
+  act(refetchQueries);
+
+  await waitFor(() => expect(screen.getByRole("checkbox")).not.toBeChecked());
 });
 
 test("a typed note survives a dismissal that is taken back", async () => {
@@ -72,6 +86,16 @@ test("a hidden gathering is no longer available", async () => {
   renderScreen(GatheringScreen, { gatheringId: "soup" });
 
   expect(await screen.findByText("No longer available")).toBeOnTheScreen();
+});
+
+test("a shown address disappears when the server hides the gathering", async () => {
+  renderSeatedGathering();
+  await screen.findByText("Graefestraße 71");
+
+  fakeServer.refuse("GET /gatherings/soup", { code: "not_found" });
+  act(refetchQueries);
+
+  await waitFor(() => expect(screen.queryByText("Graefestraße 71")).not.toBeOnTheScreen());
 });
 
 test("checking in offers phone-away mode", async () => {
@@ -106,23 +130,19 @@ test("changed rules are accepted by version", async () => {
   expect(fakeServer.listRequests(route)).toMatchObject([{ body: { rulesVersion: 2 } }]);
 });
 
-test.each([
-  { dayCount: 6, expectedCount: 1 },
-  { dayCount: 8, expectedCount: 0 },
-])(
-  "$dayCount days afterwards, Stay in touch has count=$expectedCount",
-  async ({ dayCount, expectedCount }) => {
-    renderSeatedGathering({
-      state: "ended",
-      inviteState: "checkedIn",
-      ...createSchedule(-dayCount * 24 * 60),
-    });
+test("Stay in touch is offered six days afterwards", async () => {
+  renderAttendedGathering({ elapsedDayCount: 6 });
 
-    await screen.findByRole("button", { name: "Album" });
+  expect(await screen.findByRole("button", { name: "Stay in touch" })).toBeOnTheScreen();
+});
 
-    expect(screen.queryAllByRole("button", { name: "Stay in touch" })).toHaveLength(expectedCount);
-  },
-);
+test("Stay in touch is not offered eight days afterwards", async () => {
+  renderAttendedGathering({ elapsedDayCount: 8 });
+
+  await screen.findByRole("button", { name: "Album" });
+
+  expect(screen.queryByRole("button", { name: "Stay in touch" })).toBeNull();
+});
 
 test("a full gathering takes a seat subscription", async () => {
   const route = "PUT /gatherings/soup/seat-subscription";

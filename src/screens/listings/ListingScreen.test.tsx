@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { refetchQueries } from "@/services/queryClient";
 import { fakeServer } from "@/testing/fakeServer";
 import { createListing } from "@/testing/listingFactories";
 import { renderScreen } from "@/testing/renderScreen";
@@ -27,4 +28,16 @@ test("a hidden listing is no longer available", async () => {
   renderScreen(ListingScreen, { listingId: "baker" });
 
   expect(await screen.findByText("No longer available")).toBeOnTheScreen();
+});
+
+test("a shown listing disappears when the server hides it", async () => {
+  const listing = createListing();
+  fakeServer.reply("GET /listings/baker", listing);
+  renderScreen(ListingScreen, { listingId: "baker" });
+  await screen.findByText(listing.headline);
+
+  fakeServer.refuse("GET /listings/baker", { code: "not_found" });
+  act(refetchQueries);
+
+  await waitFor(() => expect(screen.queryByText(listing.headline)).not.toBeOnTheScreen());
 });

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { queryClient } from "@/services/queryClient";
 import { fakeServer } from "@/testing/fakeServer";
 import { fillField, pressButton, pressControl, renderScreen } from "@/testing/renderScreen";
 
@@ -32,6 +33,19 @@ test("a report sends its reason, details and the request to block", async () => 
     details: "Asks for money",
     shouldBlock: true,
   });
+});
+
+test("a report with a block clears the cached lists that are not on screen", async () => {
+  fakeServer.reply("POST /reports");
+  queryClient.setQueryData(["listings"], "otto's listing");
+  renderScreen(ReportScreen, SUBJECT);
+  await pressControl("radio", "Scam or spam");
+  await pressControl("checkbox", "Also block otto");
+
+  await pressButton("Send report");
+
+  await screen.findByText("Thank you for telling us");
+  expect(queryClient.getQueryData(["listings"])).toBeUndefined();
 });
 
 test("a refused report shows the reason and keeps the details", async () => {
