@@ -1,9 +1,9 @@
 import asyncio
 import struct
-import threading
 from io import BytesIO
 
 import pytest
+from anyio import to_process
 from PIL import ExifTags, Image, ImageCms
 
 from porchlight.albums import images
@@ -159,16 +159,16 @@ async def test_limit_is_per_member(harness, otto, sable, gathering_id):
 
 
 async def test_queued_conversions_do_not_block_other_requests(otto, gathering_id, monkeypatch):
-    release_event = threading.Event()
+    release_event = asyncio.Event()
     started_files = []
-    decode_photo = images.decode_photo
+    run_sync = to_process.run_sync
 
-    def decode_after_release(file):
-        started_files.append(file)
-        release_event.wait(timeout=30)
-        return decode_photo(file)
+    async def run_after_release(convert, content):
+        started_files.append(content)
+        await release_event.wait()
+        return await run_sync(convert, content)
 
-    monkeypatch.setattr(images, "decode_photo", decode_after_release)
+    monkeypatch.setattr(to_process, "run_sync", run_after_release)
     # More uploads than the connection pool has connections.
     uploads = asyncio.gather(*(upload_photo(otto, gathering_id) for _ in range(20)))
     try:

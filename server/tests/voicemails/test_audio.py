@@ -8,10 +8,6 @@ from porchlight.voicemails.errors import UnreadableAudioError
 from tests.support.voicemails import create_wav
 
 
-def transcode_content(content):
-    return transcode_voicemail(BytesIO(content))
-
-
 def convert_wav(content, container_format, codec, rate):
     output = BytesIO()
     with av.open(BytesIO(content)) as source, av.open(output, "w", container_format) as target:
@@ -23,7 +19,7 @@ def convert_wav(content, container_format, codec, rate):
 
 
 def test_output_is_mono_aac():
-    with av.open(BytesIO(transcode_content(create_wav()).content)) as container:
+    with av.open(BytesIO(transcode_voicemail(create_wav()).content)) as container:
         [stream] = container.streams
         assert (stream.cctx.name, stream.cctx.channels) == ("aac", 1)
 
@@ -34,11 +30,11 @@ def test_output_is_mono_aac():
 def test_duration_is_measured_from_the_decoded_audio(container_format, codec, rate):
     content = convert_wav(create_wav(3), container_format, codec, rate)
 
-    assert transcode_content(content).duration_sec == 3
+    assert transcode_voicemail(content).duration_sec == 3
 
 
 def test_output_is_as_long_as_the_input():
-    pcm = decode_pcm(transcode_content(create_wav(3)).content)
+    pcm = decode_pcm(transcode_voicemail(create_wav(3)).content)
 
     assert len(pcm) / BYTES_PER_SECOND == pytest.approx(3, abs=0.1)
 
@@ -46,18 +42,18 @@ def test_output_is_as_long_as_the_input():
 def test_metadata_is_dropped():
     content = convert_wav(create_wav(), "mp4", "aac", 44100)
 
-    assert b"recorded at home" not in transcode_content(content).content
+    assert b"recorded at home" not in transcode_voicemail(content).content
 
 
 def test_waveform_follows_the_audio():
-    waveform = transcode_content(create_wav(tone_seconds=2, silence_seconds=2)).waveform
+    waveform = transcode_voicemail(create_wav(tone_seconds=2, silence_seconds=2)).waveform
 
     assert min(waveform[:16]) > 90
     assert max(waveform[17:]) == 0
 
 
 def test_silence_has_a_flat_waveform():
-    assert set(transcode_content(create_wav(tone_seconds=0, silence_seconds=2)).waveform) == {0}
+    assert set(transcode_voicemail(create_wav(tone_seconds=0, silence_seconds=2)).waveform) == {0}
 
 
 def test_slight_overrun_is_cut_to_the_limit():
@@ -66,11 +62,11 @@ def test_slight_overrun_is_cut_to_the_limit():
 
 def test_unlisted_container_format_is_refused():
     with pytest.raises(UnreadableAudioError):
-        transcode_content(convert_wav(create_wav(), "flac", "flac", 44100))
+        transcode_voicemail(convert_wav(create_wav(), "flac", "flac", 44100))
 
 
 def test_truncated_m4a_is_refused():
     content = convert_wav(create_wav(), "mp4", "aac", 44100)
 
     with pytest.raises(UnreadableAudioError):
-        transcode_content(content[: len(content) // 2])
+        transcode_voicemail(content[: len(content) // 2])

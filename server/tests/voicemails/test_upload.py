@@ -1,5 +1,4 @@
 import asyncio
-from io import BytesIO
 
 import pytest
 
@@ -131,6 +130,6 @@ async def test_recording_of_exactly_5_megabytes_is_accepted(otto, call_id):
 
 async def test_m4a_with_its_index_at_the_end_is_accepted(otto, call_id):
     """Phones record this layout, which the decoder can read only from a seekable upload."""
-    content = transcode_voicemail(BytesIO(create_wav(20))).content
+    content = transcode_voicemail(create_wav(20)).content
 
     assert (await post_voicemail(otto, call_id, content)).status_code == 204

@@ -2,8 +2,7 @@
 
 from contextlib import suppress
 from io import BytesIO
-from tempfile import TemporaryFile
-from typing import BinaryIO, NamedTuple
+from typing import NamedTuple
 
 from PIL import Image, ImageCms, ImageOps
 
@@ -25,11 +24,11 @@ def compute_output_size(width: int, height: int) -> tuple[int, int]:
     return max(1, round(width * scale)), max(1, round(height * scale))
 
 
-def decode_photo(file: BinaryIO) -> Image.Image:
+def decode_photo(content: bytes) -> Image.Image:
     """Return the pixels upright, and at most MAX_EDGE_PIXELS on the long edge."""
     try:
         # Opening reads only the header, so the size is checked before any pixel is decoded.
-        image = Image.open(file, formats=["JPEG"])
+        image = Image.open(BytesIO(content), formats=["JPEG"])
         if image.width * image.height > MAX_PIXEL_COUNT:
             # Image.open raises the same error at Pillow's own, higher limit.
             raise Image.DecompressionBombError
@@ -59,16 +58,14 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
 def encode_jpeg(image: Image.Image) -> bytes:
     # Pillow would copy some entries of `info`, such as the comment, into the output.
     image.info.clear()
-    # Pillow releases the GIL while it encodes to a file descriptor, but not to a BytesIO.
-    with TemporaryFile() as output:
-        image.save(output, "JPEG", quality=JPEG_QUALITY)
-        output.seek(0)
-        return output.read()
+    output = BytesIO()
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()
 
 
 def encode_photo(image: Image.Image) -> EncodedPhoto:
     return EncodedPhoto(encode_jpeg(image), encode_jpeg(ImageOps.fit(image, THUMBNAIL_SIZE)))
 
 
-def transcode_photo(file: BinaryIO) -> EncodedPhoto:
-    return encode_photo(convert_to_srgb(decode_photo(file)))
+def transcode_photo(content: bytes) -> EncodedPhoto:
+    return encode_photo(convert_to_srgb(decode_photo(content)))

@@ -2,30 +2,33 @@
 
 import asyncio
 from collections.abc import Callable, Iterable, Mapping
-from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from typing import BinaryIO, TypeVar
+
+from anyio import to_process
 
 from porchlight.core.context import Context
 from porchlight.core.database import Base
 
-# Call audio shares this process. A small pool of its own bounds the CPU and memory that uploads
-# take, and leaves the default executor free for file reads and writes.
+# Bounds the CPU and memory that uploads take.
 MAX_CONCURRENT_CONVERSIONS = 2
-executor = ThreadPoolExecutor(MAX_CONCURRENT_CONVERSIONS, thread_name_prefix="conversion")
+conversion_semaphore = asyncio.Semaphore(MAX_CONCURRENT_CONVERSIONS)
 
 ResultT = TypeVar("ResultT")
 
 
 async def convert_upload(
-    context: Context, convert: Callable[[BinaryIO], ResultT], file: BinaryIO
+    context: Context, convert: Callable[[bytes], ResultT], file: BinaryIO
 ) -> ResultT:
-    """Run `convert` in a thread. This commits first, so the caller must repeat its checks.
+    """Run `convert` in a worker process. This commits first, so the caller must repeat its checks.
 
-    The commit frees the locks and the connection: a conversion can wait long for a thread.
+    The commit frees the locks and the connection: a conversion can wait long for a worker. In a
+    thread, a decoder would hold the GIL against call audio, and its crash would end every call.
     """
     await context.commit()
-    return await asyncio.get_running_loop().run_in_executor(executor, convert, file)
+    async with conversion_semaphore:
+        content = await asyncio.to_thread(file.read)
+        return await to_process.run_sync(convert, content)
 
 
 async def add_row_with_files(context: Context, row: Base, files: Mapping[str, bytes]) -> None:

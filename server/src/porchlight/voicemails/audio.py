@@ -6,7 +6,6 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from io import BytesIO
 from itertools import pairwise
-from typing import BinaryIO
 
 import av
 
@@ -93,5 +92,5 @@ def encode_voicemail(pcm: bytes) -> EncodedAudio:
     return EncodedAudio(encode_m4a(pcm), round(len(pcm) / BYTES_PER_SECOND), compute_waveform(pcm))
 
 
-def transcode_voicemail(file: BinaryIO) -> EncodedAudio:
-    return encode_voicemail(decode_pcm(file.read()))
+def transcode_voicemail(content: bytes) -> EncodedAudio:
+    return encode_voicemail(decode_pcm(content))
