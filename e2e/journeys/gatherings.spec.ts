@@ -141,3 +141,18 @@ test("an invite link survives sign-up and a restart", async ({ api, openApp, pre
   await pressButton(guest, "Request invite");
   await acceptRulesAndRequest(guest);
 });
+
+test("cancelling leaves the editor without asking about unsaved edits", async ({ openApp }) => {
+  const page = await openApp("wren");
+  await openFromAgenda(page, "hosting", "Silent reading, loud cake");
+  await pressButton(page, /^Your guests/);
+  await pressButton(page, "Edit gathering");
+  await fillField(page, "Title", "Silent cake");
+
+  await pressButton(page, "Cancel gathering");
+  await getText(page, "Cancel this gathering?").waitFor();
+  await pressButton(page, "Cancel gathering");
+
+  await expect(page.getByLabel("Title", { exact: true })).toBeHidden();
+  await expect(page.getByRole("dialog")).toBeHidden();
+});

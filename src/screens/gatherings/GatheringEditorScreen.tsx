@@ -1,65 +1,19 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CancelGatheringButton } from "@/components/gatherings/editor/CancelGatheringButton";
 import {
   convertToFormValues,
   createDuplicateValues,
   createEmptyValues,
 } from "@/components/gatherings/editor/gatheringForm";
 import { GatheringForm } from "@/components/gatherings/editor/GatheringForm";
-import { Button } from "@/components/ui/Button";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
-import { useCancelGathering } from "@/hooks/gatherings/useGatheringActions";
 import { useGathering } from "@/hooks/gatherings/useGatherings";
-import { useServerNow } from "@/hooks/useServerNow";
 import type { ScreenProps } from "@/navigation/params";
 import type { GatheringDetail } from "@/services/generated/api";
 import { useAreaStore } from "@/stores/area.store";
-import { showDialog } from "@/stores/dialog.store";
-import { showToast } from "@/stores/toast.store";
-
-function CancelGatheringButton({
-  gathering,
-  onCancelled,
-}: {
-  gathering: GatheringDetail;
-  onCancelled: () => void;
-}) {
-  const { t } = useTranslation();
-  const now = useServerNow();
-  const cancel = useCancelGathering(gathering.id);
-
-  function handleCancelled() {
-    showToast(t("gatherings.editor.cancelled"));
-    onCancelled();
-  }
-
-  function confirmCancellation() {
-    showDialog({
-      title: t("gatherings.editor.cancelTitle"),
-      message: t("gatherings.editor.cancelMessage"),
-      actions: [
-        {
-          label: t("gatherings.editor.cancel"),
-          tone: "danger",
-          onPress: () => cancel.mutate(undefined, { onSuccess: handleCancelled }),
-        },
-      ],
-      dismissLabel: t("gatherings.editor.keep"),
-    });
-  }
-
-  if (Date.parse(gathering.startAt) <= now) return null;
-  return (
-    <Button
-      label={t("gatherings.editor.cancel")}
-      tone="danger"
-      isBusy={cancel.isPending}
-      onPress={confirmCancellation}
-    />
-  );
-}
 
 function HostedGatheringLoader({
   gatheringId,
