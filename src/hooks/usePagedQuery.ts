@@ -23,6 +23,8 @@ interface PagedQueryOptions<Item> {
   /** Keeps the first pages on the device for offline reading. */
   isPersisted?: boolean;
   enabled?: boolean;
+  staleTime?: number;
+  refetchInterval?: number;
 }
 
 export function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
@@ -46,6 +48,7 @@ export function usePagedQuery<Item>({
   fetchPage,
   isPersisted,
   enabled = true,
+  ...queryOptions
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
   // useIsFocused would re-render the rows of both lists on each tab change.
   const navigation = useNavigation();
@@ -55,6 +58,7 @@ export function usePagedQuery<Item>({
   );
 
   return useInfiniteQuery({
+    ...queryOptions,
     queryKey,
     // TanStack Query stops a superseded refetch between two pages only if `signal` has been read.
     queryFn: ({ pageParam, signal }) =>

@@ -17,11 +17,7 @@ function refuseHandshake(errorCode: string) {
   return connect;
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => {
-  disconnect();
-  jest.useRealTimers();
-});
+afterEach(() => disconnect());
 
 test("a handshake refused as unavailable is retried", () => {
   const connect = refuseHandshake("unavailable");

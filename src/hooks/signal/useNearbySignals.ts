@@ -1,12 +1,11 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 
 import { replaceCachedItem } from "@/hooks/pagedCache";
-import type { NearbySignal } from "@/services/generated/api";
 import { signalsApi } from "@/services/signals.api";
 
 import { readDeviceCell } from "./useOwnSignal";
-import { flattenPages } from "../usePagedQuery";
+import { usePagedQuery } from "../usePagedQuery";
 import { useSocketEvent } from "../useSocketEvent";
 
 /** Well below the ten minutes for which a lookup subscribes the app to `signal:nearby`. */
@@ -29,12 +28,9 @@ export function useNearbySignals(geohash: string) {
   useSocketEvent("signal:nearby", ({ signalId, signal }) =>
     replaceCachedItem(queryKey, signalId, signal),
   );
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey,
-    queryFn: ({ pageParam }) => signalsApi.listNearby(geohash, pageParam || undefined),
-    initialPageParam: "",
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages<NearbySignal>,
+    fetchPage: (cursor) => signalsApi.listNearby(geohash, cursor),
     enabled: useIsFocused(),
     staleTime: 0,
     refetchInterval: REFRESH_INTERVAL_MS,
