@@ -2,13 +2,29 @@ const { defineConfig } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 
 /** Each layer may import only from the layers after it, and the generated API types. */
-const LAYERS = ["screens", "components", "hooks", "services", "stores"];
+const LAYERS = [
+  "screens",
+  "components",
+  "hooks",
+  "services",
+  "stores",
+  "i18n",
+  "utils",
+  "theme",
+  "audio",
+];
 
 const layerZones = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,
   from: LAYERS.slice(0, index + 1).map((upperLayer) => `./src/${upperLayer}`),
   except: ["./generated"],
 }));
+
+/** Only an entry point hands in the native adapters. */
+const nativeAdapterZone = {
+  target: [...LAYERS, "navigation"].map((layer) => `./src/${layer}`),
+  from: "./src/adapters/native",
+};
 
 module.exports = defineConfig([
   expoConfig,
@@ -52,7 +68,13 @@ module.exports = defineConfig([
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": [
         "error",
-        { zones: [{ target: "./src", from: ["./dev", "./src/testing"] }, ...layerZones] },
+        {
+          zones: [
+            { target: "./src", from: ["./dev", "./src/testing"] },
+            nativeAdapterZone,
+            ...layerZones,
+          ],
+        },
       ],
     },
   },
