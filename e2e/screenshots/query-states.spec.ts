@@ -6,16 +6,21 @@ import { openPastAlbum } from "../support/albums";
 import { capture } from "../support/capture";
 import { test } from "../support/fixtures";
 
+/** Unlike a search by text, this skips the tabs that stay mounted behind the current one. */
+function getHeading(page: Page, name: string) {
+  return page.getByRole("heading", { name }).first();
+}
+
 const STATES = {
   loading: { answer: () => {}, locate: (page: Page) => page.getByRole("progressbar").first() },
   error: {
     answer: (route: Route) =>
       route.fulfill({ status: 500, headers: { "Access-Control-Allow-Origin": "*" } }),
-    locate: (page: Page) => getText(page, "That didn’t load"),
+    locate: (page: Page) => getHeading(page, "That didn’t load"),
   },
   offline: {
     answer: (route: Route) => route.abort(),
-    locate: (page: Page) => getText(page, "You’re offline"),
+    locate: (page: Page) => getHeading(page, "You’re offline"),
   },
 };
 
