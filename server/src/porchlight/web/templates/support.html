@@ -3,8 +3,8 @@
 {% block content %}
 <h1>Help and support</h1>
 <div class="card">
-  <p>Write to us about anything, including an appeal against a warning or suspension. Tell us your alias, and never send a sign-in code.</p>
-  <p><a class="button block" href="mailto:{{ support_email }}">{{ support_email }}</a></p>
+  <p>Write to {{ support_email }} about anything, including an appeal against a warning or suspension. Tell us your alias, and never send a sign-in code.</p>
+  <p><a class="button block" href="mailto:{{ support_email }}">E-mail us</a></p>
   <p class="muted">In an emergency, call your local emergency number.</p>
 </div>
 
