@@ -14,15 +14,19 @@ function reconnectSocket() {
   act(() => useConnectivityStore.setState({ isSocketConnected: true }));
 }
 
+function emitStateChange() {
+  act(() => {
+    for (const listener of getSocket().listeners("state:changed")) listener({});
+  });
+}
+
 beforeEach(() => {
   queryClient.setQueryData(QUERY_KEY, "otto's listing");
   renderHook(() => useRealtimeConnection(false));
 });
 
 test("a state change clears an off-screen list", () => {
-  act(() => {
-    for (const listener of getSocket().listeners("state:changed")) listener({});
-  });
+  emitStateChange();
 
   expect(queryClient.getQueryData(QUERY_KEY)).toBeUndefined();
 });
@@ -33,10 +37,13 @@ test("a reconnect removes an unmounted list", () => {
   expect(queryClient.getQueryData(QUERY_KEY)).toBeUndefined();
 });
 
-test("a reconnect keeps a mounted list that waits for its screen", () => {
+test.each([
+  ["a reconnect", reconnectSocket],
+  ["a state change", emitStateChange],
+])("%s keeps a mounted list that waits for its screen", (_name, triggerEviction) => {
   new QueryObserver(queryClient, { queryKey: QUERY_KEY, enabled: false }).subscribe(jest.fn());
 
-  reconnectSocket();
+  triggerEviction();
 
   expect(queryClient.getQueryData(QUERY_KEY)).toBe("otto's listing");
 });

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { clearInactiveQueries, removeUnmountedQueries } from "@/services/cacheEviction";
+import { removeUnmountedQueries } from "@/services/cacheEviction";
 import { refetchQueries } from "@/services/queryClient";
 import { connectSocket } from "@/services/socket";
 import { useConnectivityStore } from "@/stores/connectivity.store";
@@ -27,7 +27,7 @@ export function useRealtimeConnection(hasProfile: boolean): void {
   );
   // The event does not say what changed, so that it cannot reveal a block.
   useSocketEvent("state:changed", () => {
-    clearInactiveQueries();
+    removeUnmountedQueries();
     refetchQueries();
   });
   useSocketEvent("notification:new", refetchQueries);

@@ -4,12 +4,12 @@
  */
 import { queryClient } from "./queryClient";
 
-/** For a known change. It includes the long lists that wait for their screen to refetch. */
+/** For the member's own block. It includes the long lists that wait for their screen to refetch. */
 export function clearInactiveQueries(): void {
   void queryClient.resetQueries({ type: "inactive" });
 }
 
-/** For a possible change. A mounted long list keeps its pages, and so its scroll position. */
+/** For any other change. A mounted long list keeps its pages, and so its scroll position. */
 export function removeUnmountedQueries(): void {
   queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
 }
