@@ -1,3 +1,4 @@
+import asyncio
 import json
 import logging
 import sys
@@ -42,6 +43,21 @@ async def test_health_check_names_only_the_job_that_keeps_failing(harness, overd
         await jobs.run_scheduled_job(overdue_runtime, jobs.Job(run, 5))
 
     assert (await harness.anonymous.get("/health")).json()["message"] == "stalled_jobs=fail_run"
+
+
+async def test_job_that_the_shutdown_cancels_ends_without_an_error(harness):
+    started_event = asyncio.Event()
+
+    async def hang_run(_context):
+        started_event.set()
+        await asyncio.Future()
+
+    task = asyncio.create_task(jobs.run_scheduled_job(harness.runtime, jobs.Job(hang_run, 5)))
+    await started_event.wait()
+
+    task.cancel()
+
+    assert await task is None
 
 
 async def test_entry_names_the_missing_settings_and_exits():

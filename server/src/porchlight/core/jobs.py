@@ -1,5 +1,6 @@
 """Background jobs. A job reads its deadlines from rows, so a late or repeated run is harmless."""
 
+import asyncio
 import logging
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
@@ -53,6 +54,9 @@ def list_stalled_jobs(runtime: Runtime) -> list[str]:
 async def run_scheduled_job(runtime: Runtime, job: Job) -> None:
     try:
         await run_job(runtime, job)
+    except asyncio.CancelledError:
+        # APScheduler would log it as a failure. The transaction has been rolled back.
+        logger.info("job=%s was interrupted by the shutdown", job.name)
     except UnavailableError:
         logger.warning("job=%s was interrupted by an outage", job.name)
     except Exception:
